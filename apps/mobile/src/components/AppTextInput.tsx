@@ -1,0 +1,33 @@
+import { useContext, type ReactElement } from 'react';
+
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { textVariants } from '../theme/tokens';
+import { useAppTheme } from '../theme/useAppTheme';
+import { TextInputContext, type AppTextInputProps } from './textInputContext';
+
+/** An unframed, themed text input that works on a screen and inside an `AppSheet`. */
+export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactElement {
+  const { Input } = useContext(TextInputContext);
+  const { scheme, colours } = useAppTheme();
+  const styles = useStyles();
+  return (
+    <Input
+      placeholderTextColor={colours.secondaryText}
+      cursorColor={colours.accent}
+      keyboardAppearance={scheme}
+      style={[styles.input, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  input: {
+    minWidth: 0,
+    padding: 0,
+    color: colours.text,
+    fontSize: textVariants.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

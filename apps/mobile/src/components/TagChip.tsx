@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { blendColours } from '../theme/colourMath';
+import type { NotePalette } from '../theme/notePalettes';
+import { spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import type { IconComponent } from './icons';
+
+export const TAG_CHIP_TINT_OPACITY = 0.13;
+
+interface TagChipProps {
+  label: string;
+  /** The palette of the note or surface behind the chip. */
+  palette: NotePalette;
+  icon?: IconComponent;
+}
+
+export function TagChip({ label, palette, icon: Icon }: TagChipProps): ReactElement {
+  // An opaque background hides the note's pattern behind the small text.
+  const backgroundColor = blendColours(palette.fill, palette.foreground, TAG_CHIP_TINT_OPACITY);
+  return (
+    <View style={[styles.chip, { backgroundColor }]}>
+      {Icon && (
+        <View>
+          <Icon size={12} strokeWidth={2.4} color={palette.foreground} />
+        </View>
+      )}
+      <AppText
+        variant="chip"
+        numberOfLines={1}
+        style={[styles.label, { color: palette.foreground }]}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingHorizontal: 7,
+    paddingVertical: 3,
+    borderRadius: 8,
+  },
+  label: { flexShrink: 1 },
+});
