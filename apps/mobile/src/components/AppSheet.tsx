@@ -3,7 +3,7 @@ import {
   BottomSheetModal,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,27 +17,30 @@ interface AppSheetProps extends SheetLayoutProps {
 }
 
 /** `onClose` is called when the user closes the sheet, and must set `isOpen` to false. */
-export function AppSheet({ isOpen, ...layoutProps }: AppSheetProps): ReactElement {
+export function AppSheet({ isOpen, ...layoutProps }: AppSheetProps): ReactElement | null {
+  // Each opening has its own modal, because one that is still closing cannot be presented again.
+  return isOpen ? <PresentedSheet {...layoutProps} /> : null;
+}
+
+function PresentedSheet(layoutProps: SheetLayoutProps): ReactElement {
   const { onClose } = layoutProps;
   const { width: windowWidth } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
 
-  useHardwareBack(isOpen, onClose);
+  useHardwareBack(true, onClose);
 
-  useEffect(() => {
-    if (isOpen === isPresentedRef.current) return;
-    isPresentedRef.current = isOpen;
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
-  }, [isOpen]);
+    modal?.present();
+    // The content stays in the portal until the closing animation ends.
+    return () => modal?.dismiss();
+  }, []);
 
   function handleDismiss(): void {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
+    const isMounted = modalRef.current !== null;
+    if (isMounted) onClose();
   }
 
   return (

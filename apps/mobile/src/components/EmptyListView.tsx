@@ -6,6 +6,7 @@ import { spacing } from '../theme/tokens';
 import { AppButton, type ButtonAction } from './AppButton';
 import { AppText } from './AppText';
 import type { IconComponent } from './icons';
+import { NoteStackIllustration } from './NoteStackIllustration';
 
 interface EmptyListViewProps {
   icon: IconComponent;
@@ -16,9 +17,16 @@ interface EmptyListViewProps {
   action?: ButtonAction;
 }
 
-export function EmptyListView({ title, message, action }: EmptyListViewProps): ReactElement {
+export function EmptyListView({
+  icon,
+  title,
+  message,
+  swatch = 'yellow',
+  action,
+}: EmptyListViewProps): ReactElement {
   return (
     <View style={styles.container}>
+      <NoteStackIllustration icon={icon} swatch={swatch} />
       <AppText role="heading" variant="sheetTitle" style={styles.text}>
         {title}
       </AppText>
