@@ -5,14 +5,14 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 
-interface SettingsSectionProps {
+interface GroupedSectionProps {
   heading?: string;
   footer?: string;
   /** Separators are drawn between direct children. */
   children: ReactNode;
 }
 
-export function SettingsSection({ heading, footer, children }: SettingsSectionProps): ReactElement {
+export function GroupedSection({ heading, footer, children }: GroupedSectionProps): ReactElement {
   const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
