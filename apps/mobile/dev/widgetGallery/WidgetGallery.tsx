@@ -1,0 +1,3 @@
+export function WidgetGallery(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export const CREATE_MEDIA_TABLES = `SELECT 1;`;

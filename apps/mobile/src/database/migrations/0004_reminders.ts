@@ -1,0 +1,1 @@
+export const CREATE_REMINDER_TABLES = `SELECT 1;`;

@@ -1,0 +1,5 @@
+import type { Timestamp } from '../domain/note/noteSnapshot';
+
+export interface Clock {
+  now(): Timestamp;
+}

@@ -1,0 +1,5 @@
+import type { DateTimePickerProps } from '../../nativeViews';
+
+export function NativeDateTimePicker(_props: DateTimePickerProps): null {
+  return null;
+}

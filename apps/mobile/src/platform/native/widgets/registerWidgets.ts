@@ -1,0 +1,3 @@
+import type { AppEnvironment } from '../../../AppProviders';
+
+export function registerWidgets(_environment: AppEnvironment): void {}

@@ -1,0 +1,11 @@
+import type { Unsubscribe } from '../domain/eventEmitter';
+
+export interface NetworkState {
+  isOnline: boolean;
+  isMetered: boolean;
+}
+
+export interface NetworkMonitor {
+  getState(): Promise<NetworkState>;
+  subscribe(listener: (state: NetworkState) => void): Unsubscribe;
+}

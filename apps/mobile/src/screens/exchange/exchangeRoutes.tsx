@@ -1,0 +1,7 @@
+import { RootStack } from '../../navigation/routes';
+
+export type ExchangeRouteParams = {
+  ImportExport: undefined;
+};
+
+export const exchangeRoutes = <RootStack.Group>{null}</RootStack.Group>;

@@ -1,0 +1,3 @@
+export function AiSettingsSection(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { NoteSheetProps } from '../editor/noteSheetProps';
+
+export function AttachSheet(_props: NoteSheetProps): null {
+  return null;
+}

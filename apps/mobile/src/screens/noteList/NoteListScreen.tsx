@@ -1,0 +1,3 @@
+export function NoteListScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecordingBar(_props: { onExpand(noteId: string): void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NoteSearchScreen(): null {
+  return null;
+}

@@ -1,0 +1,59 @@
+import { type Database, openDatabase } from '../database/database';
+import { getDeviceValue, setDeviceValue } from '../database/deviceState';
+import { updateMediaReferences } from '../database/media/updateMediaReferences';
+import { updateReminderIndex } from '../database/reminders/updateReminderIndex';
+import { updateOutbox } from '../database/sync/updateOutbox';
+import type { IdGenerator } from '../domain/deriveId';
+import type { Adapters } from '../platform/adapters';
+import { createNoteOpener, type NoteOpener } from '../stores/noteOpener';
+import { createToastPresenter, type ToastPresenter } from '../stores/toastPresenter';
+import { createNoteActions, type NoteActions } from './notes/noteActions';
+import { createNoteRepository, type NoteRepository } from './notes/noteRepository';
+import { createTagService, type TagService } from './notes/tagService';
+import { loadSettingsService, type SettingsService } from './settings/settingsService';
+
+/** The services that every feature builds on. */
+export interface CoreServices {
+  adapters: Adapters;
+  database: Database;
+  deviceId: string;
+  notes: NoteRepository;
+  noteActions: NoteActions;
+  tags: TagService;
+  settings: SettingsService;
+  toasts: ToastPresenter;
+  noteOpener: NoteOpener;
+}
+
+export async function createCoreServices(adapters: Adapters): Promise<CoreServices> {
+  const [database, settings] = await Promise.all([
+    openDatabase(adapters.sqlDriver),
+    loadSettingsService(adapters.settingsStorage),
+  ]);
+  const deviceId = await loadDeviceId(database, adapters.generateId);
+  const notes = createNoteRepository({
+    database,
+    clock: adapters.clock,
+    deviceId,
+    writeHooks: [updateOutbox, updateMediaReferences, updateReminderIndex],
+  });
+  return {
+    adapters,
+    database,
+    deviceId,
+    notes,
+    noteActions: createNoteActions(notes, adapters),
+    tags: createTagService(database, notes),
+    settings,
+    toasts: createToastPresenter(adapters.reportError),
+    noteOpener: createNoteOpener(),
+  };
+}
+
+async function loadDeviceId(database: Database, generateId: IdGenerator): Promise<string> {
+  const storedId = await database.read((connection) => getDeviceValue(connection, 'deviceId'));
+  if (storedId !== null) return storedId;
+  const deviceId = generateId();
+  await database.write((connection) => setDeviceValue(connection, 'deviceId', deviceId));
+  return deviceId;
+}

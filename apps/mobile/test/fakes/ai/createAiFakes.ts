@@ -1,0 +1,3 @@
+export function createAiFakes(_core) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createBackupFakes(_core) {
+  return {};
+}

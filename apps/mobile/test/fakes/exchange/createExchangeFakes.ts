@@ -1,0 +1,3 @@
+export function createExchangeFakes(_core) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createMediaFakes(_core) {
+  return {};
+}

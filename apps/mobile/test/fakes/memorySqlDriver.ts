@@ -1,0 +1,14 @@
+import { createWasmSqlDriver } from '../../dev/standIns/wasmSqlDriver';
+
+// sqlite-wasm is an ES module, which Node's own `require` loads and Jest's does not.
+const requireNatively = process.getBuiltinModule('node:module').createRequire(__filename);
+const sqliteReady = requireNatively('@sqlite.org/sqlite-wasm').default();
+
+export async function openMemorySqlDriver(disk = { isFull: false }) {
+  const { oo1 } = await sqliteReady;
+  const database = new oo1.DB();
+  return {
+    ...createWasmSqlDriver(database, { isDiskFull: () => disk.isFull }),
+    close: () => database.close(),
+  };
+}

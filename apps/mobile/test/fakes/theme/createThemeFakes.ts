@@ -1,0 +1,3 @@
+export function createThemeFakes(_core) {
+  return {};
+}

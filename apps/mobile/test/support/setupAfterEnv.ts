@@ -1,0 +1,6 @@
+import { closeTestDevices } from './openDevices';
+
+afterEach(async () => {
+  await closeTestDevices();
+  jest.useRealTimers();
+});
