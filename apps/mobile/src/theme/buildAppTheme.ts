@@ -1,13 +1,7 @@
+import type { DynamicPalette } from '../platform/theme/themeAdapters';
 import { blendColours } from './colourMath';
 import { NOTE_PALETTES, type NotePalettes } from './notePalettes';
 import { DEFAULT_COLOURS, type ColourScheme, type ThemeColours } from './themeColours';
-
-/** The Material 3 roles that dynamic colour needs, for one scheme, as `#RRGGBB`. */
-export interface DynamicPalette {
-  primary: string;
-  onPrimary: string;
-  inversePrimary: string;
-}
 
 export interface AppTheme {
   scheme: ColourScheme;

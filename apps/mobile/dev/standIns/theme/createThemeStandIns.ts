@@ -1,6 +1,19 @@
-import type { CoreAdapters } from '../../../src/platform/coreAdapters';
-import type { ThemeAdapters } from '../../../src/platform/theme/themeAdapters';
+import { createMaterial3Theme } from '@pchmn/expo-material3-theme';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 
-export function createThemeStandIns(_core: CoreAdapters): ThemeAdapters {
-  return {};
+import type { ThemeAdapters } from '../../../src/platform/theme/themeAdapters';
+import { isSwitchEnabled } from '../../previewSwitches';
+
+const WALLPAPER_COLOUR = '#B5651D';
+
+export function createThemeStandIns(): ThemeAdapters {
+  return {
+    getWallpaperPalettes: () =>
+      isSwitchEnabled('wallpaperColours') ? createMaterial3Theme(WALLPAPER_COLOUR) : null,
+    derivePalettes: createMaterial3Theme,
+    setNativeScheme(scheme) {
+      document.documentElement.dataset.scheme = scheme;
+    },
+    setWindowColour: setBackgroundColorAsync,
+  };
 }
