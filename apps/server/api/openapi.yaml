@@ -279,7 +279,7 @@ paths:
         - name: limit
           in: query
           description: The maximum number of notes in the page; 500 if absent.
-          schema: { type: integer, minimum: 1, maximum: 1000 }
+          schema: { $ref: '#/components/schemas/PageLimit' }
       responses:
         '200':
           description: One page of notes and tombstones, by ascending `sequenceNumber`.
@@ -370,9 +370,9 @@ paths:
         '5XX': { $ref: '#/components/responses/AiFailure' }
   /ai/ask:
     post:
-      operationId: askAboutImage
+      operationId: answerQuestion
       tags: [ai]
-      summary: Stream the answer to a question about an image.
+      summary: Stream the answer to a question about an image or about passages of notes.
       requestBody:
         required: true
         content:
@@ -663,6 +663,7 @@ components:
       description: |
         Counts a user's accepted writes from 1, without gaps. A device whose accepted write has the
         number that follows its cursor may advance the cursor to that number.
+    PageLimit: { type: integer, minimum: 1, maximum: 1000 }
     PushRequest:
       type: object
       required: [schemaVersion, databaseGeneration, operations]
@@ -716,7 +717,7 @@ components:
         note: { $ref: '#/components/schemas/StoredNote' }
     RejectedResult:
       type: object
-      description: The error code is `invalid_field` or `note_too_large`.
+      description: The error code is `invalid_field`, `malformed_request` or `note_too_large`.
       required: [status, error]
       properties:
         status: { type: string, enum: [rejected] }
@@ -754,6 +755,9 @@ components:
     SnapshotOrTombstone:
       nullable: true
       allOf: [{ $ref: '#/components/schemas/NoteSnapshot' }]
+      x-go-type: jsontext.Value
+      x-go-type-import: { path: github.com/go-json-experiment/json/jsontext }
+      x-go-type-skip-optional-pointer: true
     NoteSnapshot:
       type: object
       description: One note with everything it owns, at most 4 MiB as JSON. It is stored verbatim.
@@ -931,16 +935,23 @@ components:
         text:
           type: string
           description: The note's text, checklist and transcripts as plain text.
+          maxLength: 1000000
         images: { type: array, maxItems: 30, items: { $ref: '#/components/schemas/AiImage' } }
     AskRequest:
       type: object
-      required: [question, image, history]
+      required: [question, passages, history]
       properties:
         question: { type: string, minLength: 1, maxLength: 2000 }
         image: { $ref: '#/components/schemas/AiImage' }
+        passages:
+          type: array
+          description: Numbered from 1. The answer cites them as [1], [2] and so on.
+          maxItems: 20
+          items: { type: string, maxLength: 4000 }
         history:
           type: array
-          description: Earlier questions about this image, oldest first.
+          description: Earlier questions of the conversation, oldest first.
+          maxItems: 20
           items: { $ref: '#/components/schemas/AskTurn' }
     AskTurn:
       type: object
@@ -957,8 +968,8 @@ components:
       type: object
       required: [text, existingTags]
       properties:
-        text: { type: string }
-        existingTags: { type: array, items: { type: string, maxLength: 40 } }
+        text: { type: string, maxLength: 1000000 }
+        existingTags: { type: array, maxItems: 200, items: { type: string, maxLength: 40 } }
     TagsResponse:
       type: object
       required: [tags]

@@ -1,0 +1,133 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"net/http"
+	"time"
+
+	"github.com/gin-gonic/gin"
+	"github.com/gorilla/websocket"
+
+	"inkfold/server/api"
+	"inkfold/server/internal/account"
+	"inkfold/server/internal/syncevents"
+)
+
+const (
+	liveAuthenticationTimeout = 10 * time.Second
+	liveWriteTimeout          = 10 * time.Second
+	liveHeartbeatInterval     = 25 * time.Second
+	// livePongTimeout tolerates one unanswered ping.
+	livePongTimeout     = 2*liveHeartbeatInterval + liveWriteTimeout
+	liveMaxMessageBytes = 4 << 10
+
+	closeMalformedAuthentication = 4400
+	closeUnauthorized            = 4401
+)
+
+var (
+	errMalformedAuthentication = errors.New("the first message is missing or is not a LiveAuthentication")
+	errClientDisconnected      = errors.New("the client disconnected")
+)
+
+func (h *handlers) ConnectLive(c *gin.Context) {
+	upgrader := websocket.Upgrader{
+		HandshakeTimeout: liveWriteTimeout,
+		// The CORS middleware refuses origins outside CORS_ORIGINS. No cookie authenticates the
+		// connection, so a page of another origin gains nothing by opening it.
+		CheckOrigin: func(*http.Request) bool { return true },
+		Error:       func(http.ResponseWriter, *http.Request, int, error) { respondError(c, errNotWebSocket) },
+	}
+	c.Status(http.StatusSwitchingProtocols)
+	connection, err := upgrader.Upgrade(c.Writer, c.Request, nil)
+	if err != nil {
+		return
+	}
+	defer connection.Close()
+	connection.SetReadLimit(liveMaxMessageBytes)
+
+	err = h.serveLiveConnection(c.Request.Context(), connection)
+	closeCode := getCloseCode(err)
+	if closeCode == websocket.CloseTryAgainLater {
+		_ = c.Error(err)
+	}
+	// The write fails if the client is already gone.
+	_ = connection.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""), time.Now().Add(liveWriteTimeout))
+}
+
+// serveLiveConnection returns the reason why the connection must close.
+func (h *handlers) serveLiveConnection(ctx context.Context, connection *websocket.Conn) error {
+	var authentication api.LiveAuthentication
+	if connection.SetReadDeadline(time.Now().Add(liveAuthenticationTimeout)) != nil || connection.ReadJSON(&authentication) != nil {
+		return errMalformedAuthentication
+	}
+	principal, err := h.Accounts.Authenticate(ctx, authentication.AccessToken)
+	if err != nil {
+		return err
+	}
+	return h.Hub.Subscribe(ctx, principal.UserID, principal.SessionID,
+		func(ctx context.Context, subscription *syncevents.Subscription) error {
+			return sendLiveEvents(ctx, connection, subscription)
+		})
+}
+
+func sendLiveEvents(ctx context.Context, connection *websocket.Conn, subscription *syncevents.Subscription) error {
+	disconnected := watchDisconnect(connection)
+	heartbeats := time.Tick(liveHeartbeatInterval)
+	var sentSequenceNumber int64
+	sendEvent := func(eventType api.LiveEventType) error {
+		sentSequenceNumber = subscription.SequenceNumber()
+		return errors.Join(
+			connection.SetWriteDeadline(time.Now().Add(liveWriteTimeout)),
+			connection.WriteJSON(api.LiveEvent{Type: eventType, SequenceNumber: sentSequenceNumber}),
+		)
+	}
+	err := sendEvent(api.LiveEventTypeReady)
+	for err == nil {
+		select {
+		case <-ctx.Done():
+			return context.Cause(ctx)
+		case err = <-disconnected:
+		case <-subscription.Changed():
+			if subscription.SequenceNumber() > sentSequenceNumber {
+				err = sendEvent(api.LiveEventTypeChanged)
+			}
+		case <-heartbeats:
+			// JavaScript cannot observe a ping, so the client gets a message as well.
+			err = errors.Join(sendEvent(api.LiveEventTypeHeartbeat), connection.WriteMessage(websocket.PingMessage, nil))
+		}
+	}
+	return errClientDisconnected
+}
+
+// watchDisconnect discards the client's messages. The returned channel receives an error when the
+// connection closes or stops answering pings.
+func watchDisconnect(connection *websocket.Conn) <-chan error {
+	extendDeadline := func(string) error { return connection.SetReadDeadline(time.Now().Add(livePongTimeout)) }
+	connection.SetPongHandler(extendDeadline)
+	disconnected := make(chan error, 1)
+	go func() {
+		err := extendDeadline("")
+		for err == nil {
+			_, _, err = connection.NextReader()
+		}
+		disconnected <- err
+	}()
+	return disconnected
+}
+
+func getCloseCode(err error) int {
+	switch {
+	case errors.Is(err, errClientDisconnected), errors.Is(err, context.Canceled):
+		return websocket.CloseNormalClosure
+	case errors.Is(err, errMalformedAuthentication):
+		return closeMalformedAuthentication
+	case errors.Is(err, account.ErrInvalidToken), errors.Is(err, syncevents.ErrSessionRevoked):
+		return closeUnauthorized
+	case errors.Is(err, syncevents.ErrHubClosed):
+		return websocket.CloseGoingAway
+	default:
+		return websocket.CloseTryAgainLater
+	}
+}
