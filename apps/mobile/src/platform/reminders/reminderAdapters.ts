@@ -1,1 +1,5 @@
-export interface ReminderAdapters {}
+import type { Notifier } from './notifier';
+
+export interface ReminderAdapters {
+  notifier: Notifier;
+}

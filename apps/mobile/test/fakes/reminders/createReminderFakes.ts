@@ -1,3 +1,5 @@
-export function createReminderFakes(_core) {
-  return {};
+import { createFakeNotifier } from '../../../dev/standIns/reminders/fakeNotifier';
+
+export function createReminderFakes() {
+  return { notifier: createFakeNotifier() };
 }

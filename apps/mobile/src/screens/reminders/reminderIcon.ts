@@ -1,0 +1,14 @@
+import {
+  AlarmClockIcon,
+  BellIcon,
+  HistoryIcon,
+  type IconComponent,
+  RepeatIcon,
+} from '../../components/icons';
+import type { ReminderTiming } from '../../domain/reminder/reminderDisplay';
+
+export function getReminderIcon({ reminder, time, hasFired }: ReminderTiming): IconComponent {
+  if (hasFired) return HistoryIcon;
+  if (time === reminder.snoozedUntil) return AlarmClockIcon;
+  return reminder.repeat === 'none' ? BellIcon : RepeatIcon;
+}
