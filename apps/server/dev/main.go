@@ -14,6 +14,7 @@ import (
 	"syscall"
 	"time"
 
+	"inkfold/server/dev/sampleai"
 	"inkfold/server/dev/scratchdb"
 	"inkfold/server/internal/app"
 	"inkfold/server/internal/config"
@@ -37,23 +38,22 @@ func runWithDatabase(shouldDropDatabase bool) error {
 	if err != nil {
 		return err
 	}
-	if err := scratchdb.PingRedis(ctx, settings.RedisURL); err != nil {
-		return err
-	}
-	if err := scratchdb.Create(ctx, settings.DatabaseURL); err != nil {
+	if err := scratchdb.Create(ctx, settings.DatabaseURL, settings.RedisURL); err != nil {
 		return err
 	}
 	err = runServer(ctx, settings)
 	if shouldDropDatabase {
-		return errors.Join(err,
-			scratchdb.Drop(context.WithoutCancel(ctx), settings.DatabaseURL),
-			scratchdb.DropQueue(settings.RedisURL, settings.RedisNamespace),
-		)
+		return errors.Join(err, scratchdb.Drop(ctx, settings.DatabaseURL, settings.RedisURL, settings.RedisNamespace))
 	}
 	return err
 }
 
 func runServer(ctx context.Context, settings config.Config) error {
+	if settings.AI.BaseURL == "" && settings.AI.TranscriptionURL == "" {
+		provider := sampleai.Start()
+		defer provider.Close()
+		settings.AI = provider.Configure(settings.AI)
+	}
 	logger := slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
 	server, err := app.New(ctx, app.Options{Config: settings, Logger: logger, Mailer: logMailer{}, GetTime: time.Now})
 	if err != nil {

@@ -17,6 +17,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"inkfold/server/internal/account"
+	"inkfold/server/internal/ai"
 	"inkfold/server/internal/config"
 	"inkfold/server/internal/database"
 	"inkfold/server/internal/httpapi"
@@ -127,6 +128,7 @@ func (a *App) createServices(mailer mail.Mailer) (err error) {
 	a.Hub = syncevents.NewHub(a.DB, a.Redis, namespace, a.Logger)
 	a.Jobs = jobs.NewQueue(a.Redis, namespace)
 	a.Limiter = ratelimit.NewLimiter(a.Redis, namespace)
+	a.AI = ai.NewService(a.Config.AI)
 	a.Notes = notesync.NewService(a.DB, a.Hub)
 	if a.Accounts, err = account.NewService(a.DB, a.Config.Auth, a.Hub, a.Media, mailer); err != nil {
 		return err

@@ -70,6 +70,7 @@ func Load(environment map[string]string) (Config, error) {
 		requireMinimum("AUTH_REQUESTS_PER_MINUTE", settings.RateLimits.AuthRequestsPerMinute, 1),
 		requireMinimum("PASSWORD_ATTEMPTS_PER_HOUR", settings.RateLimits.PasswordAttemptsPerHour, 1),
 		requireMinimum("RESET_ATTEMPTS_PER_DAY", settings.RateLimits.ResetAttemptsPerDay, 1),
+		settings.AI.validate(),
 	)
 }
 

@@ -16,6 +16,7 @@ import (
 
 	"inkfold/server/api"
 	"inkfold/server/internal/account"
+	"inkfold/server/internal/ai"
 	"inkfold/server/internal/config"
 	"inkfold/server/internal/jobs"
 	"inkfold/server/internal/media"
@@ -40,6 +41,7 @@ type Dependencies struct {
 	Hub      *syncevents.Hub
 	Jobs     *jobs.Queue
 	Limiter  *ratelimit.Limiter
+	AI       *ai.Service
 }
 
 // handlers implements api.ServerInterface.
