@@ -2,6 +2,7 @@ import type { Adapters } from '../../src/platform/adapters';
 import { createCoreStandIns } from './createCoreStandIns';
 import { createSyncStandIns } from './sync/createSyncStandIns';
 import { createMediaStandIns } from './media/createMediaStandIns';
+import { createPrivacyStandIns } from './privacy/createPrivacyStandIns';
 import { createReminderStandIns } from './reminders/createReminderStandIns';
 import { createAiStandIns } from './ai/createAiStandIns';
 import { createBackupStandIns } from './backup/createBackupStandIns';
@@ -20,6 +21,7 @@ export async function createPreviewAdapters(): Promise<Adapters> {
     backup: createBackupStandIns(core),
     exchange: createExchangeStandIns(core),
     widgets: createWidgetStandIns(core),
+    privacy: createPrivacyStandIns(),
     theme: createThemeStandIns(core),
   };
 }

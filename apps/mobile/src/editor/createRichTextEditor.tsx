@@ -19,7 +19,11 @@ import type { RichTextDocument } from '../domain/richText/richText';
 import type { RichTextEditorProps } from '../platform/richTextEditor';
 import { EDITOR_COMMANDS, toFormatState } from './editorCommands';
 import { buildEditorCss, createEditorExtensions } from './editorExtensions';
-import { buildReplaceContentScript, LABEL_EDITOR_SCRIPT } from './editorScripts';
+import {
+  buildInsertLinkScript,
+  buildReplaceContentScript,
+  LABEL_EDITOR_SCRIPT,
+} from './editorScripts';
 
 /** The view that hosts tentap's page. */
 export interface EditorWebViewProps {
@@ -101,7 +105,11 @@ export function createRichTextEditor(
 
     useImperativeHandle(ref, () => ({
       runCommand: (command) => EDITOR_COMMANDS[command](editor),
-      setLink: (url) => editor.setLink(url ?? ''),
+      setLink(url) {
+        const { canSetLink, isLinkActive } = editor.getEditorState();
+        if (url === null || canSetLink || isLinkActive) editor.setLink(url ?? '');
+        else editor.injectJS(buildInsertLinkScript(url));
+      },
       focus: () => editor.focus('end'),
       blur: () => editor.blur(),
       async flushChanges() {

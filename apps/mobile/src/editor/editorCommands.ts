@@ -28,7 +28,6 @@ export function toFormatState(state: BridgeState): FormatState {
     isFocused: state.isFocused,
     activeFormats: formatFlags.filter(([, isActive]) => isActive).map(([format]) => format),
     linkUrl: state.activeLink ?? null,
-    hasSelection: state.canSetLink,
     canUndo: state.canUndo,
     canRedo: state.canRedo,
   };

@@ -30,3 +30,8 @@ export function buildReplaceContentScript(document: RichTextDocument): string {
   }
   true;`;
 }
+
+export function buildInsertLinkScript(url: string): string {
+  const linkNode = { type: 'text', text: url, marks: [{ type: 'link', attrs: { href: url } }] };
+  return `${EDITOR_ELEMENT}.editor.chain().focus().insertContent(${JSON.stringify(linkNode)}).run(); true;`;
+}

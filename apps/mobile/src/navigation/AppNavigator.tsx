@@ -12,6 +12,7 @@ import { editorRoutes } from '../screens/editor/editorRoutes';
 import { exchangeRoutes } from '../screens/exchange/exchangeRoutes';
 import { mediaRoutes } from '../screens/media/mediaRoutes';
 import { noteListRoutes } from '../screens/noteList/noteListRoutes';
+import { PrivacyCover } from '../screens/privacy/PrivacyCover';
 import { ToastHost } from '../screens/shell/ToastHost';
 import { widgetRoutes } from '../screens/widgets/widgetRoutes';
 import { createLinkingOptions } from './linking';
@@ -40,25 +41,27 @@ export function AppNavigator(): ReactElement {
       linking={linking}
       onReady={() => setIsReady(true)}
     >
-      <BottomSheetModalProvider>
-        <RootStack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-          <RootStack.Screen
-            name="Tabs"
-            component={TabNavigator}
-            options={{ headerShown: false, title: 'Inkfold' }}
-          />
-          {noteListRoutes}
-          {editorRoutes}
-          {mediaRoutes}
-          {canvasRoutes}
-          {askNotesRoutes}
-          {accountRoutes}
-          {backupRoutes}
-          {exchangeRoutes}
-          {widgetRoutes}
-        </RootStack.Navigator>
-      </BottomSheetModalProvider>
-      <ToastHost />
+      <PrivacyCover>
+        <BottomSheetModalProvider>
+          <RootStack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+            <RootStack.Screen
+              name="Tabs"
+              component={TabNavigator}
+              options={{ headerShown: false, title: 'Inkfold' }}
+            />
+            {noteListRoutes}
+            {editorRoutes}
+            {mediaRoutes}
+            {canvasRoutes}
+            {askNotesRoutes}
+            {accountRoutes}
+            {backupRoutes}
+            {exchangeRoutes}
+            {widgetRoutes}
+          </RootStack.Navigator>
+        </BottomSheetModalProvider>
+        <ToastHost />
+      </PrivacyCover>
     </NavigationContainer>
   );
 }

@@ -1,6 +1,7 @@
 import type { CoreAdapters } from './coreAdapters';
 import type { SyncAdapters } from './sync/syncAdapters';
 import type { MediaAdapters } from './media/mediaAdapters';
+import type { PrivacyAdapters } from './privacy/privacyAdapters';
 import type { ReminderAdapters } from './reminders/reminderAdapters';
 import type { AiAdapters } from './ai/aiAdapters';
 import type { BackupAdapters } from './backup/backupAdapters';
@@ -17,5 +18,6 @@ export interface Adapters extends CoreAdapters {
   backup: BackupAdapters;
   exchange: ExchangeAdapters;
   widgets: WidgetAdapters;
+  privacy: PrivacyAdapters;
   theme: ThemeAdapters;
 }

@@ -11,14 +11,13 @@ export interface FormatState {
   isFocused: boolean;
   activeFormats: TextFormat[];
   linkUrl: string | null;
-  hasSelection: boolean;
   canUndo: boolean;
   canRedo: boolean;
 }
 
 export interface RichTextEditorHandle {
   runCommand(command: EditorCommand): void;
-  /** Links the selection to `url`, or removes its link if `url` is null. */
+  /** Links the selection to `url`, or inserts `url` if nothing is selected. Null removes a link. */
   setLink(url: string | null): void;
   focus(): void;
   blur(): void;

@@ -7,9 +7,15 @@ import type { IdGenerator } from '../domain/deriveId';
 import type { Adapters } from '../platform/adapters';
 import { createNoteOpener, type NoteOpener } from '../stores/noteOpener';
 import { createToastPresenter, type ToastPresenter } from '../stores/toastPresenter';
+import {
+  createHistoryHook,
+  createHistoryService,
+  type HistoryService,
+} from './history/historyService';
 import { createNoteActions, type NoteActions } from './notes/noteActions';
 import { createNoteRepository, type NoteRepository } from './notes/noteRepository';
 import { createTagService, type TagService } from './notes/tagService';
+import { createPrivacyService, type PrivacyService } from './privacy/privacyService';
 import { loadSettingsService, type SettingsService } from './settings/settingsService';
 
 /** The services that every feature builds on. */
@@ -20,6 +26,8 @@ export interface CoreServices {
   notes: NoteRepository;
   noteActions: NoteActions;
   tags: TagService;
+  history: HistoryService;
+  privacy: PrivacyService;
   settings: SettingsService;
   toasts: ToastPresenter;
   noteOpener: NoteOpener;
@@ -35,7 +43,12 @@ export async function createCoreServices(adapters: Adapters): Promise<CoreServic
     database,
     clock: adapters.clock,
     deviceId,
-    writeHooks: [updateOutbox, updateMediaReferences, updateReminderIndex],
+    writeHooks: [
+      updateOutbox,
+      updateMediaReferences,
+      updateReminderIndex,
+      createHistoryHook(adapters.clock),
+    ],
   });
   return {
     adapters,
@@ -44,6 +57,8 @@ export async function createCoreServices(adapters: Adapters): Promise<CoreServic
     notes,
     noteActions: createNoteActions(notes, adapters),
     tags: createTagService(database, notes),
+    history: createHistoryService(database, notes, adapters),
+    privacy: createPrivacyService(adapters),
     settings,
     toasts: createToastPresenter(adapters.reportError),
     noteOpener: createNoteOpener(),

@@ -4,6 +4,7 @@ import { type AccountService, createAccountService } from './account/accountServ
 import { type AiService, createAiService } from './ai/aiService';
 import { type BackupService, createBackupService } from './backup/backupService';
 import { type CoreServices, createCoreServices } from './coreServices';
+import { createEditorService, type EditorService } from './editor/editorService';
 import { createExchangeService, type ExchangeService } from './exchange/exchangeService';
 import { createMediaService, type MediaService } from './media/mediaService';
 import { createReminderService, type ReminderService } from './reminders/reminderService';
@@ -11,6 +12,7 @@ import { createSyncService, type SyncService } from './sync/syncService';
 import { createWidgetService, type WidgetService } from './widgets/widgetService';
 
 export interface Services extends CoreServices {
+  editor: EditorService;
   account: AccountService;
   sync: SyncService;
   media: MediaService;
@@ -35,6 +37,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     sync,
     media,
     reminders,
+    editor: createEditorService(core),
     ai: createAiService({ ...core, account, media }),
     backup: await createBackupService({ ...core, account, media }),
     exchange: createExchangeService({ ...core, media }),

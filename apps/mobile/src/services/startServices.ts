@@ -3,11 +3,11 @@ import type { Services } from './createServices';
 
 /** Starts the work that runs while the app is open, and returns the function that stops it. */
 export function startServices(services: Services): Unsubscribe {
-  const { sync, media, reminders, ai, backup, exchange, widgets } = services;
-  const subscriptions = [sync, media, reminders, ai, backup, exchange, widgets].map((service) =>
-    service.start(),
+  const { privacy, sync, media, reminders, ai, backup, exchange, widgets } = services;
+  const subscriptions = [privacy, sync, media, reminders, ai, backup, exchange, widgets].map(
+    (service) => service.start(),
   );
-  return combineSubscriptions([...subscriptions, startTrashPurge(services)]);
+  return combineSubscriptions([...subscriptions, startPurging(services)]);
 }
 
 /** The system's periodic background task. It only reads notes. */
@@ -22,13 +22,14 @@ export async function runBackgroundTasks({
   }
 }
 
-/** The server times the purge of a synced note, because a device's clock can be wrong. */
-function startTrashPurge({ account, noteActions, adapters }: Services): Unsubscribe {
-  function purgeIfSignedOut(): void {
+function startPurging({ account, noteActions, history, adapters }: Services): Unsubscribe {
+  function purgeExpiredData(): void {
+    history.purgeExpiredVersions().catch(adapters.reportError);
+    // The server times the purge of a synced note, because a device's clock can be wrong.
     if (!account.isSignedIn()) noteActions.purgeExpiredTrash().catch(adapters.reportError);
   }
-  purgeIfSignedOut();
+  purgeExpiredData();
   return adapters.appLifecycle.subscribe((state) => {
-    if (state === 'foreground') purgeIfSignedOut();
+    if (state === 'foreground') purgeExpiredData();
   });
 }

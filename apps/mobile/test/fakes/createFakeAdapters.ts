@@ -1,6 +1,7 @@
 import { createCoreFakes } from './createCoreFakes';
 import { createSyncFakes } from './sync/createSyncFakes';
 import { createMediaFakes } from './media/createMediaFakes';
+import { createPrivacyFakes } from './privacy/createPrivacyFakes';
 import { createReminderFakes } from './reminders/createReminderFakes';
 import { createAiFakes } from './ai/createAiFakes';
 import { createBackupFakes } from './backup/createBackupFakes';
@@ -19,6 +20,7 @@ export async function createFakeAdapters(options = {}) {
     backup: createBackupFakes(core),
     exchange: createExchangeFakes(core),
     widgets: createWidgetFakes(core),
+    privacy: createPrivacyFakes(),
     theme: createThemeFakes(core),
   };
 }

@@ -2,6 +2,7 @@ import type { Adapters } from '../adapters';
 import { createCoreAdapters } from './createCoreAdapters';
 import { createSyncAdapters } from './sync/createSyncAdapters';
 import { createMediaAdapters } from './media/createMediaAdapters';
+import { createPrivacyAdapters } from './privacy/createPrivacyAdapters';
 import { createReminderAdapters } from './reminders/createReminderAdapters';
 import { createAiAdapters } from './ai/createAiAdapters';
 import { createBackupAdapters } from './backup/createBackupAdapters';
@@ -20,6 +21,7 @@ export async function createNativeAdapters(): Promise<Adapters> {
     backup: createBackupAdapters(core),
     exchange: createExchangeAdapters(core),
     widgets: createWidgetAdapters(core),
+    privacy: createPrivacyAdapters(),
     theme: createThemeAdapters(core),
   };
 }

@@ -1,0 +1,6 @@
+export type UnlockResult = 'unlocked' | 'refused' | 'noScreenLock';
+
+export interface PrivacyAdapters {
+  /** Asks for the device's biometrics, with its passcode as the fallback. */
+  authenticateUser(promptMessage: string): Promise<UnlockResult>;
+}

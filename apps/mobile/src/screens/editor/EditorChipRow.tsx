@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { AppPressable } from '../../components/AppPressable';
+import { LockIcon, SparklesIcon } from '../../components/icons';
+import { TagChip } from '../../components/TagChip';
+import type { NoteSnapshot } from '../../domain/note/noteSnapshot';
+import { getVisibleTags } from '../../domain/tag/noteTags';
+import { MIN_TOUCH_TARGET } from '../../theme/tokens';
+import { useAppTheme } from '../../theme/useAppTheme';
+import { EditorReminderChip } from '../reminders/EditorReminderChip';
+import { EDITOR_TEXT_INSET } from './editorLayout';
+import type { EditorSheetName } from './EditorSheets';
+
+interface EditorChipRowProps {
+  note: NoteSnapshot;
+  onOpenSheet(name: EditorSheetName): void;
+}
+
+export function EditorChipRow({ note, onOpenSheet }: EditorChipRowProps): ReactElement {
+  const palette = useAppTheme().notePalettes[note.colour];
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
+      {note.isPrivate && <TagChip label="Private" icon={LockIcon} palette={palette} />}
+      <EditorReminderChip note={note} onPress={() => onOpenSheet('reminder')} />
+      {getVisibleTags(note).map((tag) => (
+        <AppPressable
+          key={tag.name}
+          aria-label={`Tag ${tag.name}`}
+          style={styles.chip}
+          onPress={() => onOpenSheet('tags')}
+        >
+          <TagChip
+            label={tag.name}
+            icon={tag.source === 'ai' ? SparklesIcon : undefined}
+            palette={palette}
+          />
+        </AppPressable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: { alignItems: 'center', gap: 6, paddingHorizontal: EDITOR_TEXT_INSET },
+  chip: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+});

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ReorderableList from 'react-native-reorderable-list';
+import { useStore } from 'zustand';
+
+import { AppPressable } from '../../../components/AppPressable';
+import { AppText } from '../../../components/AppText';
+import { PlusIcon } from '../../../components/icons';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { buildChecklistPreview } from '../../../domain/note/notePreview';
+import type { EditorSession } from '../../../services/editor/editorSession';
+import type { NotePalette } from '../../../theme/notePalettes';
+import { MIN_TOUCH_TARGET, spacing } from '../../../theme/tokens';
+import { EDITOR_TEXT_INSET } from '../editorLayout';
+import { ChecklistRow } from './ChecklistRow';
+import { useChecklistActions } from './useChecklistActions';
+
+interface ChecklistEditorProps {
+  session: EditorSession;
+  isEditable: boolean;
+  palette: NotePalette;
+}
+
+/** Rows within this count mount at once, so the row that Enter adds receives the next keystroke. */
+const INITIAL_ROW_COUNT = 40;
+
+export function ChecklistEditor({
+  session,
+  isEditable,
+  palette,
+}: ChecklistEditorProps): ReactElement {
+  const items = useStore(session.store, (state) => state.draft.checklistItems);
+  const { actions, focusRequest } = useChecklistActions(session);
+  const { doneCount, totalCount } = buildChecklistPreview(items);
+
+  const addButton = (
+    <AppPressable aria-label="Add item" style={styles.addButton} onPress={actions.addItem}>
+      <PlusIcon size={22} color={palette.foreground} />
+      <AppText style={{ color: palette.foreground }}>Add item</AppText>
+    </AppPressable>
+  );
+
+  return (
+    <>
+      <View style={styles.progress}>
+        <ProgressBar
+          label="Checklist progress"
+          progress={doneCount / Math.max(1, totalCount)}
+          barColour={palette.foreground}
+          style={styles.fill}
+        />
+        <AppText
+          variant="chip"
+          style={{ color: palette.foreground }}
+        >{`${doneCount} of ${totalCount} done`}</AppText>
+      </View>
+      <ReorderableList
+        shouldUpdateActiveItem
+        data={items}
+        keyExtractor={(item) => item.id}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        // On Android, a clipped input loses its focus.
+        removeClippedSubviews={false}
+        style={styles.fill}
+        ListFooterComponent={isEditable ? addButton : null}
+        renderItem={({ item, index }) => (
+          <ChecklistRow
+            item={item}
+            index={index}
+            palette={palette}
+            isEditable={isEditable}
+            focusRequest={focusRequest?.itemId === item.id ? focusRequest : null}
+            actions={actions}
+          />
+        )}
+        onReorder={({ from, to }) => actions.reorderItem(from, to)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: EDITOR_TEXT_INSET,
+    paddingVertical: spacing.sm,
+  },
+  addButton: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 11,
+    marginBottom: spacing.xl,
+    paddingHorizontal: EDITOR_TEXT_INSET - 1,
+  },
+});

@@ -1,0 +1,89 @@
+import { useMemo, useState } from 'react';
+
+import {
+  insertItems,
+  moveItem,
+  removeItem,
+  setItemText,
+  updateItem,
+} from '../../../domain/checklist/checklistItems';
+import type { ChecklistItem } from '../../../domain/note/noteSnapshot';
+import { useServices } from '../../../hooks/useServices';
+import type { EditorSession } from '../../../services/editor/editorSession';
+
+export interface ChecklistActions {
+  addItem(): void;
+  changeText(item: ChecklistItem, text: string): void;
+  toggleDone(item: ChecklistItem): void;
+  /** Backspace in an empty item: removes it and moves the caret to the previous item. */
+  deleteBackwards(item: ChecklistItem): void;
+  deleteItem(item: ChecklistItem): void;
+  reorderItem(fromIndex: number, toIndex: number): void;
+}
+
+/** A new object for each request, so that the same item can be focused twice in a row. */
+export interface FocusRequest {
+  itemId: string | undefined;
+}
+
+export function useChecklistActions(session: EditorSession): {
+  actions: ChecklistActions;
+  focusRequest: FocusRequest | null;
+} {
+  const { notes, toasts, adapters } = useServices();
+  const [focusRequest, setFocusRequest] = useState<FocusRequest | null>(null);
+
+  const actions = useMemo((): ChecklistActions => {
+    const { generateId, haptics } = adapters;
+    const getItems = (): ChecklistItem[] => session.store.getState().draft.checklistItems;
+    const getIndex = (item: ChecklistItem): number =>
+      getItems().findIndex(({ id }) => id === item.id);
+    const setItems = (checklistItems: ChecklistItem[]): void =>
+      session.updateDraft({ checklistItems });
+    const focusItem = (index: number): void => setFocusRequest({ itemId: getItems()[index]?.id });
+
+    /** Edits the stored note, because the editor may have closed before Undo is pressed. */
+    async function restoreItem({ text, done }: ChecklistItem, index: number): Promise<void> {
+      await session.saveNow();
+      await notes.editNote(session.store.getState().note.id, (note) =>
+        note.isChecklist
+          ? {
+              ...note,
+              checklistItems: insertItems(note.checklistItems, index, [{ text, done }], generateId),
+            }
+          : note,
+      );
+    }
+
+    return {
+      addItem() {
+        const itemCount = getItems().length;
+        setItems(insertItems(getItems(), itemCount, [{ text: '', done: false }], generateId));
+        focusItem(itemCount);
+      },
+      changeText(item, text) {
+        const previousCount = getItems().length;
+        setItems(setItemText(getItems(), item.id, text, generateId));
+        const addedCount = getItems().length - previousCount;
+        if (addedCount > 0) focusItem(getIndex(item) + addedCount);
+      },
+      toggleDone(item) {
+        haptics.playSelection();
+        setItems(updateItem(getItems(), item.id, { done: !item.done }));
+      },
+      deleteBackwards(item) {
+        const index = getIndex(item);
+        setItems(removeItem(getItems(), item.id));
+        focusItem(Math.max(0, index - 1));
+      },
+      deleteItem(item) {
+        const index = getIndex(item);
+        setItems(removeItem(getItems(), item.id));
+        if (item.text !== '') toasts.showUndo('Item deleted', () => restoreItem(item, index));
+      },
+      reorderItem: (fromIndex, toIndex) => setItems(moveItem(getItems(), fromIndex, toIndex)),
+    };
+  }, [session, notes, toasts, adapters]);
+
+  return { actions, focusRequest };
+}
