@@ -11,6 +11,7 @@ const ES_MODULE_PACKAGES = [
   'domelementtype',
   'dom-serializer',
   'entities',
+  'stemmer',
 ];
 
 module.exports = {

@@ -1,0 +1,88 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ApiSchemas } from '../../api/apiTypes';
+import type { SessionCredentials } from '../../api/authorizedClient';
+import { createTaskQueue } from '../../domain/taskQueue';
+import type { CoreServices } from '../coreServices';
+
+export type AccountSession = ApiSchemas['AuthResponse'] & SessionCredentials;
+
+/** A sign-in that waits for consent to upload notes that were synced with another account. */
+export interface AccountSwitch {
+  session: AccountSession;
+  previousEmail: string;
+  noteCount: number;
+}
+
+export interface AccountState {
+  session: AccountSession | null;
+  /** The server for the next sign-in. */
+  serverUrl: string | null;
+  pendingSwitch: AccountSwitch | null;
+  /** True after the server, not the user, ended the session. */
+  isSessionRevoked: boolean;
+}
+
+export interface AccountStore {
+  store: StoreApi<AccountState>;
+  /** Takes effect at once, even if the secure store then fails. */
+  saveSession(session: AccountSession | null): Promise<void>;
+  saveServerUrl(serverUrl: string): Promise<void>;
+}
+
+interface StoredSession {
+  deviceId: string;
+  session: AccountSession;
+}
+
+const SESSION_KEY = 'session';
+const SERVER_URL_KEY = 'serverUrl';
+
+export async function loadAccountStore({
+  adapters,
+  deviceId,
+}: CoreServices): Promise<AccountStore> {
+  const { secureStorage, settingsStorage, reportError } = adapters;
+  const { defaultServerUrl } = adapters.sync;
+  const enqueueWrite = createTaskQueue();
+
+  async function loadSession(): Promise<AccountSession | null> {
+    const json = await secureStorage.getItem(SESSION_KEY);
+    const stored = JSON.parse(json ?? 'null') as StoredSession | null;
+    // The iOS keychain survives a reinstall, and the database with its device id does not.
+    return stored?.deviceId === deviceId ? stored.session : null;
+  }
+
+  function writeSession(session: AccountSession | null): Promise<void> {
+    return session
+      ? secureStorage.setItem(SESSION_KEY, JSON.stringify({ deviceId, session }))
+      : secureStorage.removeItem(SESSION_KEY);
+  }
+
+  const [storedSession, storedServerUrl] = await Promise.all([
+    // An unreadable keychain must not keep the user from their local notes.
+    loadSession().catch(reportError),
+    settingsStorage.getItem(SERVER_URL_KEY),
+  ]);
+  const store = createStore<AccountState>(() => ({
+    session: storedSession ?? null,
+    serverUrl: storedServerUrl ?? defaultServerUrl,
+    pendingSwitch: null,
+    isSessionRevoked: false,
+  }));
+
+  return {
+    store,
+    async saveSession(session) {
+      store.setState({ session, pendingSwitch: null, isSessionRevoked: false });
+      await enqueueWrite(() => writeSession(session)).catch(reportError);
+    },
+    async saveServerUrl(serverUrl) {
+      // Not storing the default lets a later build change it.
+      await (serverUrl === defaultServerUrl
+        ? settingsStorage.removeItem(SERVER_URL_KEY)
+        : settingsStorage.setItem(SERVER_URL_KEY, serverUrl));
+      store.setState({ serverUrl });
+    },
+  };
+}

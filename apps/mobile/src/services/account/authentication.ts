@@ -1,0 +1,106 @@
+import type { AxiosInstance } from 'axios';
+
+import type { ApiSchemas } from '../../api/apiTypes';
+import {
+  confirmPasswordReset,
+  createSession,
+  registerAccount,
+  requestPasswordReset,
+  revokeRefreshToken,
+} from '../../api/authRequests';
+import { createHttpClient } from '../../api/httpClient';
+import { selectCheckpoint } from '../../database/sync/syncCheckpoint';
+import { sanitizeText } from '../../domain/note/noteValidation';
+import { truncateText } from '../../domain/text';
+import { UserFacingError } from '../../domain/userFacingError';
+import type { CoreServices } from '../coreServices';
+import type { AccountSession, AccountStore } from './accountStore';
+import { throwFormError } from './formErrors';
+
+interface SignInRequest {
+  email: string;
+  password: string;
+}
+
+/**
+ * If the local notes were last synced with another account, a sign-in sets `pendingSwitch` instead
+ * of `session`, so that nothing can upload until `confirmAccountSwitch`.
+ */
+export interface AuthenticationActions {
+  signIn(request: SignInRequest): Promise<void>;
+  createAccount(request: SignInRequest): Promise<void>;
+  confirmAccountSwitch(): Promise<void>;
+  cancelAccountSwitch(): Promise<void>;
+  sendResetCode(email: string): Promise<void>;
+  /** Sets the password and signs in with it. */
+  resetPassword(request: ApiSchemas['PasswordResetConfirmation']): Promise<void>;
+  /** Works offline, and keeps the notes and the outbox. */
+  signOut(): Promise<void>;
+}
+
+const MAX_DEVICE_NAME_LENGTH = 255;
+
+export function createAuthenticationActions(
+  { adapters, database, deviceId, notes }: CoreServices,
+  { store, saveSession }: AccountStore,
+): AuthenticationActions {
+  function getServerUrl(): string {
+    const { serverUrl } = store.getState();
+    if (serverUrl === null) throw new UserFacingError('Enter your server’s address first.');
+    return serverUrl;
+  }
+
+  function createClient(serverUrl = getServerUrl()): AxiosInstance {
+    return createHttpClient(adapters.sync.sendRequest, serverUrl);
+  }
+
+  function describeDevice(): ApiSchemas['Device'] {
+    const { name, platform } = adapters.deviceInfo;
+    const validName = truncateText(sanitizeText(name).trim(), MAX_DEVICE_NAME_LENGTH);
+    return { id: deviceId, name: validName || 'Phone', platform };
+  }
+
+  async function startSession(
+    sendRequest: typeof createSession,
+    { email, password }: SignInRequest,
+  ): Promise<void> {
+    const serverUrl = getServerUrl();
+    const request = { email, password, device: describeDevice() };
+    const response = await sendRequest(createClient(serverUrl), request).catch(throwFormError);
+    const session = { ...response, serverUrl };
+
+    const checkpoint = await database.read(selectCheckpoint);
+    const noteCount = await notes.countNotes({});
+    if (checkpoint && checkpoint.userId !== session.userId && noteCount > 0) {
+      store.setState({ pendingSwitch: { session, previousEmail: checkpoint.email, noteCount } });
+    } else {
+      await saveSession(session);
+    }
+  }
+
+  async function discardSession(session: AccountSession | null | undefined): Promise<void> {
+    if (!session) return;
+    await saveSession(null);
+    // If the request fails, no device holds the tokens any more, and the session expires.
+    await revokeRefreshToken(createClient(session.serverUrl), session.refreshToken).catch(
+      () => undefined,
+    );
+  }
+
+  return {
+    signIn: (request) => startSession(createSession, request),
+    createAccount: (request) => startSession(registerAccount, request),
+    async confirmAccountSwitch() {
+      const { pendingSwitch } = store.getState();
+      if (pendingSwitch) await saveSession(pendingSwitch.session);
+    },
+    cancelAccountSwitch: () => discardSession(store.getState().pendingSwitch?.session),
+    sendResetCode: async (email) =>
+      requestPasswordReset(createClient(), email).catch(throwFormError),
+    async resetPassword(request) {
+      await confirmPasswordReset(createClient(), request).catch(throwFormError);
+      await startSession(createSession, { email: request.email, password: request.newPassword });
+    },
+    signOut: () => discardSession(store.getState().session),
+  };
+}
