@@ -28,6 +28,7 @@ export { default as ChevronUpIcon } from 'lucide-react-native/icons/chevron-up';
 export { default as CircleIcon } from 'lucide-react-native/icons/circle';
 export { default as CircleAlertIcon } from 'lucide-react-native/icons/circle-alert';
 export { default as CircleCheckIcon } from 'lucide-react-native/icons/circle-check';
+export { default as CirclePlusIcon } from 'lucide-react-native/icons/circle-plus';
 export { default as CircleUserIcon } from 'lucide-react-native/icons/circle-user';
 export { default as CircleXIcon } from 'lucide-react-native/icons/circle-x';
 export { default as ClipboardIcon } from 'lucide-react-native/icons/clipboard';
