@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import extensionPlugins from './extensions.config.json';
+
 const APP_ID = 'app.inkfold.notes';
 const BRAND_COLOUR = '#0060CA';
 const MICROPHONE_PERMISSION =
@@ -10,7 +12,8 @@ const config: ExpoConfig = {
   name: 'Inkfold',
   slug: 'inkfold',
   version: '0.1.0',
-  scheme: 'inkfold',
+  // Google's OAuth redirect uses the app id as its scheme.
+  scheme: ['inkfold', APP_ID],
   platforms: ['android', 'ios'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
@@ -27,6 +30,7 @@ const config: ExpoConfig = {
     // Without it, Android delays reminders to save power.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
   },
+  extra: { googleClientIds: { android: process.env.GOOGLE_ANDROID_CLIENT_ID, ios: process.env.GOOGLE_IOS_CLIENT_ID } },
   plugins: [
     'expo-sqlite',
     'expo-localization',
@@ -65,6 +69,7 @@ const config: ExpoConfig = {
         speechRecognitionPermission: 'Inkfold transcribes your voice memos on this device.',
       },
     ],
+    ...Object.entries(extensionPlugins),
   ],
 };
 

@@ -22,6 +22,6 @@ export async function createPreviewAdapters(): Promise<Adapters> {
     exchange: createExchangeStandIns(core),
     widgets: createWidgetStandIns(core),
     privacy: createPrivacyStandIns(),
-    theme: createThemeStandIns(core),
+    theme: createThemeStandIns(),
   };
 }

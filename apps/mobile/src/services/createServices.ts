@@ -28,7 +28,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   await adapters.fileStore.deleteDirectory(TEMPORARY_DIRECTORY).catch(adapters.reportError);
   const core = await createCoreServices(adapters);
   const account = await createAccountService(core);
-  const sync = await createSyncService({ ...core, account });
+  const sync = createSyncService({ ...core, account });
   const media = createMediaService({ ...core, account, sync });
   const reminders = createReminderService(core);
   return {

@@ -21,6 +21,6 @@ export async function createFakeAdapters(options = {}) {
     exchange: createExchangeFakes(core),
     widgets: createWidgetFakes(core),
     privacy: createPrivacyFakes(),
-    theme: createThemeFakes(core),
+    theme: createThemeFakes(),
   };
 }

@@ -6,8 +6,13 @@ import type { Attachment, ChecklistItem, NoteSnapshot, NoteTag, Reminder } from 
 import type { NoteStyle } from './noteStyle';
 
 export const PRIVATE_NOTE_TITLE = 'Private note';
-const EXCERPT_LENGTH = 240;
-const PREVIEW_ITEM_COUNT = 8;
+
+export interface PreviewLimits {
+  excerptLength: number;
+  itemCount: number;
+}
+
+const CARD_LIMITS: PreviewLimits = { excerptLength: 240, itemCount: 8 };
 
 export interface ChecklistPreview {
   /** The first items of the checklist. */
@@ -41,7 +46,7 @@ export interface NotePreview extends PreviewMetadata, NoteStyle, PreviewContent 
  * The only source of a note's content outside the editor: cards, search, the calendar, widgets and
  * notifications all use it, so private content is hidden here and nowhere else.
  */
-export function buildNotePreview(note: NoteSnapshot): NotePreview {
+export function buildNotePreview(note: NoteSnapshot, limits = CARD_LIMITS): NotePreview {
   const {
     id,
     state,
@@ -66,7 +71,7 @@ export function buildNotePreview(note: NoteSnapshot): NotePreview {
     shape,
     pattern,
     isConflictCopy: note.title.endsWith(CONFLICT_COPY_SUFFIX),
-    ...(isPrivate ? buildHiddenContent(note) : buildVisibleContent(note)),
+    ...(isPrivate ? buildHiddenContent(note) : buildVisibleContent(note, limits)),
   };
 }
 
@@ -89,13 +94,13 @@ function buildHiddenContent(note: NoteSnapshot): PreviewContent {
   };
 }
 
-function buildVisibleContent(note: NoteSnapshot): PreviewContent {
+function buildVisibleContent(note: NoteSnapshot, limits: PreviewLimits): PreviewContent {
   const cover = note.attachments.find(({ kind }) => kind === 'image' || kind === 'drawing');
   const recording = note.attachments.find(({ kind }) => kind === 'audio');
   return {
     title: note.title.trim(),
-    excerpt: truncateText(getPlainText(note.body).trim(), EXCERPT_LENGTH).replace(/\n\s*\n/g, '\n'),
-    checklist: note.isChecklist ? buildChecklistPreview(note.checklistItems) : null,
+    excerpt: truncateText(getPlainText(note.body).trim(), limits.excerptLength).replace(/\n\s*\n/g, '\n'),
+    checklist: note.isChecklist ? buildChecklistPreview(note.checklistItems, limits) : null,
     tags: getVisibleTags(note).map(({ name, source }) => ({ name, source })),
     reminders: getScheduledReminders(note),
     cover: cover ? { id: cover.id, fileName: cover.fileName, kind: cover.kind } : null,
@@ -107,12 +112,12 @@ function buildVisibleContent(note: NoteSnapshot): PreviewContent {
 }
 
 /** Blank items, such as the row that Enter just added, do not count towards progress. */
-export function buildChecklistPreview(allItems: ChecklistItem[]): ChecklistPreview {
+export function buildChecklistPreview(allItems: ChecklistItem[], limits = CARD_LIMITS): ChecklistPreview {
   const items = allItems.filter((item) => item.text.trim() !== '');
   return {
     items: items
-      .slice(0, PREVIEW_ITEM_COUNT)
-      .map(({ text, done }) => ({ text: truncateText(text, EXCERPT_LENGTH), done })),
+      .slice(0, limits.itemCount)
+      .map(({ text, done }) => ({ text: truncateText(text, limits.excerptLength), done })),
     doneCount: items.filter((item) => item.done).length,
     totalCount: items.length,
   };

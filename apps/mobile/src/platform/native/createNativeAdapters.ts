@@ -14,7 +14,7 @@ export async function createNativeAdapters(): Promise<Adapters> {
   const core = await createCoreAdapters();
   return {
     ...core,
-    sync: createSyncAdapters(core),
+    sync: createSyncAdapters(),
     media: createMediaAdapters(core),
     reminders: createReminderAdapters(core),
     ai: createAiAdapters(core),
@@ -22,6 +22,6 @@ export async function createNativeAdapters(): Promise<Adapters> {
     exchange: createExchangeAdapters(core),
     widgets: createWidgetAdapters(core),
     privacy: createPrivacyAdapters(),
-    theme: createThemeAdapters(core),
+    theme: createThemeAdapters(),
   };
 }

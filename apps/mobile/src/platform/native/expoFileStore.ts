@@ -2,8 +2,9 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStore } from '../fileStore';
 
-function getFile(path: string): File {
-  return new File(Paths.document, path);
+/** `Paths.join` leaves characters such as "[" unescaped, and Android rejects those in a URI. */
+export function getFile(path: string): File {
+  return new File(Paths.document.uri + path.split('/').map(encodeURIComponent).join('/'));
 }
 
 function getWritableFile(path: string): File {

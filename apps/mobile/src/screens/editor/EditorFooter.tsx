@@ -4,7 +4,6 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { NoteSnapshot } from '../../domain/note/noteSnapshot';
-import { useServices } from '../../hooks/useServices';
 import type { FormatState, RichTextEditorHandle } from '../../platform/richTextEditor';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { AttachmentStrip } from '../media/AttachmentStrip';
@@ -31,16 +30,10 @@ export function EditorFooter({
   isEmbedded,
   onSelectTool,
 }: EditorFooterProps): ReactElement {
-  const { noteOpener } = useServices();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const paddingBottom = isKeyboardVisible || isEmbedded ? 0 : insets.bottom;
-
-  function expandRecorder(recordedNoteId: string): void {
-    if (recordedNoteId === note.id) onSelectTool('record');
-    else noteOpener.openNote(recordedNoteId);
-  }
 
   if (note.state === 'trashed') {
     return (
@@ -56,7 +49,7 @@ export function EditorFooter({
         <View style={isKeyboardVisible && styles.hidden}>
           <AttachmentStrip note={note} isReadOnly={false} />
         </View>
-        <RecordingBar onExpand={expandRecorder} />
+        <RecordingBar onExpand={() => onSelectTool('record')} />
       </View>
       {formatState && (
         <View style={styles.bar}>

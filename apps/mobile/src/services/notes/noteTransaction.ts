@@ -58,7 +58,8 @@ export function createNoteTransaction({
       version: Math.max(note.version, previous?.version ?? 0) + 1,
       updatedAt: origin === 'editor' || origin === 'user' ? clock.now() : note.updatedAt,
     });
-    if (origin !== 'merge') assertNoteWithinLimits(serializedNote, previous);
+    // Refusing a merged or restored note would lose text that was already saved.
+    if (origin !== 'merge' && origin !== 'restore') assertNoteWithinLimits(serializedNote, previous);
     return { ...serializedNote, previous };
   }
 

@@ -61,8 +61,6 @@ export function ChecklistEditor({
         initialNumToRender={INITIAL_ROW_COUNT}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-        // On Android, a clipped input loses its focus.
-        removeClippedSubviews={false}
         style={styles.fill}
         ListFooterComponent={isEditable ? addButton : null}
         renderItem={({ item, index }) => (
