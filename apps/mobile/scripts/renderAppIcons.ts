@@ -3,8 +3,9 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { findChromium } from '../e2e/support/findChromium';
 import { LOGO_COLOURS, LOGO_PATHS } from '../src/components/appLogoArtwork';
-import { DEFAULT_COLOURS, type ColourScheme } from '../src/theme/themeColours';
+import { type ColourScheme, DEFAULT_COLOURS } from '../src/theme/themeColours';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'assets');
 
@@ -59,7 +60,7 @@ const IMAGES = [
 ];
 
 async function renderImages(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
   for (const { name, size, markup } of IMAGES) {
     await page.setViewportSize({ width: size, height: size });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ThemeColours } from '../theme/themeColours';
-import { textVariants, type TextVariant } from '../theme/tokens';
+import { type TextVariant, textVariants } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
 
 /** Body text scales past 200%; titles stop at this size so that a word still fits a line. */

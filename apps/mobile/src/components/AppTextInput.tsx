@@ -1,9 +1,9 @@
-import { useContext, type ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { textVariants } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
-import { TextInputContext, type AppTextInputProps } from './textInputContext';
+import { type AppTextInputProps, TextInputContext } from './textInputContext';
 
 /** An unframed, themed text input that works on a screen and inside an `AppSheet`. */
 export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactElement {
@@ -27,7 +27,5 @@ const useStyles = createThemedStyles(({ colours }) => ({
     padding: 0,
     color: colours.text,
     fontSize: textVariants.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

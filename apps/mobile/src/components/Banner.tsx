@@ -9,9 +9,9 @@ import { AppText } from './AppText';
 import {
   CircleAlertIcon,
   CircleCheckIcon,
+  type IconComponent,
   InfoIcon,
   TriangleAlertIcon,
-  type IconComponent,
 } from './icons';
 
 const TONES = {

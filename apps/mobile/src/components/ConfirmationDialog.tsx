@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import {
   DialogButtons,
-  DialogFrame,
   type DialogButtonsProps,
+  DialogFrame,
   type DialogProps,
 } from './DialogFrame';
 

@@ -6,6 +6,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, shadows, spacing } from '../theme/tokens';
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
+import { DEFAULT_TEXT_INPUT, TextInputContext } from './textInputContext';
 
 export interface DialogProps {
   isOpen: boolean;
@@ -55,7 +56,7 @@ export function DialogFrame({
                 </AppText>
               ) : null}
             </View>
-            {children}
+            <TextInputContext value={DEFAULT_TEXT_INPUT}>{children}</TextInputContext>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EmptyListView } from './EmptyListView';
-import { TriangleAlertIcon, type IconComponent } from './icons';
+import { type IconComponent, TriangleAlertIcon } from './icons';
 
 interface ErrorViewProps {
   message: string;

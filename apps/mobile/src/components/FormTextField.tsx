@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Controller, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import { type Control, Controller, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './TextField';
 

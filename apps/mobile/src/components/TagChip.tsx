@@ -9,14 +9,21 @@ import type { IconComponent } from './icons';
 
 export const TAG_CHIP_TINT_OPACITY = 0.13;
 
-interface TagChipProps {
+export interface TagChipProps {
   label: string;
+  /** Replaces `label` for screen readers, when it is only a number. */
+  accessibleName?: string;
   /** The palette of the note or surface behind the chip. */
   palette: NotePalette;
   icon?: IconComponent;
 }
 
-export function TagChip({ label, palette, icon: Icon }: TagChipProps): ReactElement {
+export function TagChip({
+  label,
+  accessibleName,
+  palette,
+  icon: Icon,
+}: TagChipProps): ReactElement {
   // An opaque background hides the note's pattern behind the small text.
   const backgroundColor = blendColours(palette.fill, palette.foreground, TAG_CHIP_TINT_OPACITY);
   return (
@@ -28,6 +35,7 @@ export function TagChip({ label, palette, icon: Icon }: TagChipProps): ReactElem
       )}
       <AppText
         variant="chip"
+        aria-label={accessibleName}
         numberOfLines={1}
         style={[styles.label, { color: palette.foreground }]}
       >

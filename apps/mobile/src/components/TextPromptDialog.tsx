@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { getUserMessage } from '../domain/userFacingError';
 import { DialogButtons, DialogFrame, type DialogProps } from './DialogFrame';

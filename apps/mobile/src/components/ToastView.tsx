@@ -23,7 +23,7 @@ export function ToastView({
   const { colours } = useAppTheme();
   const styles = useStyles();
   return (
-    <View role="status" aria-live="polite" style={styles.toast}>
+    <View role="status" style={styles.toast}>
       <Icon size={20} color={colours.inverseText} />
       <AppText variant="callout" colour="inverseText" style={styles.message}>
         {message}

@@ -1,7 +1,7 @@
 import type { DynamicPalette } from '../platform/theme/themeAdapters';
 import { blendColours } from './colourMath';
 import { NOTE_PALETTES, type NotePalettes } from './notePalettes';
-import { DEFAULT_COLOURS, type ColourScheme, type ThemeColours } from './themeColours';
+import { type ColourScheme, DEFAULT_COLOURS, type ThemeColours } from './themeColours';
 
 export interface AppTheme {
   scheme: ColourScheme;

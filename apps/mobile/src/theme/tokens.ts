@@ -6,6 +6,7 @@ export const radii = { xs: 6, sm: 10, md: 12, lg: 14, xl: 18, sheet: 22, pill: 9
 
 export const MIN_TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 50;
+export const TAB_BAR_HEIGHT = 56;
 export const MAX_SHEET_WIDTH = 560;
 export const MAX_CONTENT_WIDTH = 680;
 

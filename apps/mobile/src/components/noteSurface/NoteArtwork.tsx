@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, useId, type ReactElement } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
 
@@ -18,6 +18,7 @@ const BLEED = 10;
 
 interface NoteArtworkProps extends NoteStyle, Size {
   isOutlined: boolean;
+  isThumbnail: boolean;
 }
 
 export const NoteArtwork = memo(function NoteArtwork({
@@ -27,6 +28,7 @@ export const NoteArtwork = memo(function NoteArtwork({
   width,
   height,
   isOutlined,
+  isThumbnail,
 }: NoteArtworkProps): ReactElement {
   const { scheme, colours, notePalettes } = useAppTheme();
   const clipId = useId();
@@ -65,20 +67,27 @@ export const NoteArtwork = memo(function NoteArtwork({
               </ClipPath>
             </Defs>
             <G clipPath={`url(#${clipId})`}>
-              <PathLayers layers={buildPatternLayers(pattern, size)} colour={colour} />
+              <PathLayers
+                layers={buildPatternLayers(pattern, size)}
+                colour={colour}
+                opacityScale={isThumbnail ? 2.4 : 1}
+              />
             </G>
           </>
         )}
-        {buildDecoration && <PathLayers layers={buildDecoration(size)} colour={colour} />}
-        {isOutlined && (
-          <Path
-            d={outline}
-            fill="none"
-            stroke={colours.accent}
-            strokeWidth={2.5}
-            strokeLinejoin="round"
+        {isThumbnail && (
+          <PathLayers
+            layers={[{ path: outline, strokeWidth: 1.5, opacity: 0.35 }]}
+            colour={colour}
           />
         )}
+        {isOutlined && (
+          <PathLayers
+            layers={[{ path: outline, paint: 'accent', strokeWidth: isThumbnail ? 4 : 2.5 }]}
+            colour={colour}
+          />
+        )}
+        {buildDecoration && <PathLayers layers={buildDecoration(size)} colour={colour} />}
       </Svg>
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { NoteStyle } from '../../domain/note/noteStyle';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -14,6 +14,8 @@ interface NoteSurfaceProps extends NoteStyle {
   heading?: ReactNode;
   /** Strokes the shape in the accent colour, to mark a selection. */
   isOutlined?: boolean;
+  /** Strengthens the edge and the pattern, for a small sample without text. */
+  isThumbnail?: boolean;
   style?: StyleProp<ViewStyle>;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -25,6 +27,7 @@ export function NoteSurface({
   pattern,
   heading,
   isOutlined = false,
+  isThumbnail = false,
   style,
   contentStyle,
   children,
@@ -40,6 +43,7 @@ export function NoteSurface({
           shape={shape}
           pattern={pattern}
           isOutlined={isOutlined}
+          isThumbnail={isThumbnail}
           {...size}
         />
       ) : (

@@ -10,21 +10,22 @@ import type { LayerPaint, PathLayer } from './pathGeometry';
 interface PathLayersProps {
   layers: PathLayer[];
   colour: NoteColour;
+  opacityScale?: number;
 }
 
-export function PathLayers({ layers, colour }: PathLayersProps): ReactElement[] {
+export function PathLayers({ layers, colour, opacityScale = 1 }: PathLayersProps): ReactElement[] {
   const theme = useAppTheme();
-  return layers.map(({ path, paint = 'foreground', opacity, strokeWidth, dashes }, index) => {
+  return layers.map(({ path, paint = 'foreground', opacity = 1, strokeWidth, dashes }, index) => {
     const paintColour = resolvePaint(paint, colour, theme);
     return strokeWidth === undefined ? (
-      <Path key={index} d={path} fill={paintColour} fillOpacity={opacity} />
+      <Path key={index} d={path} fill={paintColour} fillOpacity={opacity * opacityScale} />
     ) : (
       <Path
         key={index}
         d={path}
         fill="none"
         stroke={paintColour}
-        strokeOpacity={opacity}
+        strokeOpacity={opacity * opacityScale}
         strokeWidth={strokeWidth}
         strokeDasharray={dashes}
         strokeLinecap="round"
@@ -43,6 +44,8 @@ function resolvePaint(
   switch (paint) {
     case 'foreground':
       return foreground;
+    case 'accent':
+      return colours.accent;
     case 'fold':
       return blendColours(fill, foreground, 0.28);
     case 'tape':

@@ -5,8 +5,8 @@ export interface Size {
 
 export type Point = readonly [x: number, y: number];
 
-/** Colour roles that `NoteArtwork` resolves against the note's palette and the theme. */
-export type LayerPaint = 'foreground' | 'fold' | 'tape' | 'gloss' | 'wire' | 'hole';
+/** Colour roles that `PathLayers` resolves against the note's palette and the theme. */
+export type LayerPaint = 'foreground' | 'accent' | 'fold' | 'tape' | 'gloss' | 'wire' | 'hole';
 
 /** One SVG path of a shape or pattern. It is stroked if it has `strokeWidth`, otherwise filled. */
 export interface PathLayer {

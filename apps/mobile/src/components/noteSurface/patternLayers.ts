@@ -3,12 +3,12 @@ import {
   buildRange,
   formatPath,
   getNoise,
-  traceCircle,
-  tracePolyline,
-  transformPoint,
   type PathLayer,
   type Point,
   type Size,
+  traceCircle,
+  tracePolyline,
+  transformPoint,
 } from './pathGeometry';
 
 const LAYER_BUILDERS: Record<NotePattern, (size: Size) => PathLayer[]> = {

@@ -2,13 +2,13 @@ import {
   buildRange,
   formatPath,
   getNoise,
+  type PathLayer,
+  type Point,
+  type Size,
   traceCircle,
   tracePolyline,
   traceRoundedRectangle,
   transformPoint,
-  type PathLayer,
-  type Point,
-  type Size,
 } from './pathGeometry';
 import { CURL_SIZE, FOLD_SIZE, TICKET_STUB_HEIGHT } from './shapeOutlines';
 

@@ -1,5 +1,5 @@
 import type { NoteShape } from '../../domain/note/noteStyle';
-import { traceRoundedRectangle, type PathLayer, type Size } from './pathGeometry';
+import { type PathLayer, type Size, traceRoundedRectangle } from './pathGeometry';
 import {
   decorateFoldedCorner,
   decorateFrostedGlass,

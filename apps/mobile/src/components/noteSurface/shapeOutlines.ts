@@ -1,4 +1,4 @@
-import { buildRange, formatPath, getNoise, traceCorner, type Size } from './pathGeometry';
+import { buildRange, formatPath, getNoise, type Size, traceCorner } from './pathGeometry';
 
 // Every outline runs clockwise from the top left corner.
 

@@ -1,3 +1,4 @@
-export function createThemeFakes(_core) {
+/** Only screens use the theme adapters, and Jest renders none. */
+export function createThemeFakes() {
   return {};
 }
