@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { ApiSchemas } from './apiTypes';
 
-type AuthResponse = ApiSchemas['AuthResponse'];
+export type SessionGrant = ApiSchemas['AuthResponse'];
 
 const SERVER_INFO_TIMEOUT_MS = 8000;
 
@@ -14,15 +14,15 @@ export async function fetchServerInfo(http: AxiosInstance): Promise<ApiSchemas['
 export async function registerAccount(
   http: AxiosInstance,
   request: ApiSchemas['RegisterRequest'],
-): Promise<AuthResponse> {
-  return (await http.post<AuthResponse>('/auth/register', request)).data;
+): Promise<SessionGrant> {
+  return (await http.post<SessionGrant>('/auth/register', request)).data;
 }
 
 export async function createSession(
   http: AxiosInstance,
   request: ApiSchemas['LoginRequest'],
-): Promise<AuthResponse> {
-  return (await http.post<AuthResponse>('/auth/login', request)).data;
+): Promise<SessionGrant> {
+  return (await http.post<SessionGrant>('/auth/login', request)).data;
 }
 
 export async function requestAccessToken(

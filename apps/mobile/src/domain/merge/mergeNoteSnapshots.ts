@@ -4,7 +4,7 @@ import { deriveId } from '../deriveId';
 import { getNoteText, isTextBlank } from '../note/note';
 import { CONFLICT_COPY_SUFFIX, createNoteCopy } from '../note/noteCopy';
 import { MAX_ATTACHMENT_COUNT } from '../note/noteLimits';
-import type { NoteSnapshot } from '../note/noteSnapshot';
+import type { Attachment, NoteSnapshot } from '../note/noteSnapshot';
 import { getTagKey } from '../tag/noteTags';
 import { mergeNoteText } from './mergeNoteText';
 import { mergeCollections, mergeValue } from './threeWayMerge';
@@ -62,7 +62,7 @@ export function mergeNoteSnapshots(
   const excessAttachments = attachments.slice(MAX_ATTACHMENT_COUNT);
   const needsCopy = (text.hasConflict && !isTextBlank(other)) || excessAttachments.length > 0;
   const conflictCopy = needsCopy
-    ? { ...createConflictCopy(other), isPrivate: isEitherPrivate, attachments: excessAttachments }
+    ? { ...createConflictCopy(other, excessAttachments), isPrivate: isEitherPrivate }
     : null;
   return { merged, conflictCopy };
 }
@@ -74,7 +74,7 @@ export function hasContentEdit(base: NoteSnapshot, note: NoteSnapshot): boolean 
   return (
     note.title !== base.title ||
     !isEqual(note.body, base.body) ||
-    note.checklistItems.some((item) => baseItemTexts.get(item.id) !== item.text) ||
+    note.checklistItems.some((item) => (baseItemTexts.get(item.id) ?? '') !== item.text) ||
     note.attachments.some((attachment) => !baseAttachmentIds.has(attachment.id))
   );
 }
@@ -101,8 +101,10 @@ function mergeState(
   return editedSide ? getStateFields(editedSide) : merged;
 }
 
-function createConflictCopy(source: NoteSnapshot): NoteSnapshot {
+/** The id derives from the content, so two devices that copy the same text make one note. */
+function createConflictCopy(source: NoteSnapshot, attachments: Attachment[]): NoteSnapshot {
   const { id, deviceId, version, updatedAt } = source;
-  const copyId = deriveId(id, deviceId, version, updatedAt, JSON.stringify(getNoteText(source)));
-  return createNoteCopy(source, copyId, CONFLICT_COPY_SUFFIX);
+  const content = JSON.stringify([getNoteText(source), attachments]);
+  const copyId = deriveId(id, deviceId, version, updatedAt, content);
+  return { ...createNoteCopy(source, copyId, CONFLICT_COPY_SUFFIX), attachments };
 }

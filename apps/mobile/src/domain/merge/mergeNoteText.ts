@@ -42,6 +42,11 @@ function getContent({ body, isChecklist, checklistItems, conversionId }: NoteTex
   return { body, isChecklist, checklistItems, conversionId };
 }
 
+/** The same conversion on two devices differs only in its random ids. */
+function omitIds({ body, checklistItems }: NoteContent): unknown {
+  return { body, items: checklistItems.map(({ text, done }) => ({ text, done })) };
+}
+
 function mergeContent(
   base: NoteContent,
   preferred: NoteContent,
@@ -52,7 +57,8 @@ function mergeContent(
   if (preferred.conversionId !== base.conversionId || other.conversionId !== base.conversionId) {
     return {
       merged: mergeValue(base, preferred, other),
-      hasConflict: isConflict(base, preferred, other),
+      hasConflict:
+        isConflict(base, preferred, other) && !isEqual(omitIds(preferred), omitIds(other)),
     };
   }
   const items = mergeChecklistItems(

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ApiSchemas } from '../../api/apiTypes';
+import type { SessionGrant } from '../../api/authRequests';
 import type { SessionCredentials } from '../../api/authorizedClient';
 import { createTaskQueue } from '../../domain/taskQueue';
 import type { CoreServices } from '../coreServices';
 
-export type AccountSession = ApiSchemas['AuthResponse'] & SessionCredentials;
+export type AccountSession = SessionGrant & SessionCredentials;
 
 /** A sign-in that waits for consent to upload notes that were synced with another account. */
 export interface AccountSwitch {

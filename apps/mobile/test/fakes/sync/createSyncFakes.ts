@@ -25,7 +25,8 @@ export function createSyncFakes({ networkMonitor }) {
   };
 
   function openSocket(url, listener) {
-    const webSocket = new WebSocket(url);
+    // React Native sends the server's own address as the `Origin` header.
+    const webSocket = new WebSocket(url, { origin: new URL(url.replace(/^ws/, 'http')).origin });
     fakes.webSockets.push(webSocket);
     return wrapWebSocket(webSocket, listener);
   }

@@ -1,0 +1,50 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Banner } from '../../components/Banner';
+import { FormTextField } from '../../components/FormTextField';
+import { SmartphoneIcon, UserXIcon } from '../../components/icons';
+import { accountDeletionSchema } from '../../domain/account/accountForms';
+import { useServices } from '../../hooks/useServices';
+import { AccountForm } from './AccountForm';
+import { CURRENT_PASSWORD_FIELD_PROPS } from './fieldProps';
+import { FormIntroduction } from './FormIntroduction';
+import { IconBadge } from './IconBadge';
+import { useCloseScreen } from './useCloseScreen';
+import { useFormSubmission } from './useFormSubmission';
+
+export function AccountDeletionScreen(): ReactElement {
+  const { account, toasts } = useServices();
+  const closeScreen = useCloseScreen();
+  const form = useForm({
+    resolver: zodResolver(accountDeletionSchema),
+    defaultValues: { password: '' },
+  });
+  const submission = useFormSubmission(form, async ({ password }) => {
+    await account.deleteAccount(password);
+    toasts.showToast({ message: 'Account deleted' });
+    closeScreen();
+  });
+
+  return (
+    <AccountForm submission={submission} submitLabel="Delete account forever" isDestructive>
+      <FormIntroduction
+        picture={<IconBadge icon={UserXIcon} tone="danger" />}
+        title="This can’t be undone"
+        message="Your account, notes and attachments are erased from the server, and every device is signed out."
+      />
+      <Banner
+        icon={SmartphoneIcon}
+        message="Each device keeps its notes and the attachments that it has downloaded."
+      />
+      <FormTextField
+        {...CURRENT_PASSWORD_FIELD_PROPS}
+        control={form.control}
+        name="password"
+        hint="Enter your password to confirm."
+        enterKeyHint="done"
+      />
+    </AccountForm>
+  );
+}

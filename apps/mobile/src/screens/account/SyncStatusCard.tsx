@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppButton } from '../../components/AppButton';
+import { AppText } from '../../components/AppText';
+import {
+  CloudAlertIcon,
+  CloudCheckIcon,
+  CloudOffIcon,
+  DownloadIcon,
+  RefreshCwIcon,
+} from '../../components/icons';
+import { SYNC_STATUS_LABELS, type SyncState, type SyncStatus } from '../../domain/sync/syncStatus';
+import { formatCount } from '../../domain/text';
+import { useServices } from '../../hooks/useServices';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radii, spacing } from '../../theme/tokens';
+import { IconBadge, type IconBadgeProps } from './IconBadge';
+
+const STATUS_BADGES: Record<SyncStatus, IconBadgeProps> = {
+  signedOut: { icon: CloudOffIcon },
+  upToDate: { icon: CloudCheckIcon, tone: 'success' },
+  syncing: { icon: RefreshCwIcon },
+  offline: { icon: CloudOffIcon, tone: 'warning' },
+  error: { icon: CloudAlertIcon, tone: 'danger' },
+  updateRequired: { icon: DownloadIcon, tone: 'warning' },
+};
+
+export function SyncStatusCard(): ReactElement {
+  const { sync } = useServices();
+  const state = useStore(sync.store);
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      <IconBadge {...STATUS_BADGES[state.status]} />
+      <View role="status" aria-live="polite" style={styles.description}>
+        <AppText role="heading" variant="sheetTitle" style={styles.text}>
+          {SYNC_STATUS_LABELS[state.status]}
+        </AppText>
+        {getDetailLines(state).map((line) => (
+          <AppText key={line} variant="callout" colour="secondaryText" style={styles.text}>
+            {line}
+          </AppText>
+        ))}
+      </View>
+      <AppButton
+        label={state.status === 'error' ? 'Retry' : 'Sync now'}
+        variant="secondary"
+        size="small"
+        icon={RefreshCwIcon}
+        isLoading={state.status === 'syncing'}
+        onPress={() => void sync.syncNow()}
+      />
+    </View>
+  );
+}
+
+function getDetailLines({
+  status,
+  errorMessage,
+  pendingOps,
+  rejectedNoteIds,
+}: SyncState): string[] {
+  const pendingLines = pendingOps > 0 ? [`${formatCount(pendingOps, 'change')} waiting`] : [];
+  if (errorMessage !== null) return [errorMessage, ...pendingLines];
+  if (status === 'offline') return [...pendingLines, 'Sync resumes when you’re back online.'];
+  if (status === 'syncing') return pendingOps > 0 ? pendingLines : ['Getting the latest changes.'];
+  return [
+    rejectedNoteIds.length > 0 ? 'Except for the notes below.' : 'All your notes are synced.',
+  ];
+}
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  card: {
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.xl,
+    borderRadius: radii.md,
+    backgroundColor: colours.surface,
+  },
+  description: { alignSelf: 'stretch', gap: spacing.xs },
+  text: { textAlign: 'center' },
+}));
