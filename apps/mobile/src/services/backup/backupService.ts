@@ -1,20 +1,78 @@
-import type { Unsubscribe } from '../../domain/eventEmitter';
-import type { CoreServices } from '../coreServices';
-import type { AccountService } from '../account/accountService';
-import type { MediaService } from '../media/mediaService';
+import type { StoreApi } from 'zustand/vanilla';
 
-export interface BackupService {
-  start(): Unsubscribe;
-  runBackgroundTask(): Promise<void>;
+import type { BackupConfig, BackupSummary } from '../../domain/backup/backupConfig';
+import type { TaskContext } from '../../domain/backup/taskContext';
+import type { NoteRepository } from '../notes/noteRepository';
+import { loadBackupConfigStore } from './backupConfigStore';
+import type { BackupContext, BackupDependencies } from './backupContext';
+import { loadBackupKeys, replaceBackupKeys } from './backupKeys';
+import { type BackupSchedule, createBackupSchedule } from './backupSchedule';
+import { createDriveActions, type DriveActions } from './driveActions';
+import { writeBackupFile } from './fileBackup';
+import { createOperationRunner, type OperationKind, type OperationRunner } from './operationRunner';
+import { createRestoreActions, type RestoreActions } from './restore/restoreActions';
+
+export interface BackupService extends DriveActions, RestoreActions, BackupSchedule {
+  configStore: StoreApi<BackupConfig>;
+  operationStore: OperationRunner['store'];
+  /** Resolves to false if the user cancels, and then keeps the previous passphrase. */
+  setPassphrase(passphrase: string): Promise<boolean>;
+  /** Hands a backup file to the share sheet. Resolves to null if the user cancels. */
+  saveBackupFile(): Promise<BackupSummary | null>;
+  cancelOperation(kind: OperationKind): void;
 }
 
-export interface BackupDependencies extends CoreServices {
-  account: AccountService;
-  media: MediaService;
-}
+const UNLOCK_PROMPT = 'Backups include your private notes';
 
 export async function createBackupService(
-  _dependencies: BackupDependencies,
+  dependencies: BackupDependencies,
 ): Promise<BackupService> {
-  return { start: () => () => undefined, runBackgroundTask: async () => undefined };
+  const { adapters, notes, privacy } = dependencies;
+  const configStore = await loadBackupConfigStore(adapters.settingsStorage);
+  const operations = createOperationRunner(adapters);
+  const context: BackupContext = { ...dependencies, configStore, operations };
+
+  return {
+    ...createDriveActions(context),
+    ...createRestoreActions(context),
+    ...createBackupSchedule(context),
+    configStore,
+    operationStore: operations.store,
+    async setPassphrase(passphrase) {
+      const isSet = await operations.runOperation('passphrase', async (task) => {
+        // Whoever sets the passphrase can restore the private notes on a device of their own.
+        const needsUnlock = await hasPrivateNotes(notes, task);
+        if (needsUnlock && !(await privacy.requestUnlock(UNLOCK_PROMPT))) return false;
+        task.setLabel('Creating your key…');
+        await replaceBackupKeys(adapters, passphrase, task);
+        await configStore.saveChanges({ hasPassphrase: true });
+        return true;
+      });
+      return isSet ?? false;
+    },
+    async saveBackupFile() {
+      const file = await operations.runOperation('fileBackup', async (task) =>
+        writeBackupFile(context, await loadBackupKeys(context), task),
+      );
+      if (!file) return null;
+      await adapters.shareSheet.shareFile(file.uri, 'application/octet-stream');
+      return file.summary;
+    },
+    cancelOperation(kind) {
+      operations.cancelOperation(kind);
+      if (kind === 'driveBackup' || kind === 'scheduledBackup') {
+        configStore
+          .saveChanges({ lastCancelledAt: adapters.clock.now() })
+          .catch(adapters.reportError);
+      }
+    },
+  };
+}
+
+async function hasPrivateNotes(notes: NoteRepository, task: TaskContext): Promise<boolean> {
+  for await (const batch of notes.iterateNotes()) {
+    if (batch.some((note) => note.isPrivate)) return true;
+    await task.reportProgress(0);
+  }
+  return false;
 }
