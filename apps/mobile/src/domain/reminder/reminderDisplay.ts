@@ -1,6 +1,13 @@
+import { formatRelativeDateTime, formatTime, type LocaleSettings } from '../dateFormat';
 import { getPreviewHeading, type NotePreview } from '../note/notePreview';
 import type { Reminder, ReminderRepeat, Timestamp } from '../note/noteSnapshot';
-import { compareTimes, getNextOccurrence, type ReminderOccurrence } from './occurrences';
+import {
+  compareTimes,
+  getNextOccurrence,
+  getNextScheduledTime,
+  type ReminderOccurrence,
+  type ReminderSchedule,
+} from './occurrences';
 
 export interface ReminderTiming {
   reminder: Reminder;
@@ -50,4 +57,36 @@ export function describeOccurrence({ reminder, note }: ReminderOccurrence): stri
   const { sourceText, repeat } = reminder;
   if (sourceText !== null && !getPreviewHeading(note).includes(sourceText)) return sourceText;
   return describeRepeat(repeat) ?? describeNoteContent(note) ?? 'Reminder';
+}
+
+/** "Every Monday at 18:00." */
+export function describeSchedule(
+  { fireAt, repeat }: ReminderSchedule,
+  locale: LocaleSettings,
+): string {
+  const date = new Date(fireAt);
+  const time = formatTime(fireAt, locale);
+  const formatDate = (options: Intl.DateTimeFormatOptions): string =>
+    date.toLocaleDateString(locale.languageTag, options);
+  switch (repeat) {
+    case 'none':
+      return `Once, on ${formatDate({ weekday: 'long', day: 'numeric', month: 'long' })} at ${time}.`;
+    case 'daily':
+      return `Every day at ${time}.`;
+    case 'weekly':
+      return `Every ${formatDate({ weekday: 'long' })} at ${time}.`;
+    case 'monthly': {
+      const exception = date.getDate() > 28 ? ', or on the last day of a shorter month' : '';
+      return `On day ${date.getDate()} of every month at ${time}${exception}.`;
+    }
+  }
+}
+
+export function getConfirmationMessage(
+  schedule: ReminderSchedule,
+  now: Timestamp,
+  locale: LocaleSettings,
+): string {
+  const nextTime = getNextScheduledTime(schedule, now) ?? schedule.fireAt;
+  return `Reminder set: ${formatRelativeDateTime(nextTime, now, locale)}`;
 }

@@ -63,3 +63,11 @@ export function markDone(reminder: Reminder): Reminder {
 export function getSnoozeEnd(now: Timestamp): Timestamp {
   return now + SNOOZE_MINUTES * millisecondsInMinute;
 }
+
+/** Returns the message to show under the time field, or null if `schedule` will fire. */
+export function getScheduleError(
+  { fireAt, repeat }: ReminderSchedule,
+  now: Timestamp,
+): string | null {
+  return repeat === 'none' && fireAt <= now ? 'That time has passed. Choose a later one.' : null;
+}

@@ -8,15 +8,15 @@ export interface NotificationContent {
   body: string;
 }
 
-/** The reminder occurrence that a notification announces. */
+/** The reminder that a notification announces. */
 export interface NotificationTarget {
   noteId: string;
   reminderId: string;
-  fireAt: Timestamp;
 }
 
 export interface ReminderNotification extends NotificationContent, NotificationTarget {
   id: string;
+  fireAt: Timestamp;
 }
 
 export interface NotificationResponse extends NotificationTarget {
@@ -31,9 +31,10 @@ export interface Notifier {
   requestPermission(): Promise<NotificationPermission>;
   /** Returns the ids of the notifications that have not been delivered yet. */
   listScheduledIds(): Promise<string[]>;
+  /** Replaces a pending notification that has the same id. */
   scheduleNotification(notification: ReminderNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
-  /** Delivers a notification without actions at once. Does nothing without permission. */
+  /** Delivers at once, in place of one with the same title. Does nothing without permission. */
   showNotification(content: NotificationContent): Promise<void>;
   /** Reports each response once, including the one that launched the app. */
   subscribeToResponses(listener: (response: NotificationResponse) => void): Unsubscribe;

@@ -4,10 +4,9 @@ import { TagChip } from '../../components/TagChip';
 import { formatRelativeDateTime } from '../../domain/dateFormat';
 import type { Reminder } from '../../domain/note/noteSnapshot';
 import { listReminderTimings } from '../../domain/reminder/reminderDisplay';
-import { useCurrentMinute } from '../../hooks/useCurrentMinute';
-import { useServices } from '../../hooks/useServices';
 import type { NotePalette } from '../../theme/notePalettes';
 import { getReminderIcon } from './reminderIcon';
+import { useReminderClock } from './useReminderClock';
 
 interface ReminderChipProps {
   reminders: Reminder[];
@@ -20,8 +19,7 @@ export function ReminderChip(props: ReminderChipProps): ReactElement | null {
 }
 
 function NextReminderChip({ reminders, palette }: ReminderChipProps): ReactElement | null {
-  const locale = useServices().adapters.deviceInfo.getLocaleSettings();
-  const now = useCurrentMinute();
+  const { now, locale } = useReminderClock();
   const [timing, ...otherTimings] = listReminderTimings(reminders, 'scheduled', now);
   if (!timing) return null;
   const timeLabel = formatRelativeDateTime(timing.time, now, locale);

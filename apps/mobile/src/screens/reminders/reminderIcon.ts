@@ -1,6 +1,7 @@
 import {
   AlarmClockIcon,
   BellIcon,
+  BellRingIcon,
   HistoryIcon,
   type IconComponent,
   RepeatIcon,
@@ -9,6 +10,7 @@ import type { ReminderTiming } from '../../domain/reminder/reminderDisplay';
 
 export function getReminderIcon({ reminder, time, hasFired }: ReminderTiming): IconComponent {
   if (hasFired) return HistoryIcon;
+  if (reminder.status === 'suggested') return BellRingIcon;
   if (time === reminder.snoozedUntil) return AlarmClockIcon;
   return reminder.repeat === 'none' ? BellIcon : RepeatIcon;
 }

@@ -1,28 +1,27 @@
-import { selectNotesWithReminders } from '../../database/reminders/calendarQueries';
-import type { Unsubscribe } from '../../domain/eventEmitter';
-import {
-  expandOccurrences,
-  type ReminderOccurrence,
-  type TimeRange,
-} from '../../domain/reminder/occurrences';
+import { combineSubscriptions } from '../../domain/eventEmitter';
 import type { CoreServices } from '../coreServices';
+import { createNotificationScheduler, type NotificationScheduler } from './notificationScheduler';
+import { startResponseHandling } from './notificationResponses';
+import { createReminderActions, type ReminderActions } from './reminderActions';
+import { createReminderDetector, type ReminderDetector } from './reminderDetector';
+import { createReminderQueries, type ReminderQueries } from './reminderQueries';
 
-export interface ReminderService {
-  /** Returns the earliest `limit` occurrences in time order, with repeats expanded. */
-  listOccurrences(range: TimeRange, limit?: number): Promise<ReminderOccurrence[]>;
-  start(): Unsubscribe;
+export interface ReminderService
+  extends ReminderQueries, ReminderActions, ReminderDetector, NotificationScheduler {
   runBackgroundTask(): Promise<void>;
 }
 
-export function createReminderService({ database }: CoreServices): ReminderService {
+export function createReminderService(core: CoreServices): ReminderService {
+  const queries = createReminderQueries(core.database);
+  const detector = createReminderDetector(core);
+  const scheduler = createNotificationScheduler(core, queries);
   return {
-    async listOccurrences(range, limit) {
-      const notes = await database.read((connection) =>
-        selectNotesWithReminders(connection, range),
-      );
-      return expandOccurrences(notes, range, limit);
-    },
-    start: () => () => undefined,
-    runBackgroundTask: async () => undefined,
+    ...queries,
+    ...createReminderActions(core),
+    ...detector,
+    ...scheduler,
+    start: () =>
+      combineSubscriptions([detector.start(), scheduler.start(), startResponseHandling(core)]),
+    runBackgroundTask: scheduler.reconcileNotifications,
   };
 }

@@ -1,5 +1,5 @@
 import { createFakeNotifier } from '../../../dev/standIns/reminders/fakeNotifier';
 
-export function createReminderFakes() {
-  return { notifier: createFakeNotifier() };
+export function createReminderFakes({ linkOpener }) {
+  return { notifier: createFakeNotifier(), openExactAlarmSettings: linkOpener.openAppSettings };
 }

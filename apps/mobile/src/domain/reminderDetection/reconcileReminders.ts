@@ -1,0 +1,137 @@
+import { deriveId } from '../deriveId';
+import { getContentText } from '../note/note';
+import type { NoteSnapshot, NoteText, Reminder } from '../note/noteSnapshot';
+import { getNextOccurrence, type ReminderSchedule } from '../reminder/occurrences';
+import { detectPhrasesInText, type TimePhrase } from './detectPhrases';
+import type { PhraseChange } from './phraseChanges';
+import type { DetectionOptions } from './timeExpression';
+
+export interface ReconciliationOptions extends DetectionOptions {
+  /** The status of a new reminder. */
+  status: 'suggested' | 'scheduled';
+}
+
+/** Bounds the upcoming reminders that a pasted timetable or log can add to one note. */
+export const MAX_DETECTED_REMINDER_COUNT = 50;
+
+export function getDetectionText(note: NoteText): string {
+  return `${note.title}\n${getContentText(note)}`;
+}
+
+/** Returns the reminders of `note`, which holds the edited text, after the edit's `changes`. */
+export function reconcileReminders(
+  note: NoteSnapshot,
+  changes: PhraseChange[],
+  options: ReconciliationOptions,
+): Reminder[] {
+  const noteText = getDetectionText(note);
+  let { reminders } = note;
+
+  function replaceReminders(replacedReminders: Reminder[], replacements: Reminder[]): void {
+    reminders = [
+      ...reminders.filter((reminder) => !replacedReminders.includes(reminder)),
+      ...replacements,
+    ];
+  }
+
+  function findReminders(phrase: TimePhrase | null): Reminder[] {
+    return reminders.filter(
+      ({ sourceText }) => sourceText?.toLowerCase() === (phrase?.sourceText.toLowerCase() ?? ''),
+    );
+  }
+
+  /** Finds an accepted reminder whose time words were deleted in one save and retyped in a later one. */
+  function findDetachedReminders({ subjectKey }: TimePhrase): Reminder[] {
+    return reminders.filter(
+      (reminder) =>
+        reminder.sourceText !== null &&
+        isUpcoming(reminder, options) &&
+        !noteText.includes(reminder.sourceText) &&
+        detectPhrasesInText(reminder.sourceText, options)[0]?.subjectKey === subjectKey,
+    );
+  }
+
+  function addReminder(sourceText: string, schedule: ReminderSchedule): void {
+    let id = deriveId(note.id, sourceText);
+    // A reminder keeps its id when its text is edited, and one phrase can make several reminders.
+    while (reminders.some((reminder) => reminder.id === id)) id = deriveId(id);
+    const { status } = options;
+    replaceReminders(
+      [],
+      [
+        {
+          id,
+          ...schedule,
+          source: 'ai',
+          status,
+          sourceText,
+          isUserEdited: false,
+          snoozedUntil: null,
+        },
+      ],
+    );
+  }
+
+  function resolvePhrase({ sourceText, schedules }: TimePhrase, ownReminders: Reminder[]): void {
+    const movableReminders = ownReminders.filter(({ status }) => status !== 'dismissed');
+    for (const schedule of schedules) {
+      const dismissedReminder = ownReminders.find(
+        ({ status, fireAt }) => status === 'dismissed' && fireAt === schedule.fireAt,
+      );
+      const reminder = dismissedReminder ?? movableReminders.shift();
+      if (reminder)
+        replaceReminders(
+          [reminder],
+          [{ ...reminder, ...schedule, sourceText, snoozedUntil: null }],
+        );
+      else addReminder(sourceText, schedule);
+    }
+    removeUnconfirmedReminders(movableReminders);
+  }
+
+  function removeUnconfirmedReminders(candidates: Reminder[]): void {
+    replaceReminders(
+      candidates.filter(({ isUserEdited, status }) => !isUserEdited && status !== 'dismissed'),
+      [],
+    );
+  }
+
+  for (const { previous, next, needsResolution } of changes) {
+    const ownReminders = findReminders(previous);
+    const isDuplicate = findReminders(next).some((reminder) => !ownReminders.includes(reminder));
+    if (!next || isDuplicate) {
+      removeUnconfirmedReminders(ownReminders);
+    } else if (!needsResolution) {
+      reminders = reminders.map((reminder) =>
+        ownReminders.includes(reminder) ? { ...reminder, sourceText: next.sourceText } : reminder,
+      );
+    } else if (ownReminders.length > 0) {
+      resolvePhrase(next, ownReminders);
+    } else if (
+      next.schedules.length > 0 &&
+      countDetectedReminders(reminders, options) < MAX_DETECTED_REMINDER_COUNT
+    ) {
+      resolvePhrase(next, findDetachedReminders(next));
+    }
+  }
+  return reminders;
+}
+
+/** Adds a suggestion for every phrase of `note` that has no reminder yet. */
+export function scanReminders(note: NoteSnapshot, options: DetectionOptions): Reminder[] {
+  const changes = detectPhrasesInText(getDetectionText(note), options).map((next) => ({
+    previous: null,
+    next,
+    needsResolution: true,
+  }));
+  return reconcileReminders(note, changes, { ...options, status: 'suggested' });
+}
+
+function isUpcoming(reminder: Reminder, { now }: DetectionOptions): boolean {
+  return reminder.status !== 'dismissed' && getNextOccurrence(reminder, now) !== null;
+}
+
+function countDetectedReminders(reminders: Reminder[], options: DetectionOptions): number {
+  return reminders.filter((reminder) => reminder.source === 'ai' && isUpcoming(reminder, options))
+    .length;
+}

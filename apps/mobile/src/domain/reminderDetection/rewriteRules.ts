@@ -1,0 +1,143 @@
+import {
+  buildPattern,
+  CLOCK_HOUR,
+  DAY_NAME,
+  FULL_WEEKDAY,
+  MONTH,
+  ORDINAL_SUFFIX,
+  TIME_PREPOSITION,
+  WEEKDAY,
+} from './timeVocabulary';
+
+export interface RewriteRule {
+  pattern: RegExp;
+  /** Receives the capture groups; a group that did not match is an empty string. */
+  getReplacement(...groups: string[]): string;
+}
+
+const TIME_PREFIX = `${TIME_PREPOSITION}|${DAY_NAME}`;
+const MILITARY_HOUR = String.raw`[01]\d|2[0-3]`;
+
+/** Rules run in order, and each sees the output of the previous one. */
+export const SPELLING_RULES: Record<string, RewriteRule> = {
+  linkOrEmailAddress: {
+    pattern: /(?:https?:\/\/|www\.)\S+|\b[\w.+-]{1,64}@[a-z][\w-]*\.[a-z.]+/i,
+    getReplacement: () => 'link',
+  },
+  typographicDash: { pattern: /[‐-―]/, getReplacement: () => '-' },
+  typographicApostrophe: { pattern: /[‘’]/, getReplacement: () => "'" },
+  redundantWhiteSpace: { pattern: /\s{2,}|[^\S ]/, getReplacement: () => ' ' },
+  atSign: { pattern: / ?[@~] ?(?=\d|noon|midnight)/i, getReplacement: () => ' at ' },
+  tomorrow: {
+    pattern: /\b(?:tmrw?|tmw|tmrow?|tomo|tomm?orr?ow?|2morr?ow?|2mrw)\b/i,
+    getReplacement: () => 'tomorrow',
+  },
+  tonight: { pattern: /\b(?:tonite|2nite|2night)\b/i, getReplacement: () => 'tonight' },
+  today: { pattern: /\b(?:2day|tdy)\b/i, getReplacement: () => 'today' },
+  next: { pattern: /\bnxt\b/i, getReplacement: () => 'next' },
+  week: { pattern: /(?<![a-z])wk(s?)\b/i, getReplacement: (plural) => `week${plural}` },
+  wednesday: { pattern: /\bweds\b/i, getReplacement: () => 'Wed' },
+  abbreviationFullStop: {
+    pattern: buildPattern`\b(${WEEKDAY}|${MONTH})\.(?=,? ?\w)`,
+    getReplacement: (name) => name,
+  },
+  spacedMeridiem: {
+    pattern: /(?<![a-z'])([ap])(?: ?\. ?| )m\b(?: ?\.)?/i,
+    getReplacement: (letter) => `${letter}m`,
+  },
+  oClock: { pattern: /(?<![a-z])o ?'? ?clock\b/i, getReplacement: () => 'oclock' },
+  approximation: {
+    pattern: /\bat (?:about|around|approx\w*\.?|roughly|exactly)/i,
+    getReplacement: () => 'at',
+  },
+  endOfPeriod: {
+    pattern: /\b(?:eo([wm])|end of (?:the |this )?(week))\b/i,
+    getReplacement: (letter) => (letter.toLowerCase() === 'm' ? 'end of month' : 'Friday'),
+  },
+};
+
+export const NOTATION_RULES: Record<string, RewriteRule> = {
+  /** "7ish" */
+  approximateHour: {
+    pattern: /(?:\bat )?\b(\d{1,2}(?:[:.]\d\d)?|noon) ?-?ish\b/i,
+    getReplacement: (time) => `at ${time}`,
+  },
+  /** "at 9p" */
+  singleLetterMeridiem: {
+    pattern: buildPattern`\b(${TIME_PREFIX} ${CLOCK_HOUR}|${CLOCK_HOUR}:\d\d)([ap])\b(?! each| per)`,
+    getReplacement: (time, letter) => `${time}${letter}m`,
+  },
+  /** "15:00 pm" */
+  redundantMeridiem: {
+    pattern: /\b((?:1[3-9]|2[0-3])[:.]\d\d) ?pm\b/i,
+    getReplacement: (time) => time,
+  },
+  /** "12 noon" */
+  redundantTwelve: {
+    pattern: /\b12(?:[:.]00)? ?(?:oclock )?(noon|midday|midnight)\b/i,
+    getReplacement: (name) => name,
+  },
+  /** "at 7 30" */
+  spaceBeforeMinutes: {
+    pattern: buildPattern`\b(at ${CLOCK_HOUR}) ([0-5]\d)(?= ?[ap]m\b|$|[.,?!]| ${DAY_NAME})`,
+    getReplacement: (hour, minute) => `${hour}:${minute}`,
+  },
+  /** "at 0900", "Friday 1430". The minutes are a multiple of five, unlike those of most years. */
+  militaryTime: {
+    pattern: buildPattern`\b(${DAY_NAME},? (?:at )?|at (?=0|\d{4} (?:on )?${DAY_NAME})|(?=\d{4} ?hrs\b)|at (?=\d{4} hours))(${MILITARY_HOUR})([0-5][05])(?: ?h(?:ou)?rs)?\b`,
+    getReplacement: (prefix, hour, minute) => `${prefix}${hour}:${minute}`,
+  },
+  /** "at 18h30" */
+  continentalTime: {
+    pattern: buildPattern`\b((?:at|${DAY_NAME}|${MONTH}) (?:[7-9]|${MILITARY_HOUR}))h([0-5]\d)?\b`,
+    getReplacement: (hour, minute) => `${hour}:${minute || '00'}`,
+  },
+  /** Without "at", chrono-node reads the hour of "14 Jan 18.45" or "Jan 14, 10-11am" as a year. */
+  timeAfterMonthDate: {
+    pattern: buildPattern`(\d${ORDINAL_SUFFIX}? (?:of )?${MONTH}|\b${MONTH} \d\d?${ORDINAL_SUFFIX}?)(?:,| -)? (?=\d\d?(?:[:.]\d\d|(?: ?(?:-|to) ?[\d:.]+)? ?[ap]m)\b)`,
+    getReplacement: (date) => `${date} at `,
+  },
+  /** "March the 3rd" */
+  articleInDate: {
+    pattern: buildPattern`\b(${MONTH}) the (?=\d)`,
+    getReplacement: (month) => `${month} `,
+  },
+  /** "next week on Tuesday" */
+  weekBeforeWeekday: {
+    pattern: buildPattern`\b((?:next|this|last) week),? (?:on )?(${WEEKDAY})\b`,
+    getReplacement: (week, weekday) => `${weekday} ${week}`,
+  },
+  /** "this coming Friday" */
+  comingWeekday: {
+    pattern: buildPattern`\b(?:this |the )?(?:up)?coming (?=${WEEKDAY}\b)`,
+    getReplacement: () => 'this ',
+  },
+  /** "Mondays" */
+  pluralWeekday: {
+    pattern: buildPattern`\b(?:on |every )?(${FULL_WEEKDAY})s\b`,
+    getReplacement: (weekday) => `every ${weekday}`,
+  },
+  everyWorkingDay: {
+    pattern: /\b(?:every (?:week|work|working )day|(?:on )?weekdays)\b/i,
+    getReplacement: () => 'every Monday, Tuesday, Wednesday, Thursday, Friday',
+  },
+  /** "an hour and a half" */
+  hourAndAHalf: {
+    pattern: /\b(an|\d) (?:hours? and a half|and a half hours)\b/i,
+    getReplacement: (count) => `${Number(count) || 1}.5 hours`,
+  },
+  /** "tomorrow pm" */
+  abbreviatedDayPart: {
+    pattern: buildPattern`\b(${DAY_NAME}) (am|morn|pm|arvo|eve|nite)\b(?! i\b)`,
+    getReplacement: (day, part) => `${day} ${DAY_PART_ABBREVIATIONS[part.toLowerCase()]}`,
+  },
+};
+
+const DAY_PART_ABBREVIATIONS: Record<string, string> = {
+  am: 'morning',
+  morn: 'morning',
+  pm: 'afternoon',
+  arvo: 'afternoon',
+  eve: 'evening',
+  nite: 'night',
+};

@@ -1,0 +1,66 @@
+import { buildPattern, MONTH, ORDINAL_SUFFIX, WEEKDAY } from './timeVocabulary';
+
+export interface Sentence {
+  text: string;
+  /** The line above, such as "Friday:", that gives a day to the times listed under it. */
+  dayHeading: string | null;
+}
+
+/** Longer runs without punctuation are data, not prose, and would make a save slow. */
+const MAX_SENTENCE_LENGTH = 1000;
+const MAX_HEADING_DISTANCE = 12;
+
+const SENTENCE_END = /[.!?]+\s+(?=["“(]?[A-Za-z])/g;
+const ABBREVIATION = buildPattern`(?:\b(?:mrs?|ms|dr|prof|st|appt|approx|vs|e\.g|i\.e|[ap] ?|mon|tues?|wed|thu|thurs?|fri|jan|feb|aug|sept?|oct|nov|dec))$`;
+const MERIDIEM_END = /[ap] ?\. ?m ?$/i;
+const DAY_START = buildPattern`^(?:${WEEKDAY}|${MONTH}|[ecmp][sd]?t)\b`;
+const CALENDAR_DATE = String.raw`(?:(?:${MONTH}) \d\d?(?:${ORDINAL_SUFFIX})?|\d\d?(?:${ORDINAL_SUFFIX})? (?:${MONTH}))(?:,? \d{4})?|\d{1,4}[/.-]\d\d?[/.-]\d{1,4}`;
+const DAY_HEADING = buildPattern`^(?:\w+ for |date: )?(?:today|tomorrow|yesterday|(?:next |last )?${WEEKDAY}|(?:${WEEKDAY},? )?${CALENDAR_DATE})(?:(?:['’]s)? (?:plans?|schedule|agenda))?:?$`;
+
+/** Returns each distinct sentence of `text` that `otherText` lacks. */
+export function findChangedSentences(text: string, otherText: string): Sentence[] {
+  const lines = text.split('\n');
+  const otherLines = otherText.split('\n');
+  const lineSet = new Set(lines);
+  const otherLineSet = new Set(otherLines);
+  const knownSentences = new Set(
+    otherLines.filter((line) => !lineSet.has(line)).flatMap(splitSentences),
+  );
+  const sentences: Sentence[] = [];
+  lines.forEach((line, lineIndex) => {
+    if (otherLineSet.has(line)) return;
+    const dayHeading = findDayHeading(lines, lineIndex);
+    for (const sentenceText of splitSentences(line)) {
+      if (!knownSentences.has(sentenceText)) sentences.push({ text: sentenceText, dayHeading });
+      knownSentences.add(sentenceText);
+    }
+  });
+  return sentences;
+}
+
+function splitSentences(line: string): string[] {
+  const startIndexes = [...line.matchAll(SENTENCE_END)].flatMap(({ 0: separator, index }) => {
+    const nextIndex = index + separator.length;
+    const textBefore = line.slice(Math.max(0, index - 10), index);
+    return isAbbreviation(textBefore, line.slice(nextIndex, nextIndex + 12)) ? [] : [nextIndex];
+  });
+  return [0, ...startIndexes]
+    .map((startIndex, index) => line.slice(startIndex, startIndexes[index]).trim())
+    .filter((sentence) => sentence !== '' && sentence.length <= MAX_SENTENCE_LENGTH);
+}
+
+/** The full stop of "p.m." also ends the sentence if a capitalised word other than a day follows. */
+function isAbbreviation(textBefore: string, textAfter: string): boolean {
+  if (MERIDIEM_END.test(textBefore)) return /^[a-z(]/.test(textAfter) || DAY_START.test(textAfter);
+  return ABBREVIATION.test(textBefore);
+}
+
+/** A heading applies until the next blank line. */
+function findDayHeading(lines: string[], lineIndex: number): string | null {
+  const nearestBoundary = lines
+    .slice(Math.max(0, lineIndex - MAX_HEADING_DISTANCE), lineIndex)
+    .map((line) => line.trim())
+    .reverse()
+    .find((line) => line === '' || DAY_HEADING.test(line));
+  return nearestBoundary || null;
+}
