@@ -1,6 +1,22 @@
 import type { CoreAdapters } from '../../../src/platform/coreAdapters';
 import type { WidgetAdapters } from '../../../src/platform/widgets/widgetAdapters';
+import { homeScreenStore, updateHomeScreen } from './previewHomeScreen';
 
 export function createWidgetStandIns(_core: CoreAdapters): WidgetAdapters {
-  return {};
+  return {
+    host: {
+      futureDayCount: 0,
+      maxRowCount: 30,
+      listWidgets: async () => homeScreenStore.getState().widgets,
+      async drawWidget({ widgetId }, [{ data }]) {
+        updateHomeScreen((widgets) =>
+          widgets.map((widget) => (widget.widgetId === widgetId ? { ...widget, data } : widget)),
+        );
+      },
+      async requestWidget(type) {
+        updateHomeScreen((widgets) => [...widgets, { widgetId: widgets.length + 1, type }]);
+        return true;
+      },
+    },
+  };
 }

@@ -1,6 +1,8 @@
 import type { CoreAdapters } from '../../coreAdapters';
 import type { WidgetAdapters } from '../../widgets/widgetAdapters';
+import { androidWidgetHost } from './androidWidgetHost';
+import { iosWidgetHost } from './iosWidgetHost';
 
-export function createWidgetAdapters(_core: CoreAdapters): WidgetAdapters {
-  return {};
+export function createWidgetAdapters({ deviceInfo }: CoreAdapters): WidgetAdapters {
+  return { host: deviceInfo.platform === 'ios' ? iosWidgetHost : androidWidgetHost };
 }

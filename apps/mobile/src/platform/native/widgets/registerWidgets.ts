@@ -1,3 +1,0 @@
-import type { AppEnvironment } from '../../../AppProviders';
-
-export function registerWidgets(_environment: AppEnvironment): void {}
