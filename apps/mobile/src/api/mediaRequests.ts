@@ -46,6 +46,7 @@ async function sendTransfer(
   { client, mediaId, path, signal, onProgress }: MediaRequest,
   send: (request: TransferRequest) => Promise<number>,
 ): Promise<number> {
+  onProgress(0);
   const response = await client.sendAuthorized(async ({ serverUrl, headers }) => {
     try {
       const url = `${serverUrl}/media/${mediaId}`;

@@ -23,9 +23,7 @@ export function useAttachmentUri(
         previous?.path === path && previous.uri === uri ? previous : { path, uri },
       );
     }
-    const unsubscribe = media.transfers.store.subscribe((state, previous) => {
-      if (state.revision !== previous.revision) checkFile().catch(adapters.reportError);
-    });
+    const unsubscribe = media.transfers.subscribe(() => checkFile().catch(adapters.reportError));
     checkFile().catch(adapters.reportError);
     return () => {
       isCurrent = false;

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from '../note/noteLimits';
 import type { Attachment, NoteSnapshot, Timestamp } from '../note/noteSnapshot';
-import { formatByteCount } from '../quantityFormat';
+import { formatByteCount, formatDuration } from '../quantityFormat';
 import { getFileType } from './fileTypes';
 
 export const ATTACHMENT_COUNT_LIMIT_TEXT = `A note can have up to ${MAX_ATTACHMENT_COUNT} attachments.`;
@@ -57,4 +57,28 @@ export function replaceAttachment(
     entry.id === replacedId ? attachment : entry,
   );
   return insertAttachment({ ...note, attachments }, attachment);
+}
+
+export interface SkippedFile {
+  fileName: string;
+  reason: string;
+}
+
+/** Returns one message per reason, which names every file that it applies to. */
+export function describeSkippedFiles(files: SkippedFile[]): string[] {
+  return [...new Set(files.map(({ reason }) => reason))].map((reason) => {
+    const names = files
+      .filter((file) => file.reason === reason)
+      .map((file) => `“${file.fileName}”`);
+    return `${names.join(', ')} ${names.length === 1 ? 'wasn’t' : 'weren’t'} attached. ${reason}`;
+  });
+}
+
+/** "PDF · 1.4 MB", or "24:10 · 5.5 MB" for audio and video. */
+export function describeAttachment({ fileName, sizeBytes, durationMs }: Attachment): string {
+  const detail =
+    durationMs === null
+      ? getFileExtension(fileName).slice(1).toUpperCase()
+      : formatDuration(durationMs);
+  return [detail, formatByteCount(sizeBytes)].filter(Boolean).join(' · ');
 }

@@ -3,9 +3,11 @@ import {
   ATTACHMENT_SIZE_LIMIT_TEXT,
   buildDatedFileName,
   createAttachment,
+  describeSkippedFiles,
   hasMaxAttachments,
   insertAttachment,
   replaceAttachment,
+  type SkippedFile,
 } from '../../domain/media/attachment';
 import { getAttachmentFiles } from '../../domain/media/mediaFile';
 import { getAttachmentPath, getStrokesPath } from '../../domain/note/mediaPaths';
@@ -20,7 +22,7 @@ const WRITE_FAILURE_TEXT = 'Check that this device has free space, then try agai
 
 export interface AttachResult {
   attachments: Attachment[];
-  /** One message for each file that was left out, with its name and the reason. */
+  /** Messages that name the files that were left out, and the reason. */
   skippedMessages: string[];
 }
 
@@ -67,7 +69,8 @@ export function createAttachmentActions({ notes, adapters }: CoreServices): Atta
 
   return {
     async attachFiles(noteId, files) {
-      const result: AttachResult = { attachments: [], skippedMessages: [] };
+      const attachments: Attachment[] = [];
+      const skippedFiles: SkippedFile[] = [];
       for (const { uri, fileName, mime, sizeBytes } of files) {
         const draft = createAttachment({
           id: generateId(),
@@ -82,13 +85,12 @@ export function createAttachmentActions({ notes, adapters }: CoreServices): Atta
           }
           const attachment = await copyIntoStorage(uri, draft);
           await notes.editNote(noteId, (note) => insertAttachment(note, attachment));
-          result.attachments.push(attachment);
+          attachments.push(attachment);
         } catch (error) {
-          const reason = await rollBackSave(draft, error);
-          result.skippedMessages.push(`“${fileName}” wasn’t attached. ${reason}`);
+          skippedFiles.push({ fileName, reason: await rollBackSave(draft, error) });
         }
       }
-      return result;
+      return { attachments, skippedMessages: describeSkippedFiles(skippedFiles) };
     },
 
     async saveDrawing(noteId, { pngUri, strokesJson, replacedAttachmentId }) {

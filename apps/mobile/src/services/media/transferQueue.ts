@@ -2,7 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { selectMediaFiles, selectPendingMediaIds } from '../../database/media/mediaQueries';
 import { createCoalescedTask } from '../../domain/coalescedTask';
-import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
+import {
+  combineSubscriptions,
+  createEventEmitter,
+  type Unsubscribe,
+} from '../../domain/eventEmitter';
 import { hasMediaChange } from '../../domain/media/mediaFile';
 import {
   type Connectivity,
@@ -18,8 +22,6 @@ export interface TransferQueueState {
   connectivity: Connectivity;
   /** From 0 to 1, by media id, for the running transfers. */
   progressById: Record<string, number>;
-  /** Raised whenever a file's stored status or failure message may have changed. */
-  revision: number;
 }
 
 /** Uploads and downloads files, newest first, independently of the sync of notes. */
@@ -27,6 +29,8 @@ export interface TransferQueue {
   store: StoreApi<TransferQueueState>;
   /** By media id, for the files whose latest attempt failed. */
   failureMessages: ReadonlyMap<string, string>;
+  /** Calls `listener` whenever a file's stored status or failure message may have changed. */
+  subscribe(listener: () => void): Unsubscribe;
   /** Transfers one file ahead of the queue, or joins its running transfer. */
   runTransfer(mediaId: string): Promise<void>;
   /** Reads the pending files again, and starts on them without waiting for a retry delay. */
@@ -39,8 +43,8 @@ export function createTransferQueue(dependencies: TransferDependencies): Transfe
   const store = createStore<TransferQueueState>(() => ({
     connectivity: account.isSignedIn() ? 'unmetered' : 'signedOut',
     progressById: {},
-    revision: 0,
   }));
+  const statusChanges = createEventEmitter<void>();
   const runningTransfers = new Map<string, { result: Promise<void>; abort(): void }>();
   const failureMessages = new Map<string, string>();
   /** The next file is the last element. */
@@ -61,7 +65,8 @@ export function createTransferQueue(dependencies: TransferDependencies): Transfe
       ...pendingIds.filter((id) => failureMessages.has(id)),
       ...pendingIds.filter((id) => !failureMessages.has(id)),
     ].filter((id) => !runningTransfers.has(id));
-    store.setState(({ revision }) => ({ connectivity, revision: revision + 1 }));
+    store.setState({ connectivity });
+    statusChanges.emit();
     startQueuedTransfers();
     await abortObsoleteTransfers(connectivity);
   });
@@ -111,7 +116,6 @@ export function createTransferQueue(dependencies: TransferDependencies): Transfe
       if (!isRunning) return;
       store.setState((state) => ({ progressById: { ...state.progressById, [mediaId]: progress } }));
     }
-    setProgress(0);
     try {
       await transferFile(dependencies, { mediaId, signal, onProgress: setProgress });
       failureMessages.delete(mediaId);
@@ -123,10 +127,9 @@ export function createTransferQueue(dependencies: TransferDependencies): Transfe
     } finally {
       isRunning = false;
       runningTransfers.delete(mediaId);
-      store.setState(({ progressById: { [mediaId]: _progress, ...progressById }, revision }) => ({
-        progressById,
-        revision: revision + 1,
-      }));
+      const { [mediaId]: _progress, ...progressById } = store.getState().progressById;
+      store.setState({ progressById });
+      statusChanges.emit();
       startQueuedTransfers();
     }
   }
@@ -153,6 +156,7 @@ export function createTransferQueue(dependencies: TransferDependencies): Transfe
   return {
     store,
     failureMessages,
+    subscribe: statusChanges.subscribe,
     runTransfer,
     restartQueue,
     start() {

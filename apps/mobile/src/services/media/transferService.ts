@@ -28,7 +28,7 @@ export interface TransferList {
   unlistedCount: number;
 }
 
-export interface TransferService extends Pick<TransferQueue, 'store' | 'start'> {
+export interface TransferService extends Pick<TransferQueue, 'store' | 'subscribe' | 'start'> {
   /** Downloads the attachment, and a drawing's strokes, unless they are on this device. */
   ensureDownloaded(attachment: Attachment): Promise<void>;
   /** Resolves once both this device and the server have the attachment, even a `failed` one. */
@@ -74,6 +74,7 @@ export function createTransferService(
 
   return {
     store: queue.store,
+    subscribe: queue.subscribe,
     start: queue.start,
     async ensureDownloaded(attachment) {
       for (const { id, path } of getAttachmentFiles(attachment)) {
