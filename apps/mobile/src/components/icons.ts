@@ -121,11 +121,13 @@ export { default as SmartphoneIcon } from 'lucide-react-native/icons/smartphone'
 export { default as SparklesIcon } from 'lucide-react-native/icons/sparkles';
 export { default as SquareIcon } from 'lucide-react-native/icons/square';
 export { default as SquareCheckIcon } from 'lucide-react-native/icons/square-check';
+export { default as SquarePenIcon } from 'lucide-react-native/icons/square-pen';
 export { default as SunIcon } from 'lucide-react-native/icons/sun';
 export { default as SunMoonIcon } from 'lucide-react-native/icons/sun-moon';
 export { default as TabletIcon } from 'lucide-react-native/icons/tablet';
 export { default as TagIcon } from 'lucide-react-native/icons/tag';
 export { default as TagsIcon } from 'lucide-react-native/icons/tags';
+export { default as TextAlignStartIcon } from 'lucide-react-native/icons/text-align-start';
 export { default as TextCursorInputIcon } from 'lucide-react-native/icons/text-cursor-input';
 export { default as TextQuoteIcon } from 'lucide-react-native/icons/text-quote';
 export { default as TrashIcon } from 'lucide-react-native/icons/trash';
