@@ -30,7 +30,12 @@ const config: ExpoConfig = {
     // Without it, Android delays reminders to save power.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
   },
-  extra: { googleClientIds: { android: process.env.GOOGLE_ANDROID_CLIENT_ID, ios: process.env.GOOGLE_IOS_CLIENT_ID } },
+  extra: {
+    googleClientIds: {
+      android: process.env.GOOGLE_ANDROID_CLIENT_ID,
+      ios: process.env.GOOGLE_IOS_CLIENT_ID,
+    },
+  },
   plugins: [
     'expo-sqlite',
     'expo-localization',

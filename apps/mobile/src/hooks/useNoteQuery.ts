@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { createCoalescedTask } from '../domain/coalescedTask';
+import type { Unsubscribe } from '../domain/eventEmitter';
 import { useServices } from './useServices';
 
 export interface NoteQueryResult<Data> {
@@ -13,10 +14,12 @@ export interface NoteQueryResult<Data> {
 /**
  * Runs `loadData`, and runs it again after every change to a note. Memoize `loadData`. A screen
  * passes `useIsFocused()` as `isEnabled`, so that it does no work while another screen covers it.
+ * `subscribe` replaces note changes as the reason to load again.
  */
 export function useNoteQuery<Data>(
   loadData: () => Promise<Data>,
   isEnabled = true,
+  subscribe?: (listener: () => void) => Unsubscribe,
 ): NoteQueryResult<Data> {
   const { notes, adapters } = useServices();
   const [state, setState] = useState<{ data: Data | undefined; hasFailed: boolean }>({
@@ -38,12 +41,12 @@ export function useNoteQuery<Data>(
       }
     });
     void refreshData();
-    const unsubscribe = notes.subscribe(() => void refreshData());
+    const unsubscribe = (subscribe ?? notes.subscribe)(() => void refreshData());
     return () => {
       isCurrent = false;
       unsubscribe();
     };
-  }, [loadData, isEnabled, reloadCount, notes, adapters]);
+  }, [loadData, isEnabled, subscribe, reloadCount, notes, adapters]);
 
   const reload = useCallback(() => setReloadCount((count) => count + 1), []);
   return { ...state, reload };

@@ -37,7 +37,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     sync,
     media,
     reminders,
-    editor: createEditorService(core),
+    editor: createEditorService({ ...core, media }),
     ai: createAiService({ ...core, account, media }),
     backup: await createBackupService({ ...core, account, media }),
     exchange: createExchangeService({ ...core, media }),

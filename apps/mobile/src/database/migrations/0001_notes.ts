@@ -6,6 +6,7 @@ CREATE TABLE notes (
   id TEXT NOT NULL UNIQUE,
   state TEXT NOT NULL,
   is_pinned INTEGER NOT NULL,
+  is_private INTEGER NOT NULL,
   has_reminder INTEGER NOT NULL,
   colour_index INTEGER NOT NULL,
   title_sort_key TEXT NOT NULL,

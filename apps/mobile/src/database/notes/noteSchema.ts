@@ -9,6 +9,7 @@ export const notesTable = sqliteTable('notes', {
   id: text('id').notNull(),
   state: text('state').$type<NoteState>().notNull(),
   isPinned: integer('is_pinned', { mode: 'boolean' }).notNull(),
+  isPrivate: integer('is_private', { mode: 'boolean' }).notNull(),
   hasReminder: integer('has_reminder', { mode: 'boolean' }).notNull(),
   colourIndex: integer('colour_index').notNull(),
   titleSortKey: text('title_sort_key').notNull(),

@@ -53,6 +53,7 @@ async function upsertListRows(
       set: {
         state: getExcludedValue(notesTable.state),
         isPinned: getExcludedValue(notesTable.isPinned),
+        isPrivate: getExcludedValue(notesTable.isPrivate),
         hasReminder: getExcludedValue(notesTable.hasReminder),
         colourIndex: getExcludedValue(notesTable.colourIndex),
         titleSortKey: getExcludedValue(notesTable.titleSortKey),
@@ -70,11 +71,12 @@ async function upsertListRows(
 }
 
 function buildListRow(preview: NotePreview): typeof notesTable.$inferInsert {
-  const { id, state, isPinned, createdAt, updatedAt, trashedAt } = preview;
+  const { id, state, isPinned, isPrivate, createdAt, updatedAt, trashedAt } = preview;
   return {
     id,
     state,
     isPinned,
+    isPrivate,
     createdAt,
     updatedAt,
     trashedAt,

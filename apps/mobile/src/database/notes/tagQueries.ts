@@ -14,7 +14,7 @@ export interface TagSummary {
   activeNoteCount: number;
 }
 
-/** Returns the tags of notes outside the trash, most used first. */
+/** Returns the tags of notes that are neither trashed nor private, most used first. */
 export function selectTags(connection: Connection): Promise<TagSummary[]> {
   const noteCount = sql<number>`count(*)`;
   return connection
@@ -28,7 +28,7 @@ export function selectTags(connection: Connection): Promise<TagSummary[]> {
     .from(noteTagsTable)
     .innerJoin(tagsTable, eq(tagsTable.id, noteTagsTable.tagId))
     .innerJoin(notesTable, eq(notesTable.rowId, noteTagsTable.noteRowId))
-    .where(sql`${notesTable.state} != 'trashed'`)
+    .where(sql`${notesTable.state} != 'trashed' AND NOT ${notesTable.isPrivate}`)
     .groupBy(noteTagsTable.tagId)
     .orderBy(desc(noteCount), asc(tagsTable.key));
 }

@@ -99,7 +99,10 @@ function buildVisibleContent(note: NoteSnapshot, limits: PreviewLimits): Preview
   const recording = note.attachments.find(({ kind }) => kind === 'audio');
   return {
     title: note.title.trim(),
-    excerpt: truncateText(getPlainText(note.body).trim(), limits.excerptLength).replace(/\n\s*\n/g, '\n'),
+    excerpt: truncateText(getPlainText(note.body).trim(), limits.excerptLength).replace(
+      /\n\s*\n/g,
+      '\n',
+    ),
     checklist: note.isChecklist ? buildChecklistPreview(note.checklistItems, limits) : null,
     tags: getVisibleTags(note).map(({ name, source }) => ({ name, source })),
     reminders: getScheduledReminders(note),
@@ -112,7 +115,10 @@ function buildVisibleContent(note: NoteSnapshot, limits: PreviewLimits): Preview
 }
 
 /** Blank items, such as the row that Enter just added, do not count towards progress. */
-export function buildChecklistPreview(allItems: ChecklistItem[], limits = CARD_LIMITS): ChecklistPreview {
+export function buildChecklistPreview(
+  allItems: ChecklistItem[],
+  limits = CARD_LIMITS,
+): ChecklistPreview {
   const items = allItems.filter((item) => item.text.trim() !== '');
   return {
     items: items

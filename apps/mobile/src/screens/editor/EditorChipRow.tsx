@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '../../components/AppPressable';
 import { LockIcon, SparklesIcon } from '../../components/icons';
@@ -27,7 +27,11 @@ export function EditorChipRow({ note, onOpenSheet }: EditorChipRowProps): ReactE
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      {note.isPrivate && <TagChip label="Private" icon={LockIcon} palette={palette} />}
+      {note.isPrivate && (
+        <View style={styles.chip}>
+          <TagChip label="Private" icon={LockIcon} palette={palette} />
+        </View>
+      )}
       <EditorReminderChip note={note} onPress={() => onOpenSheet('reminder')} />
       {getVisibleTags(note).map((tag) => (
         <AppPressable

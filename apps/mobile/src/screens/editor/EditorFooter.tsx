@@ -18,7 +18,6 @@ interface EditorFooterProps {
   editorRef: RefObject<RichTextEditorHandle | null>;
   /** Null while the user is not editing the body. */
   formatState: FormatState | null;
-  isEmbedded: boolean;
   onSelectTool(tool: EditorTool): void;
 }
 
@@ -27,13 +26,12 @@ export function EditorFooter({
   note,
   editorRef,
   formatState,
-  isEmbedded,
   onSelectTool,
 }: EditorFooterProps): ReactElement {
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const paddingBottom = isKeyboardVisible || isEmbedded ? 0 : insets.bottom;
+  const paddingBottom = isKeyboardVisible ? 0 : insets.bottom;
 
   if (note.state === 'trashed') {
     return (

@@ -7,6 +7,7 @@ import { useActionRunner } from '../../hooks/useActionRunner';
 import { useServices } from '../../hooks/useServices';
 import type { FormatState, RichTextEditorHandle } from '../../platform/richTextEditor';
 import type { EditorSession } from '../../services/editor/editorSession';
+import { HeaderToggle } from './HeaderToggle';
 
 interface EditorHeaderButtonsProps {
   session: EditorSession;
@@ -23,7 +24,7 @@ export function EditorHeaderButtons({
 }: EditorHeaderButtonsProps): ReactElement {
   const { notes, adapters } = useServices();
   const runAction = useActionRunner();
-  const { id: noteId, isPinned } = useStore(session.store, (state) => state.note);
+  const { id: noteId, isPinned, colour } = useStore(session.store, (state) => state.note);
   const isChecklist = useStore(session.store, (state) => state.draft.isChecklist);
 
   function togglePin(): void {
@@ -37,29 +38,30 @@ export function EditorHeaderButtons({
         <>
           <IconButton
             icon={Undo2Icon}
-            label="Undo"
+            label="Undo typing"
             disabled={!formatState.canUndo}
             onPress={() => editorRef.current?.runCommand('undo')}
           />
           <IconButton
             icon={Redo2Icon}
-            label="Redo"
+            label="Redo typing"
             disabled={!formatState.canRedo}
             onPress={() => editorRef.current?.runCommand('redo')}
           />
         </>
       )}
-      <IconButton
+      <HeaderToggle
         icon={PinIcon}
         label={isPinned ? 'Unpin' : 'Pin'}
-        variant={isPinned ? 'tinted' : 'plain'}
+        isActive={isPinned}
+        noteColour={colour}
         onPress={togglePin}
       />
-      <IconButton
+      <HeaderToggle
         icon={ListChecksIcon}
         label="Checklist"
-        variant={isChecklist ? 'tinted' : 'plain'}
-        aria-selected={isChecklist}
+        isActive={isChecklist}
+        noteColour={colour}
         onPress={onToggleChecklist}
       />
     </>

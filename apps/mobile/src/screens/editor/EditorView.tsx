@@ -30,11 +30,7 @@ interface EditorViewProps extends EditorNavigationProps {
   session: EditorSession;
 }
 
-export function EditorView({
-  session,
-  isEmbedded = false,
-  onClose,
-}: EditorViewProps): ReactElement {
+export function EditorView({ session, isEmbedded, onClose }: EditorViewProps): ReactElement {
   const navigation = useNavigation();
   const runAction = useActionRunner();
   const note = useStore(session.store, (state) => state.note);
@@ -123,7 +119,6 @@ export function EditorView({
           note={note}
           editorRef={editorRef}
           formatState={bodyFormatState}
-          isEmbedded={isEmbedded}
           onSelectTool={selectTool}
         />
       </KeyboardAvoidingView>

@@ -58,12 +58,11 @@ export function TitleInput({
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: EDITOR_TEXT_INSET },
+  container: { paddingTop: spacing.xs, paddingHorizontal: EDITOR_TEXT_INSET },
   input: {
     ...textVariants.noteTitle,
     minHeight: MIN_TOUCH_TARGET,
-    maxHeight: textVariants.noteTitle.lineHeight * MAX_VISIBLE_LINE_COUNT + spacing.sm,
-    paddingVertical: spacing.xs,
+    maxHeight: textVariants.noteTitle.lineHeight * MAX_VISIBLE_LINE_COUNT,
   },
   error: { marginBottom: spacing.sm },
 });

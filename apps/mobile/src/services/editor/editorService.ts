@@ -1,5 +1,7 @@
 import { createBlankNote, isNoteEmpty } from '../../domain/note/note';
+import type { NoteSnapshot } from '../../domain/note/noteSnapshot';
 import type { CoreServices } from '../coreServices';
+import type { MediaService } from '../media/mediaService';
 import { createEditorSession, type EditorSession } from './editorSession';
 
 export interface EditorService {
@@ -13,18 +15,24 @@ interface SessionEntry {
   session: EditorSession;
   /** A tablet can show one note in its pane and in a pushed screen. */
   viewCount: number;
-  isNew: boolean;
+  /** Null for a new note. */
+  openedNote: NoteSnapshot | null;
 }
 
-export function createEditorService(core: CoreServices): EditorService {
-  const { notes, noteActions, noteOpener, toasts, adapters } = core;
+export function createEditorService(
+  dependencies: CoreServices & { media: MediaService },
+): EditorService {
+  const { notes, noteActions, noteOpener, media, toasts, adapters } = dependencies;
   const entries = new Map<string, SessionEntry>();
 
-  async function discardIfEmpty(noteId: string, isNew: boolean): Promise<void> {
+  async function discardIfEmpty(noteId: string, openedNote: NoteSnapshot | null): Promise<void> {
+    // Another device may still be writing a note that arrived empty.
+    if (openedNote && isNoteEmpty(openedNote)) return;
+    if (media.recorder.store.getState().recording?.noteId === noteId) return;
     const note = await notes.getNote(noteId);
     if (!note || note.state === 'trashed' || !isNoteEmpty(note)) return;
     // An older note goes to the trash, because its history can still hold text.
-    await (isNew
+    await (openedNote === null
       ? noteActions.deleteForever([noteId])
       : noteActions.moveNotes([noteId], 'trashed'));
     toasts.showToast({ message: 'Empty note discarded', tone: 'info' });
@@ -41,9 +49,9 @@ export function createEditorService(core: CoreServices): EditorService {
       if (!storedNote && !isNew) return null;
       const session = createEditorSession(
         storedNote ?? createBlankNote(noteId, adapters.clock.now()),
-        core,
+        dependencies,
       );
-      entries.set(noteId, { session, viewCount: 1, isNew: !storedNote });
+      entries.set(noteId, { session, viewCount: 1, openedNote: storedNote });
       return session;
     },
     async closeSession(session) {
@@ -64,7 +72,7 @@ export function createEditorService(core: CoreServices): EditorService {
       }
       entries.delete(noteId);
       session.dispose();
-      await discardIfEmpty(noteId, entry.isNew);
+      await discardIfEmpty(noteId, entry.openedNote);
     },
   };
 }

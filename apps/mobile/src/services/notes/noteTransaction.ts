@@ -59,7 +59,8 @@ export function createNoteTransaction({
       updatedAt: origin === 'editor' || origin === 'user' ? clock.now() : note.updatedAt,
     });
     // Refusing a merged or restored note would lose text that was already saved.
-    if (origin !== 'merge' && origin !== 'restore') assertNoteWithinLimits(serializedNote, previous);
+    if (origin !== 'merge' && origin !== 'restore')
+      assertNoteWithinLimits(serializedNote, previous);
     return { ...serializedNote, previous };
   }
 

@@ -30,7 +30,7 @@ export function ChecklistEditor({
   palette,
 }: ChecklistEditorProps): ReactElement {
   const items = useStore(session.store, (state) => state.draft.checklistItems);
-  const { actions, focusRequest } = useChecklistActions(session);
+  const { actions, focusRequest, selectedItemId } = useChecklistActions(session);
   const { doneCount, totalCount } = buildChecklistPreview(items);
 
   const addButton = (
@@ -70,6 +70,7 @@ export function ChecklistEditor({
             palette={palette}
             isEditable={isEditable}
             focusRequest={focusRequest?.itemId === item.id ? focusRequest : null}
+            isSelected={item.id === selectedItemId}
             actions={actions}
           />
         )}

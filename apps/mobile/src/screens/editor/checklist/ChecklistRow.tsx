@@ -16,6 +16,7 @@ interface ChecklistRowProps {
   index: number;
   palette: NotePalette;
   isEditable: boolean;
+  isSelected: boolean;
   /** Null unless the request is for this item. */
   focusRequest: FocusRequest | null;
   actions: ChecklistActions;
@@ -31,6 +32,7 @@ export const ChecklistRow = memo(function ChecklistRow({
   index,
   palette,
   isEditable,
+  isSelected,
   focusRequest,
   actions,
 }: ChecklistRowProps): ReactElement {
@@ -82,22 +84,26 @@ export const ChecklistRow = memo(function ChecklistRow({
         scrollEnabled={false}
         readOnly={!isEditable}
         value={item.text}
+        selection={focusRequest?.selection}
         style={[
           styles.input,
           item.done && { color: palette.foreground, textDecorationLine: 'line-through' },
         ]}
         onChangeText={(text) => actions.changeText(item, text)}
+        onFocus={() => actions.selectItem(item)}
         onKeyPress={handleKeyPress}
       />
       {isEditable && (
         <View style={styles.buttons}>
-          <IconButton
-            icon={XIcon}
-            iconSize={17}
-            iconColour={palette.foreground}
-            label={`Delete ${itemName}`}
-            onPress={() => actions.deleteItem(item)}
-          />
+          {isSelected && (
+            <IconButton
+              icon={XIcon}
+              iconSize={17}
+              iconColour={palette.foreground}
+              label={`Delete ${itemName}`}
+              onPress={() => actions.deleteItem(item)}
+            />
+          )}
           <IconButton
             icon={GripVerticalIcon}
             iconSize={18}

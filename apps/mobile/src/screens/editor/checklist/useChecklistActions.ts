@@ -13,6 +13,7 @@ import type { EditorSession } from '../../../services/editor/editorSession';
 
 export interface ChecklistActions {
   addItem(): void;
+  selectItem(item: ChecklistItem): void;
   changeText(item: ChecklistItem, text: string): void;
   toggleDone(item: ChecklistItem): void;
   /** Backspace in an empty item: removes it and moves the caret to the previous item. */
@@ -21,17 +22,21 @@ export interface ChecklistActions {
   reorderItem(fromIndex: number, toIndex: number): void;
 }
 
-/** A new object for each request, so that the same item can be focused twice in a row. */
+/** Cleared as soon as the item has the focus. */
 export interface FocusRequest {
-  itemId: string | undefined;
+  itemId: string;
+  selection: { start: number; end: number };
 }
 
 export function useChecklistActions(session: EditorSession): {
   actions: ChecklistActions;
   focusRequest: FocusRequest | null;
+  /** The item that last had the focus. */
+  selectedItemId: string | null;
 } {
   const { notes, toasts, adapters } = useServices();
   const [focusRequest, setFocusRequest] = useState<FocusRequest | null>(null);
+  const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
 
   const actions = useMemo((): ChecklistActions => {
     const { generateId, haptics } = adapters;
@@ -40,7 +45,13 @@ export function useChecklistActions(session: EditorSession): {
       getItems().findIndex(({ id }) => id === item.id);
     const setItems = (checklistItems: ChecklistItem[]): void =>
       session.updateDraft({ checklistItems });
-    const focusItem = (index: number): void => setFocusRequest({ itemId: getItems()[index]?.id });
+
+    function focusItem(index: number, caretPosition: 'start' | 'end' = 'end'): void {
+      const item = getItems()[index];
+      if (!item) return;
+      const offset = caretPosition === 'start' ? 0 : item.text.length;
+      setFocusRequest({ itemId: item.id, selection: { start: offset, end: offset } });
+    }
 
     /** Edits the stored note, because the editor may have closed before Undo is pressed. */
     async function restoreItem({ text, done }: ChecklistItem, index: number): Promise<void> {
@@ -61,11 +72,16 @@ export function useChecklistActions(session: EditorSession): {
         setItems(insertItems(getItems(), itemCount, [{ text: '', done: false }], generateId));
         focusItem(itemCount);
       },
+      selectItem(item) {
+        setSelectedItemId(item.id);
+        setFocusRequest(null);
+      },
       changeText(item, text) {
         const previousCount = getItems().length;
         setItems(setItemText(getItems(), item.id, text, generateId));
         const addedCount = getItems().length - previousCount;
-        if (addedCount > 0) focusItem(getIndex(item) + addedCount);
+        const isEnterKey = text.length === item.text.length + 1;
+        if (addedCount > 0) focusItem(getIndex(item) + addedCount, isEnterKey ? 'start' : 'end');
       },
       toggleDone(item) {
         haptics.playSelection();
@@ -85,5 +101,5 @@ export function useChecklistActions(session: EditorSession): {
     };
   }, [session, notes, toasts, adapters]);
 
-  return { actions, focusRequest };
+  return { actions, focusRequest, selectedItemId };
 }

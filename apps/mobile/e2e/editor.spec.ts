@@ -1,0 +1,127 @@
+import { expect, test } from './support/fixtures';
+
+test('acceptance 2: a new note autosaves its title and bold text', async ({ app, page }) => {
+  await app.pressButton('New note');
+  await app.titleInput.fill('Lecture notes');
+  await app.typeBody('Plain and ');
+  await app.pressButton('Bold');
+  await expect(app.bodyEditor).toBeFocused();
+  await page.keyboard.type('important');
+  await app.closeEditor();
+
+  await app.launch();
+  await app.getText('Lecture notes').click();
+
+  await expect(app.bodyEditor.locator('strong')).toHaveText('important');
+});
+
+test('keeps text that looks like code as text', async ({ app }) => {
+  const text = 'It\'s "quoted" `${ticks}` C:\\new </script><img src=x onerror=alert(1)> $& \u2028';
+  const note = await app.addAndOpenNote({ title: 'Symbols', text });
+
+  await app.typeBody('!');
+  await app.closeEditor();
+
+  const { body } = await app.getStoredNote(note.id);
+  expect(body.content[0].content[0].text).toBe(`${text}!`);
+});
+
+test('applies headings, lists and links from the format bar', async ({ app, page }) => {
+  await app.addAndOpenNote({ title: 'Formats' });
+  await app.typeBody('Steps');
+  await app.pressButton('Heading 2');
+  await expect(app.bodyEditor).toBeFocused();
+  await page.keyboard.type('\nRead ');
+  await app.pressButton('Numbered list');
+  await app.pressButton('Link');
+  await page.getByLabel('Address').fill('example.com');
+  await app.pressButton('Save');
+
+  await expect(app.bodyEditor.locator('h2')).toHaveText('Steps');
+  await expect(app.bodyEditor.locator('ol a')).toHaveAttribute('href', 'https://example.com');
+});
+
+test('undoes and redoes typing', async ({ app }) => {
+  await app.addAndOpenNote({ title: 'Undo' });
+  await app.typeBody('x');
+
+  await app.pressButton('Undo typing');
+  await expect(app.bodyEditor).toHaveText('');
+  await app.pressButton('Redo typing');
+  await expect(app.bodyEditor).toHaveText('x');
+});
+
+test('keeps the text of a pasted table and quotation editable', async ({ app }) => {
+  await app.addAndOpenNote({ title: 'Paste' });
+  await app.bodyEditor.evaluate((element) => {
+    const clipboardData = new DataTransfer();
+    clipboardData.setData(
+      'text/html',
+      '<table><tr><td>Rent</td></tr></table><blockquote><h5>Due</h5></blockquote>',
+    );
+    element.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true }));
+  });
+  await app.closeEditor();
+
+  await app.getText('Paste').click();
+
+  await expect(app.bodyEditor).toHaveText('RentDue');
+});
+
+test('never saves over a body that the editor cannot load', async ({ app }) => {
+  const body = {
+    type: 'doc',
+    content: [{ type: 'table', content: [{ type: 'text', text: 'Rent' }] }],
+  };
+  const note = await app.addAndOpenNote({ title: 'Budget', body });
+
+  await app.titleInput.fill('Budget 2027');
+  await app.closeEditor();
+
+  expect(await app.getStoredNote(note.id)).toMatchObject({ title: 'Budget 2027', body });
+});
+
+test('shows a restored version in the open editor', async ({ app, page }) => {
+  await app.addAndOpenNote({ title: 'Draft', text: 'First wording' });
+  await app.bodyEditor.fill('Second wording');
+
+  await app.selectMenuItem('Note options', 'History');
+  await page.getByRole('button', { name: 'Before your edit' }).click();
+  await app.pressButton('Restore');
+
+  await expect(app.bodyEditor).toHaveText('First wording');
+});
+
+test('opens a private note only after the unlock', async ({ app, page }) => {
+  await app.addAndOpenNote({ title: 'Diary', text: 'A quiet week' });
+  await app.selectMenuItem('Note options', 'Make private');
+  await app.pressButton('Make private');
+  await app.closeEditor();
+  await app.setSwitch('unlockFails');
+
+  await app.getText('Private note').click();
+  await expect(app.getText('This note is private')).toBeVisible();
+  expect(await page.content()).not.toMatch(/Diary|quiet/);
+
+  await app.setSwitch('unlockFails', false);
+  await app.pressButton('Unlock');
+  await expect(app.bodyEditor).toHaveText('A quiet week');
+});
+
+test('keeps the notes of a database that failed to open', async ({ app, page }) => {
+  await app.addNotes([{ title: 'Survivor' }]);
+  await app.setSwitch('databaseUnavailable');
+  await page.reload();
+  await expect(app.getText('Couldn’t open your notes')).toBeVisible();
+
+  await page.evaluate(() => sessionStorage.clear());
+  await app.pressButton('Retry');
+
+  await expect(app.getText('Survivor')).toBeVisible();
+});
+
+test('shows the recovery screen after a render error', async ({ app }) => {
+  await app.addNotes([{ title: 'Corrupt', colour: 'not a colour' }]);
+
+  await expect(app.getText('Something went wrong')).toBeVisible();
+});

@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildNote } from '../../../test/support/builders';
+import { moveItem, setItemText } from './checklistItems';
+
+const items = buildNote({ items: ['eggs', 'flour'] }).checklistItems;
+
+it('splits an item at a typed line break', () => {
+  const result = setItemText(items, items[0].id, 'eg\ngs', randomUUID);
+  expect(result.map((item) => item.text)).toEqual(['eg', 'gs', 'flour']);
+});
+
+it('reads the boxes of pasted lines', () => {
+  const result = setItemText(items, items[1].id, '- [x] tea\r\n- [ ] jam', randomUUID);
+  expect(result.slice(1)).toMatchObject([
+    { text: 'tea', done: true },
+    { text: 'jam', done: false },
+  ]);
+});
+
+it('renumbers items after a move', () => {
+  expect(moveItem(items, 1, 0)).toMatchObject([
+    { text: 'flour', order: 0 },
+    { text: 'eggs', order: 1 },
+  ]);
+});

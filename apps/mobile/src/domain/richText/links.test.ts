@@ -1,0 +1,16 @@
+import { parseLinkUrl } from './links';
+
+it.each([
+  [' example.com/a?b=1 ', 'https://example.com/a?b=1'],
+  ['http://example.com', 'http://example.com'],
+  ['ada@example.com', 'mailto:ada@example.com'],
+])('reads %j as %j', (input, expectedUrl) => {
+  expect(parseLinkUrl(input)).toBe(expectedUrl);
+});
+
+it.each(['', 'two words', 'javascript:alert(document.title)', 'file:///etc/hosts'])(
+  'refuses %j',
+  (input) => {
+    expect(() => parseLinkUrl(input)).toThrow('Enter a web or email address');
+  },
+);

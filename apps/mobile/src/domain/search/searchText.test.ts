@@ -1,0 +1,19 @@
+import { composeText, normalizeSearchText, splitByMatches } from './searchText';
+
+it('marks a match in the original spelling', () => {
+  expect(splitByMatches('Le Café 🎉 noir', ['cafe', 'noir'])).toEqual([
+    { text: 'Le ', isMatch: false },
+    { text: 'Café', isMatch: true },
+    { text: ' 🎉 ', isMatch: false },
+    { text: 'noir', isMatch: true },
+  ]);
+});
+
+it('keeps the length of every character, which snippets and highlights rely on', () => {
+  const characters = Array.from({ length: 0x20000 }, (_, codePoint) =>
+    String.fromCodePoint(codePoint),
+  );
+  expect(
+    characters.filter((text) => normalizeSearchText(text).length !== composeText(text).length),
+  ).toEqual([]);
+});

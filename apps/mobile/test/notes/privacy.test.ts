@@ -1,0 +1,63 @@
+import { addPrivateNoteWithConflictCopy, PRIVATE_TEXT } from '../support/privateNotes';
+import { createTestDevice } from '../support/testDevice';
+
+let device;
+let note;
+
+function leaveAppFor(durationMs) {
+  device.adapters.appLifecycle.setState('background');
+  device.adapters.clock.advanceTime(durationMs);
+  device.adapters.appLifecycle.setState('foreground');
+}
+
+const isCovered = () => device.privacy.store.getState().suspendedAt !== null;
+
+beforeEach(async () => {
+  device = await createTestDevice();
+  ({ note } = await addPrivateNoteWithConflictCopy(device, { tagNames: [PRIVATE_TEXT] }));
+  device.privacy.start();
+});
+
+it('makes a private duplicate of a private note', async () => {
+  const copyId = await device.noteActions.duplicateNote(note);
+  expect(await device.notes.getNote(copyId)).toMatchObject({ isPrivate: true });
+});
+
+it('lists no tag that only private notes have', async () => {
+  expect(await device.tags.listTags()).toEqual([]);
+});
+
+it('keeps a note locked when the prompt is refused', async () => {
+  device.adapters.privacy.unlockResult = 'refused';
+  await device.privacy.unlockNote(note.id);
+  expect(device.privacy.store.getState().unlockedNoteIds).toEqual([]);
+});
+
+it('explains that a screen lock is required', async () => {
+  device.adapters.privacy.unlockResult = 'noScreenLock';
+  await expect(device.privacy.unlockNote(note.id)).rejects.toThrow('screen lock');
+});
+
+it('covers an open private note as soon as the app is left', async () => {
+  await device.privacy.unlockNote(note.id);
+  device.adapters.appLifecycle.setState('background');
+  expect(isCovered()).toBe(true);
+});
+
+it('removes the cover after a short absence', async () => {
+  await device.privacy.unlockNote(note.id);
+  leaveAppFor(5000);
+  expect(isCovered()).toBe(false);
+});
+
+it('keeps the cover after a long absence, even if a short one follows', async () => {
+  await device.privacy.unlockNote(note.id);
+  leaveAppFor(60_000);
+  leaveAppFor(1000);
+  expect(isCovered()).toBe(true);
+});
+
+it('shows no cover when no private note is open', () => {
+  leaveAppFor(60_000);
+  expect(isCovered()).toBe(false);
+});
