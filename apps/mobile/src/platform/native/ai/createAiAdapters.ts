@@ -1,6 +1,18 @@
-import type { CoreAdapters } from '../../coreAdapters';
-import type { AiAdapters } from '../../ai/aiAdapters';
+import { fetch } from 'expo/fetch';
 
-export function createAiAdapters(_core: CoreAdapters): AiAdapters {
-  return {};
+import type { AiAdapters } from '../../ai/aiAdapters';
+import type { CoreAdapters } from '../../coreAdapters';
+import { appleTextModel } from './appleTextModel';
+import { geminiNanoTextModel } from './geminiNanoTextModel';
+import { encodeImage, systemTextRecognizer } from './imageReaders';
+import { createSystemSpeechRecognizer } from './systemSpeechRecognizer';
+
+export function createAiAdapters({ deviceInfo: { platform } }: CoreAdapters): AiAdapters {
+  return {
+    textModel: platform === 'ios' ? appleTextModel : geminiNanoTextModel,
+    speechRecognizer: createSystemSpeechRecognizer(platform),
+    textRecognizer: systemTextRecognizer,
+    encodeImage,
+    fetchStream: fetch,
+  };
 }

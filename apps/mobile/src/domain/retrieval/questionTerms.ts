@@ -1,0 +1,114 @@
+import { stemmer } from 'stemmer';
+
+import { extractContentWords, extractWords, isUnspacedScript } from '../ai/words';
+import { GENERIC_WORDS, REQUEST_WORDS, SYNONYM_GROUPS } from './questionVocabulary';
+
+export interface WordForm {
+  stem: string;
+  /** The start that the word's inflected forms share, which is what the index is searched for. */
+  prefix: string;
+  /** 1 for the question's own word, and less for a synonym. */
+  weight: number;
+}
+
+export interface QuestionTerm {
+  forms: WordForm[];
+  weight: number;
+  isGeneric: boolean;
+}
+
+const MAX_TERM_COUNT = 12;
+const GENERIC_TERM_WEIGHT = 0.3;
+const PROPER_NOUN_WEIGHT = 2;
+const SYNONYM_WEIGHT = 0.7;
+/** A word this long also matches longer words, which covers compounds and other languages' endings. */
+const MIN_OPEN_PREFIX_LENGTH = 6;
+const CAPITALIZED_WORD_IN_SENTENCE = /[\p{Ll},] \p{Lu}\p{Ll}+/gu;
+const BACK_REFERENCE = /^(?:and|also)\b|\b(?:it|its|that|they|them|their|he|him|his|she|her)\b/i;
+const RECENCY_PHRASE =
+  /\b(?:recent|recently|lately|latest|last notes?|(?:write|wrote) (?:today|yesterday|this week))\b/i;
+const WORD_CHARACTER = /[\p{L}\p{N}]/u;
+const WORD_REMAINDER = /^[\p{L}\p{N}\p{M}]*/u;
+const MAX_SUFFIX_LENGTH = 12;
+
+/** Returns the words of `question` that are worth searching for, the most telling first. */
+export function parseQuestionTerms(question: string): QuestionTerm[] {
+  const properNouns = extractWords(question.match(CAPITALIZED_WORD_IN_SENTENCE)?.join(' ') ?? '');
+  const genericStems = new Set(GENERIC_WORDS.map((word) => stemmer(word)));
+  const words = extractContentWords(
+    question.replace(/\b(wi|e|to)-(fi|mail|do)\b/gi, '$1$2'),
+  ).filter((word) => !REQUEST_WORDS.has(word));
+  return [...new Map(words.map((word) => [stemmer(word), word]))]
+    .map(([stem, word]) => {
+      const isGeneric = genericStems.has(stem);
+      const specificWeight = properNouns.includes(word) ? PROPER_NOUN_WEIGHT : 1;
+      const forms = [createWordForm(word, 1), ...findSynonymForms(stem)];
+      return { forms, isGeneric, weight: isGeneric ? GENERIC_TERM_WEIGHT : specificWeight };
+    })
+    .sort((first, second) => second.weight - first.weight)
+    .slice(0, MAX_TERM_COUNT);
+}
+
+/** Adds the subject of the earlier questions to a follow-up such as "How much was it?". */
+export function parseConversationTerms(
+  question: string,
+  earlierQuestions: string[],
+): QuestionTerm[] {
+  const terms = parseQuestionTerms(question);
+  const previousQuestion = earlierQuestions.at(-1);
+  const specificCount = countSpecificTerms(question);
+  const isFollowUp = specificCount === 0 || (specificCount === 1 && BACK_REFERENCE.test(question));
+  if (previousQuestion === undefined || !isFollowUp) return terms;
+  const subjectTerms = parseConversationTerms(
+    previousQuestion,
+    earlierQuestions.slice(0, -1),
+  ).filter((term) => !term.isGeneric);
+  // Together they weigh as much as one word, so that a new subject can still win.
+  return [
+    ...terms,
+    ...subjectTerms.map((term) => ({ ...term, weight: 1 / subjectTerms.length })),
+  ].slice(0, MAX_TERM_COUNT);
+}
+
+/** True for a question such as "What did I write recently?", which names no subject. */
+export function isAboutRecentNotes(question: string): boolean {
+  return RECENCY_PHRASE.test(question) && countSpecificTerms(question) === 0;
+}
+
+/** Returns the weight of the best form of `term` in `normalizedText`, or 0 if it has none. */
+export function matchTerm(term: QuestionTerm, normalizedText: string): number {
+  return term.forms.find((form) => containsWordForm(normalizedText, form))?.weight ?? 0;
+}
+
+function containsWordForm(text: string, { prefix, stem }: WordForm): boolean {
+  for (let index = text.indexOf(prefix); index >= 0; index = text.indexOf(prefix, index + 1)) {
+    if (prefix.length >= MIN_OPEN_PREFIX_LENGTH || isUnspacedScript(prefix)) return true;
+    const previousCharacter = text.charAt(index - 1);
+    if (WORD_CHARACTER.test(previousCharacter) && !isUnspacedScript(previousCharacter)) continue;
+    const endIndex = index + prefix.length;
+    const suffix =
+      WORD_REMAINDER.exec(text.slice(endIndex, endIndex + MAX_SUFFIX_LENGTH))?.[0] ?? '';
+    if (isUnspacedScript(suffix) || stemmer(prefix + suffix) === stem) return true;
+  }
+  return false;
+}
+
+function countSpecificTerms(question: string): number {
+  return parseQuestionTerms(question).filter((term) => !term.isGeneric).length;
+}
+
+function findSynonymForms(stem: string): WordForm[] {
+  return SYNONYM_GROUPS.filter((group) =>
+    group.some((word) => word[0] === stem[0] && stemmer(word) === stem),
+  )
+    .flatMap((group) => group.map((word) => createWordForm(word, SYNONYM_WEIGHT)))
+    .filter((form) => form.stem !== stem);
+}
+
+function createWordForm(word: string, weight: number): WordForm {
+  const stem = stemmer(word);
+  // A stem can end in a letter that the word lacks: "ferry" gives "ferri".
+  let prefix = stem;
+  while (!word.startsWith(prefix)) prefix = prefix.slice(0, -1);
+  return { stem, prefix: prefix.length > 3 ? prefix.replace(/[ie]$/, '') : prefix, weight };
+}
