@@ -18,7 +18,7 @@ const LEADING_CONNECTOR = /^[\s,(]*(?:(?:at|on|from)\s*)?/i;
 const TRAILING_CONNECTOR = /(?:[\s,)]|at night|in the (?:morning|afternoon))+$/i;
 const FUTURE_OFFSET = /^(?:in|within)\b|\b(?:later|from now)$/i;
 const IDIOMATIC_OFFSET =
-  /^in (?:the |a (?:sec|min|day))|\b(?:sec(?:ond)?s?|years?|quarters?)\b|\d[smdy]\b(?<!\d[05]m| 5m)/i;
+  /^in (?:the |a day)|\b(?:sec(?:ond)?s?|years?|quarters?)\b|\d[smdy]\b(?<!\d[05]m| 5m)/i;
 const TIME_ZONE = /^ ?\(?(UTC|GMT|[ECMP][SD]?T|BST|CES?T|IST|JST|AE[SD]T)\b/;
 
 export function findChronoTokens(text: string, options: DetectionOptions): TimeExpression[] {

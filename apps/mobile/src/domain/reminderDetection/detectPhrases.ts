@@ -1,4 +1,5 @@
 import type { ReminderSchedule } from '../reminder/occurrences';
+import { HOLIDAYS } from './calendarDates';
 import { isPhraseRejected } from './contextRules';
 import { findExpressions } from './findExpressions';
 import { groupExpressions } from './groupExpressions';
@@ -8,7 +9,7 @@ import { inferDayPart, resolveSchedule } from './resolveSchedule';
 import { findChangedSentences, type Sentence } from './sentences';
 import { HOUR_WORD } from './spokenNumberRules';
 import type { DayReference, DetectionOptions } from './timeExpression';
-import { buildPattern, DAY_PART, MONTH, WEEKDAY } from './timeVocabulary';
+import { buildPattern, DAY_PART, joinAlternatives, MONTH, WEEKDAY } from './timeVocabulary';
 
 export interface TimePhrase {
   /** The sentence as typed, or its part around this phrase if it has several. */
@@ -21,15 +22,23 @@ export interface TimePhrase {
   schedules: ReminderSchedule[];
 }
 
-/** A sentence without a match cannot hold a phrase, and skips the parser. */
-const TIME_HINT = buildPattern`\d|day|morr?o|nite|noon|month|week|hour|minute|mas\b|\b(?:${WEEKDAY}|${MONTH}|tm\w+|tomo|tdy|eo[dwm]|cob|nye|mins?|lunch ?time|thanksgiving|halloween|year'?s|clock|[ap]\W*m)\b|${DAY_PART}|\b(?:at|by|to|past|half|around|before) ${HOUR_WORD}\b|oclock`;
+const HINT_FRAGMENT = String.raw`\d|day|morr?o|nite|noon|month|week|hour|minute|clock|${DAY_PART}`;
+const HINT_WORD = joinAlternatives(String.raw`
+  ${WEEKDAY}, ${MONTH}, ${Object.keys(HOLIDAYS).join('|')}, tm\w+, tomo, tdy, eo[dwm], cob, mins?,
+  lunch ?time, first thing, [ap]\W*m, (?:at|by|to|past|half|around|before) (?:${HOUR_WORD})`);
+const TIME_HINT = buildPattern`${HINT_FRAGMENT}|\b${HINT_WORD}\b`;
+
+/** A sentence without a hint cannot hold a phrase, and skips the parser. */
+export function hasTimeHint({ text }: Sentence): boolean {
+  return TIME_HINT.test(text);
+}
 
 export function detectPhrasesInText(text: string, options: DetectionOptions): TimePhrase[] {
   return findChangedSentences(text, '').flatMap((sentence) => detectPhrases(sentence, options));
 }
 
 export function detectPhrases(sentence: Sentence, options: DetectionOptions): TimePhrase[] {
-  if (!TIME_HINT.test(sentence.text)) return [];
+  if (!hasTimeHint(sentence)) return [];
   const normalizedSentence = normalizeSentence(sentence.text);
   const { text } = normalizedSentence;
   const groups = groupExpressions(text, findExpressions(text, options));
@@ -42,6 +51,7 @@ export function detectPhrases(sentence: Sentence, options: DetectionOptions): Ti
     const clauseSpan = findClause(text, group, segment);
     const clause = removeSpans(text, clauseSpan, group.spans);
     const textBefore = text.slice(clauseSpan.startIndex, group.startIndex);
+    const textAfter = text.slice(group.endIndex, clauseSpan.endIndex);
     const schedules = group.times.flatMap((ownComponents) => {
       const { day, time, dayPart, repeat } = ownComponents;
       const components = {
@@ -49,7 +59,7 @@ export function detectPhrases(sentence: Sentence, options: DetectionOptions): Ti
         day: day ?? (time && !repeat ? inheritedDay : undefined),
       };
       if (time) inheritedDay = components.day;
-      if (isPhraseRejected({ components, timeText, textBefore, clause })) return [];
+      if (isPhraseRejected({ components, timeText, clause, textBefore, textAfter })) return [];
       const resolvedDayPart = dayPart ?? (time && inferDayPart(clause));
       return resolveSchedule({ ...components, dayPart: resolvedDayPart }, options.now) ?? [];
     });
@@ -57,7 +67,7 @@ export function detectPhrases(sentence: Sentence, options: DetectionOptions): Ti
       sourceText: getSourceText(sentence.text, normalizedSentence, segment, group),
       timeKey: getComparisonKey(timeText),
       subjectKey: getComparisonKey(removeSpans(text, segment, group.spans)),
-      schedules,
+      schedules: [...new Map(schedules.map((schedule) => [schedule.fireAt, schedule])).values()],
     };
   });
 }

@@ -3,6 +3,7 @@ import { findSupplementaryTokens } from './supplementaryTokens';
 import type { DetectionOptions, TimeComponents, TimeExpression } from './timeExpression';
 import { isTokenRejected } from './tokenRules';
 
+const TOKEN_CONTEXT_LENGTH = 60;
 const TOKEN_CONNECTOR =
   /^(?:[\s,:()-]|\b(?:at|on|in|the|of|from|by|for|around|about|circa|before|after|early|late|mid|starting|sharp)\b)*$/i;
 
@@ -32,8 +33,8 @@ function findTokens(text: string, options: DetectionOptions): TimeExpression[] {
         !isTokenRejected({
           components,
           text: text.slice(startIndex, endIndex),
-          textBefore: text.slice(0, startIndex),
-          textAfter: text.slice(endIndex),
+          textBefore: text.slice(Math.max(0, startIndex - TOKEN_CONTEXT_LENGTH), startIndex),
+          textAfter: text.slice(endIndex, endIndex + TOKEN_CONTEXT_LENGTH),
         }),
     )
     .sort(

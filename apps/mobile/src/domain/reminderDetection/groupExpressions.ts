@@ -1,5 +1,5 @@
 import type { TextSpan, TimeComponents, TimeExpression } from './timeExpression';
-import { buildPattern, RANGE_CONNECTOR } from './timeVocabulary';
+import { buildPattern, RANGE_CONNECTOR, RESCHEDULING_VERB } from './timeVocabulary';
 
 /** The expressions that describe one task or event. */
 export interface ExpressionGroup extends TextSpan {
@@ -10,7 +10,7 @@ export interface ExpressionGroup extends TextSpan {
 
 const RANGE_OR_ALTERNATIVE = buildPattern`^ ?(?:${RANGE_CONNECTOR}|or) ?(?:at |on |the )?$`;
 const LIST_CONNECTOR = /^(?:[\s,&/+]|\b(?:and|at|on)\b)+$/i;
-const RESCHEDULING_VERB = /\b(?:mov|push|reschedul|chang|postpon|shift|switch)(?:e|ed|ing)?\b/i;
+const RESCHEDULING = buildPattern`\b${RESCHEDULING_VERB}\b`;
 const NEW_CLAUSE = /[;,]|\b(?:and|but|then|so)\b/i;
 const DETAIL_CLAUSE =
   /^\W*(?:\w+ ){0,2}?(?:starts?|starting|begins?|leaves?|departs?|opens?|kick-?off|time)\W+(?:at |from )?$/i;
@@ -24,11 +24,15 @@ export function groupExpressions(text: string, expressions: TimeExpression[]): E
   return joinGroups(text, joinGroups(text, groups, joinRangeOrList), joinDayAndTime);
 }
 
-type GroupJoiner = (
-  first: TimeComponents[],
-  second: TimeComponents[],
-  context: { textBefore: string; textBetween: string },
-) => TimeComponents[] | null;
+interface AdjacentGroups {
+  first: TimeComponents[];
+  second: TimeComponents[];
+  textBefore: string;
+  textBetween: string;
+}
+
+/** Returns the times of the joined group, or null if the groups stay separate. */
+type GroupJoiner = (groups: AdjacentGroups) => TimeComponents[] | null;
 
 function joinGroups(
   text: string,
@@ -40,7 +44,9 @@ function joinGroups(
     const previous = joinedGroups.at(-1);
     const times =
       previous &&
-      joinTimes(previous.times, group.times, {
+      joinTimes({
+        first: previous.times,
+        second: group.times,
         textBefore: text.slice(0, previous.startIndex),
         textBetween: text.slice(previous.endIndex, group.startIndex),
       });
@@ -58,48 +64,56 @@ function joinGroups(
 }
 
 /** A range uses its start, "moved from … to …" its end, and a list all of its items. */
-const joinRangeOrList: GroupJoiner = (first, second, { textBefore, textBetween }) => {
+function joinRangeOrList({
+  first,
+  second,
+  textBefore,
+  textBetween,
+}: AdjacentGroups): TimeComponents[] | null {
   const firstTimes = first.map((components) => completeComponents(components, second[0]));
   const secondTimes = second.map((components) => completeComponents(components, first.at(-1)));
-  if (
+  const isRange =
     RANGE_OR_ALTERNATIVE.test(textBetween) ||
-    (/between $/i.test(textBefore) && textBetween === ' and ')
-  ) {
-    return RESCHEDULING_VERB.test(textBefore) && /to/i.test(textBetween) ? secondTimes : firstTimes;
-  }
+    (/between $/i.test(textBefore) && textBetween === ' and ');
+  if (isRange)
+    return RESCHEDULING.test(textBefore) && /to/i.test(textBetween) ? secondTimes : firstTimes;
   return LIST_CONNECTOR.test(textBetween) ? [...firstTimes, ...secondTimes] : null;
-};
+}
 
 /** "Friday dinner with Sam at 7", but not "Essay due Friday, call Sam at 7". */
-const joinDayAndTime: GroupJoiner = (first, second, { textBefore, textBetween }) => {
-  const isOpeningDay = /^\W*(?:on )?$/i.test(textBefore) && !NEW_CLAUSE.test(textBetween.slice(1));
+function joinDayAndTime({
+  first,
+  second,
+  textBefore,
+  textBetween,
+}: AdjacentGroups): TimeComponents[] | null {
+  const isOpeningDay = /^\W*(?:on )?$/i.test(textBefore);
   const isSameClause =
-    isOpeningDay ||
-    !NEW_CLAUSE.test(textBetween) ||
+    !NEW_CLAUSE.test(isOpeningDay ? textBetween.slice(1) : textBetween) ||
     DETAIL_CLAUSE.test(textBetween) ||
-    /, $/.test(textBetween);
-  const allTimes = [...first, ...second];
-  const isNamedTwice = (name: keyof TimeComponents): boolean =>
-    [first, second].every((times) => times.some((components) => components[name]));
-  if (
-    !isSameClause ||
-    isNamedTwice('day') ||
-    isNamedTwice('time') ||
-    allTimes.some(({ instant }) => instant)
-  ) {
-    return null;
-  }
+    /, (?:at )?$/.test(textBetween);
+  const hasConflict =
+    [...first, ...second].some(({ instant }) => instant) ||
+    (['day', 'time', 'dayPart', 'repeat'] as const).some((name) =>
+      [first, second].every((times) => times.some((components) => components[name])),
+    );
+  if (!isSameClause || hasConflict) return null;
   return first.flatMap((firstTime) =>
-    second.map((secondTime) => ({ ...firstTime, ...secondTime })),
+    second.map((secondTime) => completeComponents(secondTime, firstTime)),
   );
-};
+}
 
-/** Takes the components that `components` lacks from an adjacent list item. */
+/** Takes what `components` lacks from `neighbour`. A time on its own day takes no day part. */
 function completeComponents(
   components: TimeComponents,
   neighbour: TimeComponents = {},
 ): TimeComponents {
-  const { day, repeat, time, dayPart } = neighbour;
-  const hasOwnTime = components.dayPart ?? (components.day && components.time);
-  return { day, repeat, ...(!hasOwnTime && { time, dayPart }), ...components };
+  const { day, time, dayPart, repeat, instant } = components;
+  return {
+    instant,
+    day: day ?? neighbour.day,
+    repeat: repeat ?? neighbour.repeat,
+    time: time ?? (dayPart && neighbour.day ? undefined : neighbour.time),
+    dayPart: dayPart ?? (day && time ? undefined : neighbour.dayPart),
+  };
 }

@@ -7,7 +7,7 @@ export const TASK_VERB = joinAlternatives(`
   contact, cook, create, decide, defrost, deliver, deploy, deposit, discuss, do, download, draft,
   drive, drop, e-?mail, edit, empty, enrol+, feed, fetch, file, fill, finali[sz]e, find, finish, fix,
   fly, follow[ -]up, get, give, go, grab, hand, head, hoover, install, invite, invoice, iron, join,
-  leave, mail, make, meet, merge, message, move, mow, notify, order, organi[sz]e, pack, pay, phone,
+  leave, mail, make, meet, merge, message, move, mow, notify, order, organi[sz]e, pack, paint, pay, phone,
   pick, pickup, ping, plan, post, practi[cs]e, prep, prepare, present, print, proofread, publish, put,
   reach out, read, record, refill, register, rehearse, remove, renew, repair, replace, reply,
   reschedule, reserve, respond, restart, return, review, revise, ring, rsvp, run, schedule, see, sell,
@@ -19,8 +19,15 @@ export const OBLIGATION = joinAlternatives(`
   needs? to, ha(?:ve|s) to, got to, gotta, must, remember to, (?:don'?t|do not) forget, remind\\w*,
   make sure, to-?do, action(?: item)?:, task:`);
 
-export const DEADLINE =
-  'due(?! to)|deadlines?|expires?|expiry|expiring|renews|last day (?:to|for)|cut-?off';
+export const DEADLINE = joinAlternatives(`
+  due(?! to), deadlines?, expires?, expiry, expiring, renews, closes?(?= +(?:on )?$), ends,
+  valid (?:until|till?|to), last day (?:to|for), cut-?off, (?:homework|assignment|reading) for`);
+
+/** Words that open a clause, can precede "the" and are not verbs. */
+export const NON_VERB_OPENING = joinAlternatives(`
+  and, but, for, from, with, about, after, before, during, since, until, over, under, near, into, all,
+  both, half, not, only, just, also, maybe, perhaps, then, now, here, there, where, why, how, what,
+  that, this, are, got, have, love, like, hate, hope, think, enjoy, miss`);
 
 /** Words that place a clause in the future. */
 export const INTENTION = joinAlternatives(`
@@ -40,12 +47,18 @@ export const EVENT_NOUN = joinAlternatives(`
 export const EVENT_VERB = 'starts?|begins?|leaves|departs?|arrives|lands|kicks off';
 
 export const PAST_VERB = joinAlternatives(`
-  (?:had|forgot|used|managed|tried|went|came|got) to, was(?:n'?t)?, were, had, did(?:n'?t)?, went, came, met, saw, ate,
-  woke, slept, took, ran, drove, flew, spoke, won, lost, bought, sold, began, fell, felt, sat, spent,
-  wrote, rang, broke, drank, swam, heard, born, left, sent, paid, arrived, called, finished, started,
-  ended, happened, talked, visited, watched, walked, worked, missed, landed, died, received, posted,
-  submitted, completed, created, updated, edited, recorded, published, delivered, emailed, signed,
-  logged, attended, discussed, got (?:up|home|back|in|there), (?:picked|dropped|checked|clocked) (?:up|off|in|out)`);
+  (?:had|forgot|used|managed|tried|went|came) to, was(?:n'?t)?, were, had, did(?:n'?t)?, went, came,
+  met, saw, ate, fed, woke, slept, took, ran, drove, flew, rode, spoke, won, bought, sold, began,
+  fell, felt, sat, spent, wrote, rang, broke, drank, swam, heard, made, gave, found, caught, kept,
+  forgot, born, sent, paid, arrived, called, started, ended, happened, talked, visited, watched,
+  walked, worked, played, missed, landed, died, received, posted, emailed, logged, attended, discussed,
+  left(?= (?:at|on|the|an?|for|home|work)\\b), got (?:up|home|back|in|there),
+  (?:picked|dropped|checked|clocked) (?:up|off|in|out)`);
+
+/** Past forms that are adjectives in "send the signed form". */
+export const ADJECTIVAL_PARTICIPLE = joinAlternatives(`
+  finished, submitted, completed, created, updated, edited, recorded, published, delivered, signed,
+  lost`);
 
 /** Past forms that announce a future event. */
 export const PLANNING_VERB = joinAlternatives(`

@@ -1,4 +1,4 @@
-import { detectPhrases, type TimePhrase } from './detectPhrases';
+import { detectPhrases, hasTimeHint, type TimePhrase } from './detectPhrases';
 import { findChangedSentences } from './sentences';
 import type { DetectionOptions } from './timeExpression';
 
@@ -15,6 +15,9 @@ interface LocatedPhrase extends TimePhrase {
   sentenceText: string;
 }
 
+/** Bounds the time for which pasting a long document blocks the editor. */
+const MAX_PARSED_SENTENCE_COUNT = 200;
+
 type PhraseMatcher = (previous: LocatedPhrase, next: LocatedPhrase) => boolean;
 
 /** Ways to recognise a phrase after an edit, the most certain first. */
@@ -25,7 +28,6 @@ const PHRASE_MATCHERS: PhraseMatcher[] = [
   (previous, next) =>
     next.subjectKey.startsWith(previous.subjectKey) ||
     previous.subjectKey.startsWith(next.subjectKey),
-  (previous, next) => getFirstWord(previous.sourceText) === getFirstWord(next.sourceText),
 ];
 
 /** Parses only the sentences that differ between the two texts, and pairs their phrases. */
@@ -69,11 +71,13 @@ function detectChangedPhrases(
   otherText: string,
   options: DetectionOptions,
 ): LocatedPhrase[] {
-  return findChangedSentences(text, otherText).flatMap((sentence) =>
-    detectPhrases(sentence, options).map((phrase) => ({ ...phrase, sentenceText: sentence.text })),
-  );
-}
-
-function getFirstWord(text: string): string | undefined {
-  return text.split(' ')[0];
+  return findChangedSentences(text, otherText)
+    .filter(hasTimeHint)
+    .slice(0, MAX_PARSED_SENTENCE_COUNT)
+    .flatMap((sentence) =>
+      detectPhrases(sentence, options).map((phrase) => ({
+        ...phrase,
+        sentenceText: sentence.text,
+      })),
+    );
 }

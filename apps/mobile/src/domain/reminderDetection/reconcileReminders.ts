@@ -51,7 +51,15 @@ export function reconcileReminders(
     );
   }
 
+  function isAtLimit(): boolean {
+    const detectedReminders = reminders.filter(
+      (reminder) => reminder.source === 'ai' && isUpcoming(reminder, options),
+    );
+    return detectedReminders.length >= MAX_DETECTED_REMINDER_COUNT;
+  }
+
   function addReminder(sourceText: string, schedule: ReminderSchedule): void {
+    if (isAtLimit()) return;
     let id = deriveId(note.id, sourceText);
     // A reminder keeps its id when its text is edited, and one phrase can make several reminders.
     while (reminders.some((reminder) => reminder.id === id)) id = deriveId(id);
@@ -107,31 +115,23 @@ export function reconcileReminders(
       );
     } else if (ownReminders.length > 0) {
       resolvePhrase(next, ownReminders);
-    } else if (
-      next.schedules.length > 0 &&
-      countDetectedReminders(reminders, options) < MAX_DETECTED_REMINDER_COUNT
-    ) {
+    } else if (next.schedules.length > 0 && !isAtLimit()) {
       resolvePhrase(next, findDetachedReminders(next));
     }
   }
   return reminders;
 }
 
-/** Adds a suggestion for every phrase of `note` that has no reminder yet. */
-export function scanReminders(note: NoteSnapshot, options: DetectionOptions): Reminder[] {
-  const changes = detectPhrasesInText(getDetectionText(note), options).map((next) => ({
-    previous: null,
-    next,
-    needsResolution: true,
-  }));
+/** Adds a suggestion for each of the note's `phrases` that has no reminder yet. */
+export function addSuggestions(
+  note: NoteSnapshot,
+  phrases: TimePhrase[],
+  options: DetectionOptions,
+): Reminder[] {
+  const changes = phrases.map((next) => ({ previous: null, next, needsResolution: true }));
   return reconcileReminders(note, changes, { ...options, status: 'suggested' });
 }
 
 function isUpcoming(reminder: Reminder, { now }: DetectionOptions): boolean {
   return reminder.status !== 'dismissed' && getNextOccurrence(reminder, now) !== null;
-}
-
-function countDetectedReminders(reminders: Reminder[], options: DetectionOptions): number {
-  return reminders.filter((reminder) => reminder.source === 'ai' && isUpcoming(reminder, options))
-    .length;
 }

@@ -5,6 +5,7 @@ import {
   FULL_WEEKDAY,
   MONTH,
   ORDINAL_SUFFIX,
+  RESCHEDULING_VERB,
   TIME_PREPOSITION,
   WEEKDAY,
 } from './timeVocabulary';
@@ -17,6 +18,14 @@ export interface RewriteRule {
 
 const TIME_PREFIX = `${TIME_PREPOSITION}|${DAY_NAME}`;
 const MILITARY_HOUR = String.raw`[01]\d|2[0-3]`;
+const DAY_PART_ABBREVIATIONS: Record<string, string> = {
+  am: 'morning',
+  morn: 'morning',
+  pm: 'afternoon',
+  arvo: 'afternoon',
+  eve: 'evening',
+  nite: 'night',
+};
 
 /** Rules run in order, and each sees the output of the previous one. */
 export const SPELLING_RULES: Record<string, RewriteRule> = {
@@ -27,7 +36,16 @@ export const SPELLING_RULES: Record<string, RewriteRule> = {
   typographicDash: { pattern: /[‐-―]/, getReplacement: () => '-' },
   typographicApostrophe: { pattern: /[‘’]/, getReplacement: () => "'" },
   redundantWhiteSpace: { pattern: /\s{2,}|[^\S ]/, getReplacement: () => ' ' },
-  atSign: { pattern: / ?[@~] ?(?=\d|noon|midnight)/i, getReplacement: () => ' at ' },
+  /** "@ 3" and "Friday@3", but not "react@18". */
+  atSign: {
+    pattern: buildPattern`(?:(?:^| |(?<=${DAY_NAME}))[@~] ?(?=\d|noon|midnight)|@(?=[\d:.]+ ?[ap]m\b))`,
+    getReplacement: () => ' at ',
+  },
+  /** "3pm/Friday", "fri15 jan" */
+  missingSpace: {
+    pattern: buildPattern`(\d ?[ap]m)/|\b(${WEEKDAY})(?=\d)`,
+    getReplacement: (time, weekday) => `${time || weekday} `,
+  },
   tomorrow: {
     pattern: /\b(?:tmrw?|tmw|tmrow?|tomo|tomm?orr?ow?|2morr?ow?|2mrw)\b/i,
     getReplacement: () => 'tomorrow',
@@ -59,13 +77,15 @@ export const SPELLING_RULES: Record<string, RewriteRule> = {
 export const NOTATION_RULES: Record<string, RewriteRule> = {
   /** "7ish" */
   approximateHour: {
-    pattern: /(?:\bat )?\b(\d{1,2}(?:[:.]\d\d)?|noon) ?-?ish\b/i,
+    pattern: /(?:\bat )?(?<![\w.])(\d{1,2}(?:[:.]\d\d)?|noon) ?-?ish\b/i,
     getReplacement: (time) => `at ${time}`,
   },
-  /** "at 9p" */
+  /** "7 o'clock pm" */
+  redundantOClock: { pattern: /oclock ?(?=oclock|[ap]m\b)/i, getReplacement: () => '' },
+  /** "at 9p", but not the seat in "at 3A" */
   singleLetterMeridiem: {
     pattern: buildPattern`\b(${TIME_PREFIX} ${CLOCK_HOUR}|${CLOCK_HOUR}:\d\d)([ap])\b(?! each| per)`,
-    getReplacement: (time, letter) => `${time}${letter}m`,
+    getReplacement: (time, letter) => (letter === 'A' ? `${time}A` : `${time}${letter}m`),
   },
   /** "15:00 pm" */
   redundantMeridiem: {
@@ -96,6 +116,21 @@ export const NOTATION_RULES: Record<string, RewriteRule> = {
   timeAfterMonthDate: {
     pattern: buildPattern`(\d${ORDINAL_SUFFIX}? (?:of )?${MONTH}|\b${MONTH} \d\d?${ORDINAL_SUFFIX}?)(?:,| -)? (?=\d\d?(?:[:.]\d\d|(?: ?(?:-|to) ?[\d:.]+)? ?[ap]m)\b)`,
     getReplacement: (date) => `${date} at `,
+  },
+  /** "15.1. 14:00", "15.01 at 14:00" */
+  dottedDateBeforeTime: {
+    pattern: /(?<![\d.])(\d\d?)\.(\d\d?)\.?(?=,? (?:at )?\d\d?(?::\d\d| ?[ap]m))/i,
+    getReplacement: (first, second) => `${first}/${second}`,
+  },
+  /** "on 15 at 8:00" */
+  cardinalDayOfMonth: {
+    pattern: /\bon (\d\d?)(?= at \d)|(?<=at [\d:]{1,5}(?: ?[ap]m)? )on (\d\d?)(?=[.?!]?$)/i,
+    getReplacement: (dayBeforeTime, dayAfterTime) => `on the ${dayBeforeTime || dayAfterTime}th`,
+  },
+  /** "moved from 3pm to 4pm" is not a range. */
+  rescheduledTime: {
+    pattern: buildPattern`(\b${RESCHEDULING_VERB}\b.{0,40}\d(?: ?[ap]m)? to) (?=\d)`,
+    getReplacement: (prefix) => `${prefix} at `,
   },
   /** "March the 3rd" */
   articleInDate: {
@@ -131,13 +166,4 @@ export const NOTATION_RULES: Record<string, RewriteRule> = {
     pattern: buildPattern`\b(${DAY_NAME}) (am|morn|pm|arvo|eve|nite)\b(?! i\b)`,
     getReplacement: (day, part) => `${day} ${DAY_PART_ABBREVIATIONS[part.toLowerCase()]}`,
   },
-};
-
-const DAY_PART_ABBREVIATIONS: Record<string, string> = {
-  am: 'morning',
-  morn: 'morning',
-  pm: 'afternoon',
-  arvo: 'afternoon',
-  eve: 'evening',
-  nite: 'night',
 };

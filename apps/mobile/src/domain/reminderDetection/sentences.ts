@@ -12,10 +12,12 @@ const MAX_HEADING_DISTANCE = 12;
 
 const SENTENCE_END = /[.!?]+\s+(?=["“(]?[A-Za-z])/g;
 const ABBREVIATION = buildPattern`(?:\b(?:mrs?|ms|dr|prof|st|appt|approx|vs|e\.g|i\.e|[ap] ?|mon|tues?|wed|thu|thurs?|fri|jan|feb|aug|sept?|oct|nov|dec))$`;
+/** "It starts at 3pm." belongs to the sentence before it, which names the day. */
+const TIME_DETAIL = /^(?:it(?:['’]s| is) at|(?:it )?(?:starts|begins)(?: at)?) \d/i;
 const MERIDIEM_END = /[ap] ?\. ?m ?$/i;
 const DAY_START = buildPattern`^(?:${WEEKDAY}|${MONTH}|[ecmp][sd]?t)\b`;
 const CALENDAR_DATE = String.raw`(?:(?:${MONTH}) \d\d?(?:${ORDINAL_SUFFIX})?|\d\d?(?:${ORDINAL_SUFFIX})? (?:${MONTH}))(?:,? \d{4})?|\d{1,4}[/.-]\d\d?[/.-]\d{1,4}`;
-const DAY_HEADING = buildPattern`^(?:\w+ for |date: )?(?:today|tomorrow|yesterday|(?:next |last )?${WEEKDAY}|(?:${WEEKDAY},? )?${CALENDAR_DATE})(?:(?:['’]s)? (?:plans?|schedule|agenda))?:?$`;
+const DAY_HEADING = buildPattern`^(?:\w+ for |(?:date|when): )?(?:today|tomorrow|yesterday|(?:next |last )?${WEEKDAY}|(?:${WEEKDAY},? )?${CALENDAR_DATE})(?:(?:['’]s)? (?:plans?|schedule|agenda))?:?$`;
 
 /** Returns each distinct sentence of `text` that `otherText` lacks. */
 export function findChangedSentences(text: string, otherText: string): Sentence[] {
@@ -42,7 +44,8 @@ function splitSentences(line: string): string[] {
   const startIndexes = [...line.matchAll(SENTENCE_END)].flatMap(({ 0: separator, index }) => {
     const nextIndex = index + separator.length;
     const textBefore = line.slice(Math.max(0, index - 10), index);
-    return isAbbreviation(textBefore, line.slice(nextIndex, nextIndex + 12)) ? [] : [nextIndex];
+    const textAfter = line.slice(nextIndex, nextIndex + 20);
+    return isAbbreviation(textBefore, textAfter) || TIME_DETAIL.test(textAfter) ? [] : [nextIndex];
   });
   return [0, ...startIndexes]
     .map((startIndex, index) => line.slice(startIndex, startIndexes[index]).trim())

@@ -30,6 +30,9 @@ const WORD_VALUES = new Map<string, number>([
 const DIGIT_WORD = CARDINALS.slice(0, 9).join('|');
 export const HOUR_WORD = CARDINALS.slice(0, 12).join('|');
 const MINUTE_WORD = `(?:twenty|thirty|forty|fifty)(?:[ -](?:${DIGIT_WORD}))?|oh?[ -](?:${DIGIT_WORD})|${CARDINALS.slice(9).join('|')}`;
+const MINUTE_COUNT = `${MINUTE_WORD}|${DIGIT_WORD}|[1-5]?\\d`;
+const MINUTES = 'min(?:ute)?s?';
+const HOUR = `(?:${HOUR_WORD}|${CLOCK_HOUR})(?=\\b|[ap]m)`;
 const ORDINAL_WORD = `(?:(?:twenty|thirty)[ -])?(?:${ORDINALS.join('|')})|twentieth|thirtieth`;
 const TIME_SUFFIX = ` (?:[ap]m|oclock|tonight|(?:in the|this|at) (?:${DAY_PART}))\\b`;
 
@@ -58,20 +61,25 @@ export const SPOKEN_NUMBER_RULES: Record<string, RewriteRule> = {
     pattern: buildPattern`\b(${ORDINAL_WORD})(?= (?:of )?${MONTH}\b| of \w+ month\b)`,
     getReplacement: (ordinal) => `${parseNumberWords(ordinal)}th`,
   },
-  /** "half past three", "at half 7" */
+  /** "half past three", "20 min past 8" */
   minutesPastHour: {
-    pattern: buildPattern`\b(?:at )?(?:a )?(?:(half|quarter|five|${MINUTE_WORD}|\d\d?)(?: min(?:ute)?s)? past|(half)) (${HOUR_WORD}|${CLOCK_HOUR})\b`,
-    getReplacement: (minute, half, hour) => `at ${formatSpokenTime(hour, minute || half)}`,
+    pattern: buildPattern`\b(?:at )?(?:a )?(half|quarter|${MINUTE_COUNT})(?: ${MINUTES})? past (${HOUR})`,
+    getReplacement: (minute, hour) => `at ${formatSpokenTime(hour, minute)} oclock`,
   },
-  /** "quarter to five". Other minutes need "at", since "five to ten" is usually a range. */
+  /** "at half 7" */
+  halfHour: {
+    pattern: buildPattern`\b(${TIME_PREPOSITION}|${DAY_NAME}) half (${HOUR})`,
+    getReplacement: (prefix, hour) => `${prefix} ${formatSpokenTime(hour, 'half')}`,
+  },
+  /** "quarter to five". Other minutes need "at" or "minutes", since "five to ten" is usually a range. */
   minutesToHour: {
-    pattern: buildPattern`\b(?:(?:at )?(?:a )?(quarter)|at (five|ten|twenty(?:[ -]five)?)) (?:to|till?) (${HOUR_WORD}|${CLOCK_HOUR})\b`,
-    getReplacement: (quarter, minute, hour) =>
-      `at ${parseNumberWords(hour) - 1 || 12}:${60 - parseNumberWords(quarter || minute)}`,
+    pattern: buildPattern`\b(?:at )?(?:a )?(quarter|(?<=at )(?:five|ten|twenty(?:[ -]five)?)|${MINUTE_COUNT}(?= ${MINUTES}))(?: ${MINUTES})? (?:to|till?) (${HOUR})(?! h)`,
+    getReplacement: (minute, hour) =>
+      `at ${formatSpokenTime(`${parseNumberWords(hour) - 1 || 12}`, `${60 - parseNumberWords(minute)}`)} oclock`,
   },
   /** "at seven twenty-seven" */
   hourAfterPreposition: {
-    pattern: buildPattern`\b(${TIME_PREPOSITION}|${DAY_NAME}) (${HOUR_WORD})(?:[ -](${MINUTE_WORD})(?: minutes)?)?\b(?!-)`,
+    pattern: buildPattern`\b(${TIME_PREPOSITION}|${DAY_NAME}|${DAY_PART}) (${HOUR_WORD})(?:[ -](${MINUTE_WORD})(?: minutes)?)?\b(?!-)`,
     getReplacement: (prefix, hour, minute) => `${prefix} ${formatSpokenTime(hour, minute)}`,
   },
   /** "nine am", "one in the morning" */

@@ -1,4 +1,5 @@
 import { parseDate } from 'chrono-node/en';
+import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { addMonths } from 'date-fns/addMonths';
 import { addWeeks } from 'date-fns/addWeeks';
 import { startOfMonth } from 'date-fns/startOfMonth';
@@ -87,9 +88,15 @@ const TOKEN_PARSERS: Record<string, TokenParser> = {
       return createCalendarDay(getUpcomingAnnualDate(getDateInYear, now));
     },
   },
+  businessDayOffset: {
+    pattern: buildPattern`\b(?:with)?in (\d\d?|${HOUR_WORD}) (?:business|working) days?\b`,
+    getComponents: (now, count) => ({
+      day: { date: addBusinessDays(now, parseNumberWords(count)), kind: 'offset' },
+    }),
+  },
   /** "a week on Friday", "two weeks from today" */
   weeksAfterDay: {
-    pattern: buildPattern`\b(a|\d|${HOUR_WORD}) weeks? (?:from|on) (${DAY_NAME})\b`,
+    pattern: buildPattern`\b(?:in )?(a|\d|${HOUR_WORD}) weeks? (?:from|on) (${DAY_NAME})\b`,
     getComponents: (now, count, dayName) =>
       createCalendarDay(addWeeks(parseDay(dayName, now), parseNumberWords(count) || 1)),
   },

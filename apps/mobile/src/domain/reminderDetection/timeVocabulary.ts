@@ -23,6 +23,7 @@ export const DAY_PART = 'morning|afternoon|evening|night';
 export const ORDINAL_SUFFIX = 'st|nd|rd|th';
 export const CLOCK_HOUR = '1[0-2]|0?[1-9]';
 export const TIME_PREPOSITION = 'at|by|around|circa|before|until|till?|from|after';
+export const RESCHEDULING_VERB = '(?:mov|reschedul|chang|postpon)(?:e|ed|ing)|push(?:ed)?|shifted';
 export const RANGE_CONNECTOR = '-|to|until|till?|through|thru';
 
 export const MEASUREMENT_UNIT = joinAlternatives(`

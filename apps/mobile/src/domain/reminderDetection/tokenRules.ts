@@ -21,7 +21,8 @@ export interface TokenContext {
 const FUNCTION_WORD = joinAlternatives(`
   with, w, for, to, in, on, at, about, re, and, or, but, so, if, then, from, by, near, outside, via,
   before, after, until, till?, because, sharp, please, pls, instead, not, latest, ok, okay, works?,
-  is, i, we, this, next, every, daily, noon, midnight, ${DAY_NAME}, ${DAY_PART}`);
+  is, i, we, this, next, every, daily, noon, midnight, lunchtime,
+  of (?:every|each), ${DAY_NAME}, ${DAY_PART}`);
 const SCRIPTURE_BOOK = joinAlternatives(`
   genesis, exodus, leviticus, numbers, deuteronomy, judges, kings, chronicles, psalms?, proverbs,
   ecclesiastes, isaiah, jeremiah, ezekiel, acts, romans, corinthians, cor, galatians, ephesians,
@@ -31,16 +32,17 @@ const SCRIPTURE_AUTHOR =
 const NUMBER_LABEL = joinAlternatives(`
   v, ver, version, build, release, chapters?, ch, verses?, pages?, pp?, sections?, exercises?,
   questions?, slides?, room, size, ratio, scale, odds, scored?, rated, rating, grade, timestamp,
-  pace, lap, split, pb, duration, length, runtime`);
+  pace, lap, split, pb, duration, length, runtime, line, code, ref, id, number, no`);
 
 const TOKEN_END = buildPattern`^(?:$| ?[^\w\s']| ${FUNCTION_WORD}\b| ${MONTH} \d)`;
+const ORDINAL = buildPattern`^(?:the )?\d+${ORDINAL_SUFFIX}$`;
 const UNIT_AFTER = buildPattern`^ ?(?:[%°"$€£]|${MEASUREMENT_UNIT}\b)`;
 const LABEL_BEFORE = buildPattern`\b${NUMBER_LABEL}[.:]? (?:of |is |at )?$`;
-const SCRIPTURE_BEFORE = buildPattern`(?:\b${SCRIPTURE_BOOK}|(?:^|[(:;,-] ?|\b(?:[123]|read|reading|study|memori[sz]e|see|on|from|in|and) )${SCRIPTURE_AUTHOR})\.? $`;
+const SCRIPTURE_BEFORE = buildPattern`(?:\b${SCRIPTURE_BOOK}|(?:^|[(:;,-] ?|\b(?:[123]|read|reading|study|memori[sz]e|see|on|from|in|\d+ and) )${SCRIPTURE_AUTHOR})\.? $`;
 const HOUR_PREFIX = buildPattern`(?:\b${TIME_PREPOSITION}|\b(?:alarm|reminder|booked|scheduled|${DAY_NAME}) for|\b(?:mov|push|reschedul|chang)\w+ (?:\w+ )?to|\b(?:tonight|tomorrow|${DAY_PART}),?) $`;
 const DAY_BEFORE = buildPattern`(?:\b${DAY_NAME}|\d${ORDINAL_SUFFIX}|\d/\d+),? $`;
-const DAY_AFTER = buildPattern`^,? (?:on )?${DAY_NAME}\b`;
-const DAY_PART_AFTER = buildPattern`^,? (?:tonight|(?:in the|this|at|${DAY_NAME}) ${DAY_PART})\b`;
+const DAY_AFTER = buildPattern`^,? (?:(?:on )?${DAY_NAME}\b|on (?:the \d|${MONTH} \d))`;
+const DAY_PART_AFTER = buildPattern`^,? (?:tonight|lunchtime|(?:in the|this|at|${DAY_NAME}) ${DAY_PART})\b`;
 const DAY_PART_PREFIX = buildPattern`(?:\b(?:${DAY_NAME}|${MONTH}|yesterday|day|christmas|in the|at|by|before|due)|\d(?:${ORDINAL_SUFFIX})?),? (?:early |late |mid-?|the )?$`;
 const DAY_PREPOSITION =
   /\b(?:on|by|due|before|until|till?|next|this|every|deadline|expires?|date):? $/i;
@@ -51,7 +53,7 @@ const DATE_OR_DAY_AFTER = buildPattern`^(?:,? (?:the )?\d|(?: ?[-/&,] ?| (?:and|
 /** "$5.30", "ABC-12-10", "#12" */
 function isPartOfCodeOrPrice({ text, textBefore, textAfter }: TokenContext): boolean {
   return (
-    (/^\d/.test(text) && /(?:[\w$£€¥#+=]|\d[-:./,]|[A-Z]{2}-)$/.test(textBefore)) ||
+    (/^\d/.test(text) && /(?:[\w$£€¥#+=]|\d[-:./,]|[A-Z]{2}-|\.\w+:|@)$/.test(textBefore)) ||
     (/\d$/.test(text) && /^(?:[-:./,]\d|[-/][a-z]|_)/i.test(textAfter))
   );
 }
@@ -71,20 +73,27 @@ function isLabelledNumber({ text, textBefore }: TokenContext): boolean {
 }
 
 /** "John 3:16" */
-function isVerse({ components, textBefore }: TokenContext): boolean {
-  return components.time?.notation === 'colon' && SCRIPTURE_BEFORE.test(textBefore);
+function isVerse({ components, textBefore, textAfter }: TokenContext): boolean {
+  return (
+    components.time?.notation === 'colon' &&
+    SCRIPTURE_BEFORE.test(textBefore) &&
+    !DAY_AFTER.test(textAfter)
+  );
 }
 
-/** "at 3 options", "on the 3rd floor" */
+/** "at 3 options", but not "Friday at 7 dinner" */
 function isQuantityOfNoun({ components, text, textBefore, textAfter }: TokenContext): boolean {
-  if (TOKEN_END.test(textAfter)) return false;
-  if (/^(?:the )?\d+[a-z]{2}$/i.test(text) && components.day) return !TIME_AFTER.test(textAfter);
-  const isAgendaEntry =
-    DAY_BEFORE.test(textBefore.replace(/at $/i, '')) && !/^ (?:[A-Z]|\w+s\b)/.test(textAfter);
+  if (components.time?.notation !== 'number' || TOKEN_END.test(textAfter)) return false;
+  const isWrittenAsTime = text.includes('.') || /\bat $/i.test(textBefore);
+  const precedesPluralOrName = /^ (?:[A-Z]|\w+s\b)/.test(textAfter);
   return (
-    components.time?.notation === 'number' &&
-    !(isAgendaEntry && /at $|\./i.test(textBefore + text.replace(/\d/g, '')))
+    !isWrittenAsTime || precedesPluralOrName || !DAY_BEFORE.test(textBefore.replace(/at $/i, ''))
   );
+}
+
+/** "on the 3rd floor" */
+function isOrdinalOfNoun({ text, textAfter }: TokenContext): boolean {
+  return ORDINAL.test(text) && !TOKEN_END.test(textAfter) && !TIME_AFTER.test(textAfter);
 }
 
 /** "10 students", "11.45": a number is an hour only beside a preposition, a day or a day part. */
@@ -140,10 +149,7 @@ function isDayInName({ components, text, textBefore, textAfter }: TokenContext):
   if (!components.day) return false;
   if (/^'s\b/.test(textAfter)) return !/\d|noon/.test(textAfter);
   if (/^weekday|^weekend/i.test(text)) return !/\b(?:at|on|over) the $/i.test(textBefore);
-  return (
-    components.day.kind === 'weekday' &&
-    /\b(?:a|cyber|good|easter|palm|ash|happy) $/i.test(textBefore)
-  );
+  return components.day.kind === 'weekday' && /\b(?:a|cyber|palm|ash|happy) $/i.test(textBefore);
 }
 
 const REJECTION_RULES = [

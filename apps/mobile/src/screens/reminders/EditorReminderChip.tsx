@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppPressable } from '../../components/AppPressable';
 import type { NoteSnapshot } from '../../domain/note/noteSnapshot';
 import { getActiveReminders } from '../../domain/reminder/activeReminders';
-import { spacing } from '../../theme/tokens';
+import { MIN_TOUCH_TARGET } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { ReminderChip } from './ReminderChip';
 
@@ -22,10 +23,14 @@ export function EditorReminderChip({
   return (
     <AppPressable
       accessibilityHint="Opens this note’s reminders"
-      hitSlop={{ top: spacing.md, bottom: spacing.md }}
+      style={styles.target}
       onPress={onPress}
     >
       <ReminderChip reminders={reminders} palette={notePalettes[note.colour]} />
     </AppPressable>
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+});

@@ -7,10 +7,19 @@ import { findPhraseChanges } from '../../domain/reminderDetection/phraseChanges'
 import {
   getDetectionText,
   reconcileReminders,
-  scanReminders,
+  addSuggestions,
 } from '../../domain/reminderDetection/reconcileReminders';
+import {
+  detectPhrases,
+  hasTimeHint,
+  type TimePhrase,
+} from '../../domain/reminderDetection/detectPhrases';
+import { findChangedSentences } from '../../domain/reminderDetection/sentences';
 import type { DetectionOptions } from '../../domain/reminderDetection/timeExpression';
 import type { CoreServices } from '../coreServices';
+
+/** A scan yields to the user interface after this many sentences. */
+const SCAN_BATCH_SIZE = 50;
 
 export interface ReminderDetector {
   /** Reads the whole note as if it were typed now, and stores new phrases as suggestions. */
@@ -51,6 +60,23 @@ export function createReminderDetector({
       announceReminders(noteId, change.previous.reminders, change.next.reminders);
   }
 
+  async function scanNote(noteId: string): Promise<void> {
+    const note = await notes.getNote(noteId);
+    if (!note) return;
+    const options = getDetectionOptions();
+    const sentences = findChangedSentences(getDetectionText(note), '').filter(hasTimeHint);
+    const phrases: TimePhrase[] = [];
+    for (const [index, sentence] of sentences.entries()) {
+      phrases.push(...detectPhrases(sentence, options));
+      if ((index + 1) % SCAN_BATCH_SIZE === 0)
+        await new Promise((resolve) => setTimeout(resolve, 0));
+    }
+    await notes.updateNotes([noteId], 'automation', (storedNote) => ({
+      ...storedNote,
+      reminders: addSuggestions(storedNote, phrases, options),
+    }));
+  }
+
   /** Undo dismisses a new reminder, and returns an accepted one to its previous time. */
   function announceReminders(
     noteId: string,
@@ -85,11 +111,7 @@ export function createReminderDetector({
   }
 
   return {
-    scanNote: (noteId) =>
-      notes.updateNotes([noteId], 'automation', (note) => ({
-        ...note,
-        reminders: scanReminders(note, getDetectionOptions()),
-      })),
+    scanNote,
     start: () =>
       notes.subscribe((changes) => {
         for (const change of changes) detectInEdit(change).catch(reportError);
