@@ -14,10 +14,12 @@ export interface ClassifierInput {
   text: string;
 }
 
-/** One decisive term, or two typical ones. */
-const MIN_TOPIC_SCORE = 4;
+/** More than one typical term. */
+const MIN_TOPIC_SCORE = 3;
+/** With little evidence, the best topic must lead the next by this factor. */
+const MIN_LEAD_FACTOR = 1.3;
 /** A longer note mentions more words in passing, so it needs more evidence. */
-const MIN_SCORE_PER_ROOT_CHARACTER = 0.2;
+const MIN_SCORE_PER_ROOT_CHARACTER = 0.28;
 const MIN_SECONDARY_SHARE = 0.6;
 /** Bounds the time that one note takes on the JavaScript thread. */
 const SAMPLE_LENGTH = 12_000;
@@ -44,7 +46,7 @@ export function classifyNote(
 }
 
 /** Returns `text`, or evenly spaced parts of it that total about `maxLength` characters. */
-export function sampleText(text: string, maxLength: number): string {
+function sampleText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   return Array.from({ length: SAMPLE_PART_COUNT }, (_, index) => {
     const startIndex = (text.length * index) / SAMPLE_PART_COUNT;
@@ -56,9 +58,9 @@ function selectTopics(title: string, text: string): Topic[] {
   const [best, ...others] = scoreTopics(title, text);
   const minScore = Math.max(MIN_TOPIC_SCORE, Math.sqrt(text.length) * MIN_SCORE_PER_ROOT_CHARACTER);
   if (!best || best.score < minScore) return [];
-  const otherScore = others.reduce((sum, { score }) => sum + score, 0);
   // A list of unrelated errands has a little evidence for several topics.
-  if (best.score < minScore * 2 && best.score * 1.25 < otherScore) return [];
+  const hasRival = others.some(({ score }) => score * MIN_LEAD_FACTOR > best.score);
+  if (hasRival && best.score < minScore * 2) return [];
   const minSecondaryScore = Math.max(minScore * 2, best.score * MIN_SECONDARY_SHARE);
   return [best, ...others.filter(({ score }) => score >= minSecondaryScore)].map(
     ({ topic }) => topic,

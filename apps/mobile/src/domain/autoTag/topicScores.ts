@@ -31,6 +31,8 @@ const TITLE_FACTOR = 2;
 const MAX_REPEAT_FACTOR = 1.5;
 /** An inflected form is less certain to have the listed word's meaning. */
 const MAX_STEM_MATCH_WEIGHT = 2;
+/** Phrases in which a listed word says nothing about the topic. */
+const NEUTRAL_PHRASES = `no_idea any_idea good_idea bad_idea of_course it_work doesn_work not_work after_work go_home got_home way_home came_home at_home nice_meeting in_theory`;
 const MIN_RECIPE_SCORE = 4;
 const MAX_WORDS_PER_LIST_ITEM = 4;
 
@@ -47,14 +49,12 @@ export function scoreTopics(title: string, text: string): TopicScore[] {
     return scores.get(termClass) ?? 0;
   }
 
-  for (const [sectionWords, factor] of [
-    [extractWords(title), TITLE_FACTOR],
-    [words, 1],
-  ] as const) {
-    for (const [weights, count] of countTerms(sectionWords)) {
-      for (const [termClass, weight] of weights)
-        addScore(termClass, weight * factor * getRepeatFactor(count));
-    }
+  const factors = new Map(
+    [...countTerms(words)].map(([term, count]) => [term, getRepeatFactor(count)]),
+  );
+  for (const term of countTerms(extractWords(title)).keys()) factors.set(term, TITLE_FACTOR);
+  for (const [weights, factor] of factors) {
+    for (const [termClass, weight] of weights) addScore(termClass, weight * factor);
   }
   for (const topic of TOPICS) {
     const matchCount = `${title}\n${text}`.match(TOPIC_VOCABULARIES[topic].pattern)?.length;
@@ -108,6 +108,7 @@ function buildTermIndex(): TermIndex {
       addTerms(TOPIC_VOCABULARIES[topic][tier], topic, weight);
   }
   addTerms(GROCERY_TERMS, 'grocery', GROCERY_WEIGHT);
+  for (const phrase of parseWordList(NEUTRAL_PHRASES)) index.byWords.set(phrase, new Map());
   return index;
 }
 

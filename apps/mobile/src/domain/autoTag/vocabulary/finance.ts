@@ -3,25 +3,34 @@ import type { TopicVocabulary } from './topicVocabulary';
 export const FINANCE_VOCABULARY: TopicVocabulary = {
   aliases: ['money', 'finances', 'budget', 'bills', 'banking'],
   decisive: `
-    tax taxes tax_return hmrc irs self_assessment mortgage remortgage refinance pension 401k roth
-    ira isa sipp etf index_fund mutual_fund dividend brokerage vanguard fidelity capital_gain
-    overdraft credit_card credit_score student_loan direct_debit standing_order savings
-    emergency_fund sinking_fund net_worth monthly_budget interest_rate apr apy debt accountant
-    bookkeeping vat p60 w2 1099 crypto bitcoin ethereum finance finances bank_account
-    bank_statement balance_transfer sort_code iban cash_flow cashflow premium_bond owes iou
-    settle_up take_home`,
+    1099 401k accountant apr apy balance_transfer bank_account bank_statement bills_due bitcoin
+    bookkeeping brokerage capital_gain car_insurance car_loan car_payment cash_flow cashflow
+    checking_account compound_interest credit_card credit_score crypto current_account debt
+    direct_debit dividend emergency_fund etf ethereum fidelity finance finances hmrc i_owe iban
+    index_fund interest_rate iou ira irs isa life_insurance money_owed monthly_bills
+    monthly_budget mortgage mutual_fund net_worth overdraft owe_me owes p60 pay_back pay_bills
+    pay_rent pension premium_bond refinance remortgage roth savings savings_account savings_goal
+    self_assessment settle_up sinking_fund sipp sort_code standing_order stock_market student_loan
+    take_home tax tax_return taxes vanguard vat w2`,
   typical: `
-    budget budgeting money bank banking loan lender borrow lent owe owed repay repayment payment
-    pay_off payoff paid unpaid overdue bill invoice expense spending spent income salary wage
-    paycheck payday earnings invest investment investing investor portfolio stock shares bond
-    equity fund rebalance retirement annuity insurance premium deductible deduction allowance
-    contribution subscription instalment installment balance deposit withdraw transaction
-    reimburse rebate cashback cash fee financial fiscal inflation asset inheritance outgoings
-    afford paypal venmo zelle monzo revolut amex barclays hsbc natwest santander mastercard
-    council_tax utilities rent fixed_rate`,
+    afford allowance amex annuity arrears asset atm auto_pay autopay balance bank banking barclays
+    beneficiary bill bond borrow broker budget budgeting cash cashback cheque child_benefit
+    coinbase contribution council_tax debit deductible deduction deposit down_payment earnings
+    electric_bill electricity energy_bill equity escrow excess executor expense fee financial
+    fiscal fixed_rate frugal fsa ftse fund gross hsa hsbc income inflation inheritance installment
+    instalment insurance invest investing investment investor invoice late_fee left_over lender
+    lent loan ltv mastercard minimum_payment money monzo nasdaq national_insurance natwest net_pay
+    netflix no_spend outgoings overdue overpay overpayment owe owed paid pay_off paycheck payday
+    payment payoff payout paypal per_month phone_bill pocket_money portfolio premium principal
+    probate put_aside put_away rebalance rebate refund_due reimburse remittance remortgaging rent
+    repay repayment retirement revolut robinhood rsu s_p salary santander schwab set_aside shares
+    social_security spending spent spotify stamp_duty stock stock_option subscription tariff
+    ticker top_up trading transaction universal_credit unpaid utilities valuation venmo vesting
+    wage water_bill wire_transfer withdraw yield ynab zelle`,
   weak: `
-    pay save saving spend cost total account transfer interest rate card statement receipt refund
-    claim monthly annual amount charge cancel split bonus credit profit loss market policy renew
-    percent donation`,
-  pattern: /[$£€₹¥] ?\d|\b\d+ ?(?:usd|gbp|eur|dollars|pounds|euros|quid)\b/gi,
+    account amount annual bonus cancel card charge claim cost credit donation due electric gain
+    gas interest loss market month monthly pay percent policy price profit quote rate receipt
+    refund renew renewal save saving sell spend split statement total transfer`,
+  pattern:
+    /[$£€₹¥] ?\d|\b\d+ ?(?:usd|gbp|eur|dollars|pounds|euros|quid)\b|\b\d+k\b|\b\d+\.(?:99|49)\b|\d ?(?:\/|a |per )(?:mo|month|year|yr)\b|(?:[a-z]:? \d{2,4}[,\n][a-z ]{2,20}){2}/gi,
 };

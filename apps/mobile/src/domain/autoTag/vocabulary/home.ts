@@ -3,28 +3,44 @@ import type { TopicVocabulary } from './topicVocabulary';
 export const HOME_VOCABULARY: TopicVocabulary = {
   aliases: ['house', 'household', 'chores', 'diy'],
   decisive: `
-    plumber plumbing electrician handyman joiner carpenter roofer locksmith plasterer decorator
-    landlord boiler furnace hvac thermostat radiator gutter chore housework declutter renovation
-    renovate remodel redecorate diy drywall grout caulk skirting baseboard wallpaper worktop
-    countertop faucet water_heater smoke_alarm smoke_detector fuse_box stopcock mow lawn lawnmower
-    spring_clean spring_cleaning deep_clean cleaning_schedule cleaning_rota bin_day moving_house
-    house_move movers removals pest_control meter_reading houseplant repot raised_bed gardening
-    home_improvement home_maintenance house_sitter living_room`,
+    allotment apartment_hunting baseboard bin_day bleed_radiators boiler carpenter caulk chore
+    cleaning_rota cleaning_schedule countertop declutter decorator deep_clean diy drywall
+    electrician faucet flat_viewing furnace fuse_box garage_door gardener gardening grout gutter
+    handyman heat_pump home_improvement home_maintenance house_jobs house_move house_sitter
+    house_viewing houseplant housework hvac joiner landlord lawn lawnmower living_room locksmith
+    meter_reading movers moving_house mow paint_color paint_colour pest_control plasterer plumber
+    plumbing radiator raised_bed redecorate remodel removals renovate renovation repot roofer
+    skirting smoke_alarm smoke_detector spring_clean spring_cleaning stopcock thermostat
+    tumble_dryer veg_patch vegetable_garden wallpaper water_heater water_plants weekend_jobs
+    window_cleaner worktop`,
   typical: `
-    house apartment household kitchen bathroom bedroom hallway lounge dining_room spare_room
-    guest_room nursery attic loft basement cellar garage shed porch patio balcony driveway garden
-    yard backyard fence roof chimney ceiling stairs carpet rug flooring laminate tile curtain
-    blinds shelf shelves cabinet cupboard wardrobe closet drawer furniture sofa couch mattress
-    bedding lamp sink tap toilet shower bathtub drain pipe leak leaking drip mould mold damp
-    insulation socket wiring dishwasher washing_machine washer dryer appliance extractor heating
-    air_conditioning laundry ironing vacuum hoover mop dust sweep scrub tidy clean cleaning
-    cleaner descale defrost bins recycling trash rubbish repair repaint paint primer varnish
-    sealant plaster drill screw hinge hedge prune weed weeding compost mulch fertiliser fertilizer
-    seedling sow greenhouse monstera plant tenancy tenant lease housemate flatmate roommate
-    contractor builder router wifi wi_fi hoa`,
+    air_conditioning air_filter alcove ants apartment aphids appliance armchair attic back_door
+    backyard balcony basement bathroom bathtub bedding bedroom bin bins bins_out blinds blocked
+    bookcase bookshelf breaker broadband builder cabinet carpet ceiling cellar change_sheets
+    chimney clean cleaner cleaning closet coffee_table compost conservatory contractor
+    conveyancing couch cracked cupboard curtain cushion daffodil dahlia damp deck_stain decking
+    defrost dehumidifier descale dimmer dining_room dining_table dishwasher disposal door_handle
+    doorbell double_glazing drain draught drawer dresser drill drip driveway dryer dulux dust
+    dusting duvet emulsion ensuite estate_agent extractor farrow fence fern fertiliser fertilizer
+    fireplace flatmate floor_plan floorboard flooring flower_bed front_door frost furniture fuse
+    garage garden gloss grass gravel greenhouse guest_room hallway hardwood headboard heating
+    hedge hinge hoa hob hoover hoovering hose house household housemate hydrangea insulation
+    ironing kettle kitchen ladder laminate lamp landing laundry lavender leak leaking lease
+    letterbox letting_agent light_fitting light_switch limescale loft lounge mantel mattress mdf
+    mice microwave mirror mold monstera mop mould mulch nightstand nursery orchid paint pantry
+    patio paving perennial pergola picture_frame pillow pipe plant plant_out planter plaster
+    plasterboard plywood porch pothos primer prune rake rawl realtor recycling regrout repaint
+    repair reseal roof roommate router rubbish rug sandpaper screw scrub sealant secateurs
+    seedling seeds septic shed shelf shelves shower shrub silicone sink slugs socket sofa
+    solar_panel sow spare_key spare_room spirit_level sprinkler squeaky stairs stove strimmer
+    stud_finder succulent sump sweep tap tenancy tenant termites tidy tile timber toilet toolbox
+    trash trellis tulip unblock unclog undercoat underlay unpack utility_room vacuum varnish
+    vinyl_floor wardrobe wash_the washer washing_machine weed weeding wi_fi wifi wiring wobbly
+    yard`,
   weak: `
-    home flat room door window wall floor bed fix replace install hang measure filter bulb sheets
-    towels fridge freezer oven key lock water soil roses neighbour neighbor quote move moving
-    boxes wash wipe storage meter gate seal`,
+    bath bed boxes broken bulb door error fan feed filter fix flat floor freezer fridge gate hang
+    home indoors install inventory key lock loose measure meter move moving neighbor neighbour
+    noisy outdoors oven pots quote replace room roses seal sheets soil storage towels viewing wall
+    wash water window wipe`,
   pattern: /\b\d+(?:\.\d+)? ?(?:cm|mm|m) ?(?:x|×|wide|deep|high)|\bsq ?(?:ft|m)\b/gi,
 };

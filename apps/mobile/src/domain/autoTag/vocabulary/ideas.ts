@@ -3,21 +3,31 @@ import type { TopicVocabulary } from './topicVocabulary';
 export const IDEAS_VOCABULARY: TopicVocabulary = {
   aliases: ['idea', 'brainstorm', 'inspiration', 'brainstorming'],
   decisive: `
-    idea brainstorm brainstorming what_if invention shower_thought random_thought side_project
-    side_hustle app_that app_where app_concept game_concept game_where story_about story_where
-    story_concept short_story novel_about podcast_about podcast_where tool_that device_that
-    service_that website_that site_where extension_that platform_where marketplace_for uber_for
-    airbnb_for tinder_for writing_prompt plot_twist premise worldbuilding moonshot be_cool
-    thought_experiment subscription_box`,
+    airbnb_for already_exists app_concept app_idea app_that app_where band_name be_cool blog_idea
+    brainstorm brainstorming business_concept business_idea character_sketch device_that
+    extension_that game_concept game_idea game_where idea invention marketplace_for moonshot
+    name_idea novel_about pitch_for platform_where plot_twist podcast_about podcast_where premise
+    product_idea project_idea random_thought service_that short_story shower_thought side_hustle
+    side_project site_where song_idea startup_idea story_concept story_idea story_where
+    subscription_box this_exist thought_experiment tinder_for tool_that uber_for video_idea
+    website_that what_if worldbuilding writing_prompt`,
   typical: `
-    concept imagine inspiration inspired invent startup prototype mvp kickstarter crowdfund
-    monetise monetize niche gamify protagonist villain plot storyline screenplay sci_fi novel
-    comic zine lyric chorus podcast blog youtube video_series photo_series moodboard mood_board
-    tagline working_title possible_name someday brain_dump could_make could_build could_sell
-    could_call could_be could_work could_also could_even maybe_a how_about why_not someone_should
-    experiment_with mechanic roguelike creative`,
+    animation antagonist art_project backstory blog blog_post brain_dump business_model card_game
+    chorus collage comic concept could_add could_also could_be could_build could_call could_charge
+    could_do could_even could_have could_make could_put could_sell could_start could_try could_use
+    could_work could_write creative crowdfund crowdsourced detective documentary dystopian
+    experiment_with fantasy_world first_line freemium gadget gamify heroine how_about illustration
+    imagine imagine_a inspiration inspired installation invent kickstarter lets_people lets_you
+    lyric maybe_a mechanic melody might_be monetise monetize mood_board moodboard multiplayer
+    musing mvp names_for niche novel opening_line patent peer_to people_would photo_series players
+    plot podcast poem_about pop_up possible_name protagonist prototype puzzle_game riff roguelike
+    sci_fi screenplay sculpture someday someone_should speculative startup story_about storyline
+    tagline target_audience time_travel twist verse video_series villain wearable webcomic why_not
+    working_title worth_exploring would_be would_pay youtube zine`,
   weak: `
-    app story character scene twist game song sketch theme series episode channel pitch maybe
-    could thought wonder build create vision validate audience angle`,
-  pattern: /\bwouldn['’]t it be\b|\b(?:like|think) \w+,? but for\b/gi,
+    angle app audience automatically build channel character cool could create episode exist
+    explore fun game maybe original people pitch scene series sketch song story theme thought
+    title unique users validate vision weird wonder`,
+  pattern:
+    /\bwouldn['’]t it be\b|\b(?:like|think) \w+,? but for\b|\ban? (?:\w+ )?(?:app|tool|game|site|service|device|gadget|platform|book|film|show|series|newsletter|bot) (?:that|where|which|for|about|to|\w+ing)\b/gi,
 };

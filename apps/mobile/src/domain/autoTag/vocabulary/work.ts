@@ -3,37 +3,52 @@ import type { TopicVocabulary } from './topicVocabulary';
 export const WORK_VOCABULARY: TopicVocabulary = {
   aliases: ['job', 'office', 'career', 'business'],
   decisive: `
-    standup stand_up sprint retro retrospective stakeholder okr kpi roadmap deliverable onboarding
-    offboarding offsite all_hands headcount timesheet appraisal performance_review pull_request
-    code_review postmortem post_mortem jira confluence salesforce hubspot crm action_item
-    meeting_note meeting_minute team_meeting staff_meeting board_meeting client_meeting
-    client_call sales_call team_sync weekly_sync line_manager cover_letter job_interview
-    job_application job_offer job_search job_description job_hunt recruiter linkedin coworker
-    co_worker colleague kickoff rfp sow sla nda b2b qbr eod cob ooo wfh pto annual_leave
-    slide_deck status_update status_report press_release release_note on_call oncall
-    purchase_order work_order backlog scrum kanban handover rota expense_report project_plan
-    self_review direct_report notice_period user_story user_stories design_review tech_debt
-    trade_show work_todo work_task work_stuff`,
+    action_item all_hands annual_leave appraisal b2b backlog board_meeting business_case
+    client_call client_meeting co_worker cob code_review cold_call colleague confluence
+    cover_letter coworker crm deliverable design_crit design_review direct_report eod
+    expense_report go_live handover headcount hubspot jira job_application job_description
+    job_fair job_hunt job_interview job_offer job_search kanban kickoff kpi leaving_do
+    lesson_observation line_manager linkedin meeting_minute meeting_note my_boss my_manager nda
+    new_hire new_starter notice_period offboarding offsite okr on_call onboarding oncall ooo
+    org_chart pay_rise performance_review post_mortem postmortem press_release project_plan pto
+    pull_request purchase_order qbr recruiter release_note retro retrospective rfp risk_register
+    roadmap rota sales_call sales_target salesforce scrum self_review sla slide_deck sprint
+    sprint_planning staff_meeting stakeholder stand_up standup status_report status_update
+    team_meeting team_sync tech_debt tender_submission the_client timesheet trade_show
+    user_stories user_story weekly_sync wfh work_email work_laptop work_list work_note work_order
+    work_stuff work_task work_todo`,
   typical: `
-    meeting client customer manager boss agenda deadline project team presentation slides proposal
-    quarterly q1 q2 q3 q4 launch deploy deployment rollout rollback staging production prod hotfix
-    bug api backend frontend database server migration refactor repo endpoint latency outage
-    incident kubernetes docker aws ci qa sdk pipeline prospect vendor supplier contract
-    procurement compliance hr hire hiring candidate interview resume cv promotion promo employee
-    employer staff intern internship ceo cto cfo coo vp director exec executive leadership
-    department marketing sales campaign branding seo newsletter webinar conference keynote demo
-    revenue churn retention conversion funnel metric analytics dashboard forecast strategy
-    milestone blocker scope spec requirement figma mockup wireframe slack workflow escalate
-    escalation overtime shift office workplace workload career payroll signoff sign_off follow_up
-    next_step attendee delegate partnership competitor pricing upsell renewal quota audit
-    warehouse stocktake briefing freelance consultant agency at_work for_work sync feedback
-    standups engineer engineering developer designer mentor probation payslip redline deposition
-    pitch_deck`,
+    a_b account_manager ad_spend agency agenda agreed_to alerting alignment analytics aob api
+    applicant arr asana at_work attendee audit auth aws backend bandwidth bid billable blocker
+    booth boss branding briefing bug cache campaign candidate capacity career ceo cfo changelog
+    churn ci circle_back circulate client competitor compliance conference consultant
+    content_calendar contract conversion coo copywriting cto ctr customer cv dashboard database
+    deadline deck delegate demo demo_day department dependency deploy deployment deposition
+    designer developer director discovery_call docker ebitda employee employer end_users endpoint
+    engagement engineer engineering escalate escalation excel exec executive feedback figma
+    follow_up for_work forecast freelance frontend funnel github gitlab head_office heads_up
+    helpdesk hire hiring hotfix hr impressions incident initiative intern internship interview
+    inventory it_support keynote kubernetes landing_page latency launch leadership leads logging
+    logistics loop_in manager marketing maternity_cover meeting mentor metric microservice
+    migration milestone minutes_from mockup monitoring mrr my_team negotiate negotiation
+    networking newsletter next_step notion oauth office onboard operations outage outlook outreach
+    overtime panel partnership payroll payslip persona pipeline pitch_deck postgres powerpoint
+    presentation press pricing probation procurement prod product_manager production project
+    project_manager promo promotion proposal prospect push_back pushed_back q1 q2 q3 q4 qa
+    quarterly quota recruit recruitment redis redline redundancy refactor regional regression_test
+    renewal repo requirement resign resignation resourcing resume retainer retention revenue roi
+    rollback rollout sales schema scope sdk seo server shareholder sharepoint shift shipment
+    shortlist sign_off signoff site_visit slack slides snagging social_media spec spreadsheet sql
+    sso staff staging standups stocktake strategy subcontractor supplier sync takeaways team
+    team_lead tender terraform the_board the_team their_team timeline touch_base trello unit_test
+    upsell usability user_research utilisation vacancy vendor versioning vp warehouse webinar
+    wireframe workflow workload workplace workstream yoy zendesk`,
   weak: `
-    work job report review email call deck draft update release ticket feature lead budget
-    priority approval approve legal ops product design test merge branch config user account
-    invoice training workshop schedule spreadsheet memo role company business deal target estimate
-    brief discuss decision owner minutes zoom ship risk process policy support task admin summary
-    pitch pr salary org`,
+    account admin approval approve branch brief budget business call chase company config data
+    deal decision design desk discuss draft email estimate feature figures hours inbox invoice job
+    lead legal manage meeting_room memo merge minutes numbers ops org owner pitch platform policy
+    pr present priority process product progress quote release reply report review risk role
+    salary schedule send service ship summary support system target task test ticket training
+    update user work workshop zoom`,
   pattern: /\b1(?::|-on-)1s?\b|\bone[- ](?:on|to)[- ]one\b|\bFY ?\d{2}\b/gi,
 };
