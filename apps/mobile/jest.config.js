@@ -19,6 +19,7 @@ module.exports = {
   testTimeout: 60_000,
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.ts'],
+  resolver: '<rootDir>/test/support/resolveModule.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/setupAfterEnv.ts'],
   transform: {
     '\\.(m?js|tsx?)$': [
