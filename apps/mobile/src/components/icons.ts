@@ -76,6 +76,7 @@ export { default as KeyRoundIcon } from 'lucide-react-native/icons/key-round';
 export { default as KeyboardIcon } from 'lucide-react-native/icons/keyboard';
 export { default as KeyboardOffIcon } from 'lucide-react-native/icons/keyboard-off';
 export { default as LayoutGridIcon } from 'lucide-react-native/icons/layout-grid';
+export { default as LightbulbIcon } from 'lucide-react-native/icons/lightbulb';
 export { default as LinkIcon } from 'lucide-react-native/icons/link';
 export { default as ListIcon } from 'lucide-react-native/icons/list';
 export { default as ListChecksIcon } from 'lucide-react-native/icons/list-checks';
