@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import { getContentText } from '../../src/domain/note/note';
 import { createDocumentFromText } from '../../src/domain/richText/richText';
 import { createNetworkError } from '../fakes/sync/createSyncFakes';
@@ -108,4 +110,16 @@ export function recordPushes(device) {
 /** Fakes `setTimeout` and `Date`. Sockets keep working, because Node uses its internal timers. */
 export function installFakeTimeouts() {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'performance'] });
+}
+
+/** Starts the services, and resolves once the live connection is ready and sync is idle. */
+export async function startLiveDevice(device) {
+  device.start();
+  await once(device.adapters.sync.webSockets.at(-1), 'message');
+  await syncDevices(device);
+}
+
+/** The server refuses a malformed token with the same 401 as an expired one. */
+export function expireAccessToken({ account }) {
+  account.store.setState(({ session }) => ({ session: { ...session, accessToken: 'expired' } }));
 }

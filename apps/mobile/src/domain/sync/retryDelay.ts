@@ -1,5 +1,5 @@
 const INITIAL_RETRY_DELAY_MS = 1000;
-export const MAX_RETRY_DELAY_MS = 5 * 60_000;
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 /**
  * Doubles with each consecutive failure. `jitter`, from 0 to 1, shortens the delay by up to half,

@@ -65,7 +65,7 @@ export function ServerAddressScreen(): ReactElement {
       <FormIntroduction
         picture={<IconBadge icon={ServerIcon} />}
         title="Where your notes sync"
-        message="Use the same Inkfold server on all of your devices."
+        message="Use the same server on every device."
       />
       <FormTextField
         control={form.control}

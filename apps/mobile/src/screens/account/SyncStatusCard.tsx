@@ -30,15 +30,16 @@ const STATUS_BADGES: Record<SyncStatus, IconBadgeProps> = {
 export function SyncStatusCard(): ReactElement {
   const { sync } = useServices();
   const state = useStore(sync.store);
+  const { badge, title, detailLines } = describeSyncState(state);
   const styles = useStyles();
   return (
     <View style={styles.card}>
-      <IconBadge {...STATUS_BADGES[state.status]} />
+      <IconBadge {...badge} />
       <View role="status" aria-live="polite" style={styles.description}>
         <AppText role="heading" variant="sheetTitle" style={styles.text}>
-          {SYNC_STATUS_LABELS[state.status]}
+          {title}
         </AppText>
-        {getDetailLines(state).map((line) => (
+        {detailLines.map((line) => (
           <AppText key={line} variant="callout" colour="secondaryText" style={styles.text}>
             {line}
           </AppText>
@@ -56,19 +57,32 @@ export function SyncStatusCard(): ReactElement {
   );
 }
 
-function getDetailLines({
-  status,
-  errorMessage,
-  pendingOps,
-  rejectedNoteIds,
-}: SyncState): string[] {
+function describeSyncState(state: SyncState): {
+  badge: IconBadgeProps;
+  title: string;
+  detailLines: string[];
+} {
+  const { status, rejectedNoteIds } = state;
+  if (status === 'upToDate' && rejectedNoteIds.length > 0) {
+    return {
+      badge: { icon: CloudAlertIcon, tone: 'warning' },
+      title: `${formatCount(rejectedNoteIds.length, 'note')} not synced`,
+      detailLines: ['Everything else is up to date.'],
+    };
+  }
+  return {
+    badge: STATUS_BADGES[status],
+    title: SYNC_STATUS_LABELS[status],
+    detailLines: getDetailLines(state),
+  };
+}
+
+function getDetailLines({ status, errorMessage, pendingOps }: SyncState): string[] {
   const pendingLines = pendingOps > 0 ? [`${formatCount(pendingOps, 'change')} waiting`] : [];
   if (errorMessage !== null) return [errorMessage, ...pendingLines];
   if (status === 'offline') return [...pendingLines, 'Sync resumes when you’re back online.'];
   if (status === 'syncing') return pendingOps > 0 ? pendingLines : ['Getting the latest changes.'];
-  return [
-    rejectedNoteIds.length > 0 ? 'Except for the notes below.' : 'All your notes are synced.',
-  ];
+  return ['All your notes are synced.'];
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({

@@ -1,0 +1,200 @@
+import { createSignedInDevices, registerDevice, setUpTestServer } from '../support/signedInDevices';
+import { createTestDevice } from '../support/testDevice';
+import { TEST_PASSWORD } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
+import {
+  countRequests,
+  createSharedNote,
+  describeNotes,
+  dropRequest,
+  dropResponse,
+  expireAccessToken,
+  getSyncState,
+  interceptNextRequest,
+  respondWith,
+  startLiveDevice,
+} from './syncTestHelpers';
+
+const REFRESH_PATH = '/auth/refresh';
+const NEW_PASSWORD = 'another long password';
+
+const server = setUpTestServer({ PASSWORD_ATTEMPTS_PER_HOUR: '5' });
+
+const getSession = (device) => device.account.store.getState().session;
+
+async function createSignedOutDevice() {
+  const device = await createTestDevice();
+  const email = await registerDevice(device, server);
+  await device.account.signOut();
+  return { device, email };
+}
+
+describe('signing in', () => {
+  test('makes no request while signed out', async () => {
+    const device = (await createTestDevice()).start();
+    await device.addNote();
+
+    await device.sync.syncNow();
+
+    expect(getSyncState(device).status).toBe('signedOut');
+    expect(device.adapters.sync).toMatchObject({ requestPaths: [], webSockets: [] });
+  });
+
+  test('keeps the session across a restart, in the secure store only', async () => {
+    const [device] = await createSignedInDevices(server, 1);
+    const session = getSession(device);
+
+    expect(getSession(await device.restart())).toEqual(session);
+    expect([...device.adapters.settingsStorage.items].join()).not.toContain(session.refreshToken);
+  });
+
+  test('ignores a session that the keychain kept from an earlier install', async () => {
+    const [earlierInstall] = await createSignedInDevices(server, 1);
+    const device = await createTestDevice();
+    device.adapters.secureStorage = earlierInstall.adapters.secureStorage;
+
+    expect((await device.restart()).account.isSignedIn()).toBe(false);
+  });
+
+  test('shows a taken email under its field', async () => {
+    const { device, email } = await createSignedOutDevice();
+
+    const registration = device.account.createAccount({
+      email: email.toUpperCase(),
+      password: NEW_PASSWORD,
+    });
+
+    await expect(registration).rejects.toMatchObject({ field: 'email' });
+  });
+
+  test('says how long to wait after too many wrong passwords', async () => {
+    const { device, email } = await createSignedOutDevice();
+    const signIn = () => device.account.signIn({ email, password: 'wrong' });
+    await expect(signIn()).rejects.toThrow('That email or password isn’t right.');
+    await Promise.allSettled(Array.from({ length: 5 }, signIn));
+
+    await expect(signIn()).rejects.toThrow(/^Too many attempts\. Try again in \d+ minutes\.$/);
+  });
+
+  test('signs in with the password set by an emailed code', async () => {
+    const { device, email } = await createSignedOutDevice();
+    await device.account.sendResetCode(email);
+    const code = await server.waitForResetCode(email);
+
+    await device.account.resetPassword({ email, code, newPassword: NEW_PASSWORD });
+
+    expect(getSession(device).email).toBe(email);
+  });
+});
+
+describe('server address', () => {
+  test.each([
+    ['Nothing answered', dropRequest],
+    ['not an Inkfold server', respondWith(200, '<html>Welcome</html>')],
+    ['Update the app', respondWith(200, '{"service":"inkfold","schemaVersion":2}')],
+  ])('refuses an address with "%s"', async (expectedText, respond) => {
+    const device = await createTestDevice();
+    interceptNextRequest(device, '/info', respond);
+
+    await expect(device.account.selectServer(server.url)).rejects.toThrow(expectedText);
+
+    expect(device.account.store.getState().serverUrl).toBeNull();
+  });
+
+  test('remembers the address across a restart', async () => {
+    const device = await createTestDevice();
+    await device.account.selectServer(server.url);
+
+    expect((await device.restart()).account.store.getState().serverUrl).toBe(server.url);
+  });
+});
+
+describe('token refresh', () => {
+  test('shares one refresh between concurrent 401s, from axios and from other clients', async () => {
+    const [device] = await createSignedInDevices(server, 1);
+    const { account } = device;
+    expireAccessToken(device);
+
+    const responses = await Promise.all([
+      account.http.get('/account/sessions'),
+      account.http.get('/account/sessions'),
+      account.sendAuthorized(({ serverUrl, headers }) =>
+        fetch(`${serverUrl}/account/sessions`, { headers }),
+      ),
+    ]);
+
+    expect(responses.map(({ status }) => status)).toEqual([200, 200, 200]);
+    expect(countRequests(device, REFRESH_PATH)).toBe(1);
+  });
+
+  test.each([
+    ['a lost response', dropResponse],
+    ['a 500', respondWith(500, '{"code":"internal_error","message":"database"}')],
+    ['the 401 of a proxy', respondWith(401, '<html>Authentication required</html>')],
+  ])('stays signed in after %s', async (_name, respond) => {
+    const [device] = await createSignedInDevices(server, 1);
+    expireAccessToken(device);
+    interceptNextRequest(device, REFRESH_PATH, respond);
+    await expect(device.account.listDeviceSessions()).rejects.toThrow();
+
+    await expect(device.account.listDeviceSessions()).resolves.toHaveLength(1);
+  });
+
+  test('signs a revoked device out at once, and keeps its notes', async () => {
+    const { devices } = await createSharedNote(server);
+    const [deviceA, deviceB] = devices;
+    await startLiveDevice(deviceB);
+
+    await deviceA.account.signOutDevice(getSession(deviceB).sessionId);
+
+    await waitUntil(() =>
+      expect(deviceB.account.store.getState()).toMatchObject({
+        session: null,
+        isSessionRevoked: true,
+      }),
+    );
+    expect(await describeNotes(deviceB)).toEqual(['Plan: ']);
+  });
+});
+
+describe('managing the account', () => {
+  test('shows a wrong current password under its field', async () => {
+    const [device] = await createSignedInDevices(server, 1);
+
+    const request = device.account.replacePassword({
+      currentPassword: 'wrong',
+      newPassword: NEW_PASSWORD,
+    });
+
+    await expect(request).rejects.toMatchObject({ field: 'currentPassword' });
+  });
+
+  test('keeps only this device signed in after a password change', async () => {
+    const [device] = await createSignedInDevices(server);
+
+    await device.account.replacePassword({
+      currentPassword: TEST_PASSWORD,
+      newPassword: NEW_PASSWORD,
+    });
+
+    expect(await device.account.listDeviceSessions()).toMatchObject([{ isCurrent: true }]);
+  });
+
+  test('keeps the local notes when the account is deleted', async () => {
+    const { devices } = await createSharedNote(server, {}, 1);
+
+    await devices[0].account.deleteAccount(TEST_PASSWORD);
+
+    expect(devices[0].account.isSignedIn()).toBe(false);
+    expect(await describeNotes(devices[0])).toEqual(['Plan: ']);
+  });
+
+  test('signs out while offline', async () => {
+    const [device] = await createSignedInDevices(server, 1);
+    device.adapters.networkMonitor.setState({ isOnline: false });
+
+    await device.account.signOut();
+
+    expect((await device.restart()).account.isSignedIn()).toBe(false);
+  });
+});

@@ -1,0 +1,209 @@
+import { buildAttachment, buildReminder } from '../support/builders';
+import { createSignedInDevices, setUpTestServer, syncDevices } from '../support/signedInDevices';
+import {
+  addNumberedNotes,
+  countRequests,
+  createSharedNote,
+  describeNotes,
+  dropResponse,
+  getSyncState,
+  getText,
+  interceptNextRequest,
+  interceptRequests,
+  PULL_PATH,
+  PUSH_PATH,
+  recordPushes,
+  respondWith,
+  setFields,
+  setText,
+  waitForSyncState,
+} from './syncTestHelpers';
+
+const server = setUpTestServer();
+
+describe('operations', () => {
+  test('coalesces unsent edits into one operation with the raised version', async () => {
+    const { devices, noteId } = await createSharedNote(server, {}, 1);
+    const [device] = devices;
+    const pushes = recordPushes(device);
+    for (const title of ['One', 'Two', 'Three']) await setFields(device, noteId, { title });
+
+    await syncDevices(device);
+
+    expect(pushes).toMatchObject([[{ version: 4, snapshot: { title: 'Three' } }]]);
+  });
+
+  test('makes no duplicate when a push response is dropped', async () => {
+    const { devices, noteId } = await createSharedNote(server);
+    await setText(devices[0], noteId, 'first');
+    interceptNextRequest(devices[0], PUSH_PATH, dropResponse);
+    await devices[0].sync.syncNow();
+    await setText(devices[0], noteId, 'second');
+
+    await syncDevices(...devices);
+
+    expect(await describeNotes(devices[1])).toEqual(['Plan: second']);
+  });
+
+  test('resends an unanswered operation unchanged, and queues a later edit behind it', async () => {
+    const { devices, noteId } = await createSharedNote(server, {}, 1);
+    const [device] = devices;
+    interceptNextRequest(device, PUSH_PATH, dropResponse);
+    const pushes = recordPushes(device);
+    await setFields(device, noteId, { title: 'First' });
+    await device.sync.syncNow();
+    await setFields(device, noteId, { title: 'Second' });
+
+    await syncDevices(device);
+
+    expect(pushes.map(([operation]) => operation.snapshot.title)).toEqual([
+      'First',
+      'First',
+      'Second',
+    ]);
+    expect(pushes[1]).toEqual(pushes[0]);
+  });
+
+  test('never pulls while an operation is unanswered', async () => {
+    const [device] = await createSignedInDevices(server, 1);
+    await device.addNote();
+    interceptNextRequest(device, PUSH_PATH, dropResponse);
+
+    await device.sync.syncNow();
+
+    expect(countRequests(device, PULL_PATH)).toBe(0);
+  });
+
+  test('runs one cycle at a time', async () => {
+    const [device] = await createSignedInDevices(server, 1);
+    await device.addNote();
+    let secondSync;
+    interceptNextRequest(device, PUSH_PATH, (config, forward) => {
+      secondSync = device.sync.syncNow();
+      return forward(config);
+    });
+
+    await device.sync.syncNow();
+    await secondSync;
+
+    const syncPaths = device.adapters.sync.requestPaths.filter((path) => path.startsWith('/sync'));
+    expect(syncPaths).toEqual([PUSH_PATH, PULL_PATH, PULL_PATH]);
+  });
+
+  test('merges an edit made during a pull instead of overwriting it', async () => {
+    const { devices, noteId } = await createSharedNote(server);
+    const [deviceA, deviceB] = devices;
+    await setFields(deviceA, noteId, { title: 'From A' });
+    interceptNextRequest(deviceB, PULL_PATH, async (config, forward) => {
+      await setText(deviceB, noteId, 'from B');
+      return forward(config);
+    });
+
+    await syncDevices(deviceA, deviceB, deviceA);
+
+    for (const device of devices) expect(await describeNotes(device)).toEqual(['From A: from B']);
+  });
+
+  test('does not download its own writes', async () => {
+    const [device] = await createSignedInDevices(server, 1);
+    await addNumberedNotes(device, 3);
+    let page;
+    interceptNextRequest(device, PULL_PATH, async (config, forward) => {
+      const response = await forward(config);
+      page = JSON.parse(response.data);
+      return response;
+    });
+
+    await syncDevices(device);
+
+    expect(page).toEqual({ notes: [], cursor: 3, hasMore: false });
+  });
+});
+
+describe('content', () => {
+  test('delivers a snapshot unchanged, so that a round trip is no edit', async () => {
+    const { devices, noteId } = await createSharedNote(server, {
+      text: '"</script>" \\ \u2028 密 😀',
+      tagNames: ['Work'],
+      reminders: [buildReminder()],
+      attachments: [buildAttachment({ kind: 'audio', waveformPeaks: [0, 1e-7, 0.12] })],
+    });
+    const [deviceA, deviceB] = devices;
+
+    expect(await deviceB.notes.getNote(noteId)).toEqual(await deviceA.notes.getNote(noteId));
+    expect(countRequests(deviceB, PUSH_PATH)).toBe(0);
+  });
+
+  test('syncs text that held a NUL character and a lone surrogate', async () => {
+    const { devices, noteId } = await createSharedNote(server, { text: 'a\0b\ud800c' });
+
+    expect(await getText(devices[1], noteId)).toBe('a\ufffdb\ufffdc');
+  });
+
+  test('reports the files that the server lacks', async () => {
+    const [device] = await createSignedInDevices(server, 1);
+    const hooks = { onReset: jest.fn(), onMediaMissing: jest.fn() };
+    device.sync.addTransactionHooks(hooks);
+    const attachment = buildAttachment();
+    await device.addNote({ attachments: [attachment] });
+
+    await syncDevices(device);
+
+    expect(hooks.onMediaMissing).toHaveBeenCalledWith(expect.anything(), [attachment.id]);
+  });
+});
+
+describe('rejected notes', () => {
+  /** The server refuses a timestamp that is not an integer. */
+  async function createRejectedNote() {
+    const devices = await createSignedInDevices(server);
+    const [note] = await devices[0].addNotes([
+      { title: 'Invalid', reminders: [buildReminder({ fireAt: 0.5, status: 'dismissed' })] },
+      { title: 'Valid' },
+    ]);
+    await syncDevices(...devices);
+    return { devices, noteId: note.id };
+  }
+
+  test('holds up no other note, and keeps the local edits', async () => {
+    const { devices, noteId } = await createRejectedNote();
+
+    expect(getSyncState(devices[0])).toMatchObject({ rejectedNoteIds: [noteId], pendingOps: 0 });
+    expect(await describeNotes(devices[0])).toEqual(['Invalid: ', 'Valid: ']);
+    expect(await describeNotes(devices[1])).toEqual(['Valid: ']);
+  });
+
+  test('is queued again by its next edit', async () => {
+    const { devices, noteId } = await createRejectedNote();
+    await setFields(devices[0], noteId, { reminders: [] });
+
+    devices[0].start();
+
+    await waitForSyncState(devices[0], { status: 'upToDate', rejectedNoteIds: [], pendingOps: 0 });
+  });
+
+  test('is sent again by Sync now', async () => {
+    const { devices, noteId } = await createRejectedNote();
+    const pushes = recordPushes(devices[0]);
+
+    await devices[0].sync.syncNow();
+
+    expect(pushes).toMatchObject([[{ noteId }]]);
+  });
+
+  test('rejects only the note that is too large for a proxy', async () => {
+    const devices = await createSignedInDevices(server);
+    await addNumberedNotes(devices[0], 4);
+    const largeNote = await devices[0].addNote({ text: 'x'.repeat(20_000) });
+    interceptRequests(devices[0], PUSH_PATH, (config, forward) =>
+      config.data.length > 10_000
+        ? respondWith(413, '<h1>Too large</h1>')(config)
+        : forward(config),
+    );
+
+    await syncDevices(...devices);
+
+    expect(getSyncState(devices[0]).rejectedNoteIds).toEqual([largeNote.id]);
+    expect(await devices[1].notes.countNotes({})).toBe(4);
+  });
+});
