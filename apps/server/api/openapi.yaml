@@ -63,13 +63,13 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/RegisterRequest' }
+            schema: { $ref: '#/components/schemas/SignUpRequest' }
       responses:
         '201':
           description: The new session.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/AuthResponse' }
+              schema: { $ref: '#/components/schemas/SessionGrant' }
         '400': { $ref: '#/components/responses/BadRequest' }
         '409': { $ref: '#/components/responses/EmailTaken' }
         '413': { $ref: '#/components/responses/PayloadTooLarge' }
@@ -85,13 +85,13 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/LoginRequest' }
+            schema: { $ref: '#/components/schemas/SignInRequest' }
       responses:
         '200':
           description: The new session.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/AuthResponse' }
+              schema: { $ref: '#/components/schemas/SessionGrant' }
         '400': { $ref: '#/components/responses/BadRequest' }
         '401': { $ref: '#/components/responses/InvalidCredentials' }
         '413': { $ref: '#/components/responses/PayloadTooLarge' }
@@ -578,21 +578,21 @@ components:
         id: { $ref: '#/components/schemas/DeviceId' }
         name: { type: string, minLength: 1, maxLength: 255 }
         platform: { $ref: '#/components/schemas/Platform' }
-    RegisterRequest:
+    SignUpRequest:
       type: object
       required: [email, password, device]
       properties:
         email: { $ref: '#/components/schemas/Email' }
         password: { $ref: '#/components/schemas/NewPassword' }
         device: { $ref: '#/components/schemas/Device' }
-    LoginRequest:
+    SignInRequest:
       type: object
       required: [email, password, device]
       properties:
         email: { $ref: '#/components/schemas/Email' }
         password: { $ref: '#/components/schemas/Password' }
         device: { $ref: '#/components/schemas/Device' }
-    AuthResponse:
+    SessionGrant:
       type: object
       required: [userId, email, sessionId, accessToken, refreshToken, databaseGeneration]
       properties:

@@ -1,9 +1,11 @@
 package main
 
 import (
+	"fmt"
 	"os"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/jackc/pgx/v5"
 
 	"inkfold/server/dev/scratchdb"
 	"inkfold/server/internal/config"
@@ -11,15 +13,15 @@ import (
 
 // loadSettings reads the environment over defaults that suit one developer and automated tests.
 func loadSettings() (config.Config, error) {
-	databaseName, err := scratchdb.GetName(scratchdb.GetDatabaseURL())
+	connectionConfig, err := pgx.ParseConfig(scratchdb.GetDatabaseURL())
 	if err != nil {
-		return config.Config{}, err
+		return config.Config{}, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	environment := map[string]string{
 		"DATABASE_URL":               scratchdb.GetDatabaseURL(),
 		"DATABASE_POOL_SIZE":         "4",
 		"REDIS_URL":                  scratchdb.GetRedisURL(),
-		"REDIS_NAMESPACE":            databaseName,
+		"REDIS_NAMESPACE":            connectionConfig.Database,
 		"MEDIA_DIRECTORY":            ".data/media",
 		"CORS_ORIGINS":               "http://localhost:8082,http://127.0.0.1:8082",
 		"TOKEN_SECRET":               "inkfold-development-only-token-secret",

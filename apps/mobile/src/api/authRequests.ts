@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { ApiSchemas } from './apiTypes';
 
-export type SessionGrant = ApiSchemas['AuthResponse'];
+export type SessionGrant = ApiSchemas['SessionGrant'];
 
 const SERVER_INFO_TIMEOUT_MS = 8000;
 
@@ -13,14 +13,14 @@ export async function fetchServerInfo(http: AxiosInstance): Promise<ApiSchemas['
 
 export async function registerAccount(
   http: AxiosInstance,
-  request: ApiSchemas['RegisterRequest'],
+  request: ApiSchemas['SignUpRequest'],
 ): Promise<SessionGrant> {
   return (await http.post<SessionGrant>('/auth/register', request)).data;
 }
 
 export async function createSession(
   http: AxiosInstance,
-  request: ApiSchemas['LoginRequest'],
+  request: ApiSchemas['SignInRequest'],
 ): Promise<SessionGrant> {
   return (await http.post<SessionGrant>('/auth/login', request)).data;
 }

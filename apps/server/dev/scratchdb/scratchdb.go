@@ -4,16 +4,11 @@ package scratchdb
 import (
 	"cmp"
 	"context"
-	"crypto/rand"
 	"errors"
 	"fmt"
-	"net/url"
 	"os"
-	"slices"
-	"strings"
 	"time"
 
-	"github.com/hibiken/asynq"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 
@@ -39,27 +34,11 @@ func GetRedisURL() string {
 	return cmp.Or(os.Getenv("REDIS_URL"), defaultRedisURL)
 }
 
-// GenerateURL returns the URL of a new database name on the server of GetDatabaseURL.
-func GenerateURL(namePrefix string) (string, error) {
-	databaseURL, err := url.Parse(GetDatabaseURL())
-	if err != nil {
-		return "", fmt.Errorf("parse DATABASE_URL: %w", err)
+// Create checks that Redis is reachable and creates the database in databaseURL unless it exists.
+func Create(ctx context.Context, databaseURL, redisURL string) error {
+	if err := pingRedis(ctx, redisURL); err != nil {
+		return err
 	}
-	databaseURL.Path = "/" + namePrefix + "_" + strings.ToLower(rand.Text())
-	return databaseURL.String(), nil
-}
-
-// GetName returns the name of the database in databaseURL.
-func GetName(databaseURL string) (string, error) {
-	connectionConfig, err := pgx.ParseConfig(databaseURL)
-	if err != nil {
-		return "", fmt.Errorf("parse DATABASE_URL: %w", err)
-	}
-	return connectionConfig.Database, nil
-}
-
-// Create creates the database in databaseURL unless it exists.
-func Create(ctx context.Context, databaseURL string) error {
 	pool, err := database.Connect(ctx, databaseURL, 1)
 	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok && postgresError.Code == unknownDatabaseSQLState {
 		return executeOnServer(ctx, databaseURL, "CREATE DATABASE %s ENCODING 'UTF8' TEMPLATE template0")
@@ -70,13 +49,16 @@ func Create(ctx context.Context, databaseURL string) error {
 	return pool.Close()
 }
 
-// Drop drops the database in databaseURL and disconnects its clients.
-func Drop(ctx context.Context, databaseURL string) error {
-	return executeOnServer(ctx, databaseURL, "DROP DATABASE IF EXISTS %s WITH (FORCE)")
+// Drop deletes the database in databaseURL and the job queue of namespace, even if ctx has ended.
+func Drop(ctx context.Context, databaseURL, redisURL, namespace string) error {
+	ctx = context.WithoutCancel(ctx)
+	return errors.Join(
+		executeOnServer(ctx, databaseURL, "DROP DATABASE %s WITH (FORCE)"),
+		dropQueue(ctx, redisURL, namespace),
+	)
 }
 
-// PingRedis returns an error that names REDIS_URL if Redis is unreachable.
-func PingRedis(ctx context.Context, redisURL string) error {
+func pingRedis(ctx context.Context, redisURL string) error {
 	client, err := database.NewRedisClient(redisURL)
 	if err != nil {
 		return err
@@ -88,22 +70,19 @@ func PingRedis(ctx context.Context, redisURL string) error {
 	return nil
 }
 
-// DropQueue deletes the job queue of a Redis namespace, whose keys would otherwise never expire.
-func DropQueue(redisURL, namespace string) error {
+// dropQueue deletes by key pattern, because asynq refuses to delete a queue whose worker was killed
+// during a task.
+func dropQueue(ctx context.Context, redisURL, namespace string) error {
 	client, err := database.NewRedisClient(redisURL)
 	if err != nil {
 		return err
 	}
 	defer client.Close()
-	inspector := asynq.NewInspectorFromRedisClient(client)
-	queues, err := inspector.Queues()
-	if err != nil || !slices.Contains(queues, namespace) {
+	keys, err := client.Keys(ctx, "asynq:{"+namespace+"}:*").Result()
+	if err != nil || len(keys) == 0 {
 		return err
 	}
-	if _, err := inspector.DeleteAllCompletedTasks(namespace); err != nil {
-		return fmt.Errorf("delete completed tasks of queue %s: %w", namespace, err)
-	}
-	return inspector.DeleteQueue(namespace, true)
+	return errors.Join(client.Del(ctx, keys...).Err(), client.SRem(ctx, "asynq:queues", namespace).Err())
 }
 
 // executeOnServer runs statementFormat, with the database's name, from the maintenance database.

@@ -11,14 +11,14 @@ import (
 )
 
 func (h *handlers) Register(c *gin.Context) {
-	var request api.RegisterRequest
+	var request api.SignUpRequest
 	if h.bindJSON(c, &request) {
-		h.grantSession(c, http.StatusCreated, api.LoginRequest(request), h.Accounts.Register)
+		h.grantSession(c, http.StatusCreated, api.SignInRequest(request), h.Accounts.Register)
 	}
 }
 
 func (h *handlers) Login(c *gin.Context) {
-	var request api.LoginRequest
+	var request api.SignInRequest
 	if h.bindJSON(c, &request) {
 		h.grantSession(c, http.StatusOK, request, h.Accounts.Login)
 	}
@@ -74,7 +74,7 @@ func (h *handlers) ConfirmPasswordReset(c *gin.Context) {
 func (h *handlers) grantSession(
 	c *gin.Context,
 	status int,
-	request api.LoginRequest,
+	request api.SignInRequest,
 	createSession func(ctx context.Context, email, password string, device account.Device) (account.Grant, error),
 ) {
 	ctx := c.Request.Context()
@@ -94,7 +94,7 @@ func (h *handlers) grantSession(
 		respondError(c, err)
 		return
 	}
-	respondJSON(c, status, api.AuthResponse{
+	respondJSON(c, status, api.SessionGrant{
 		UserID:             grant.UserID,
 		Email:              email,
 		SessionID:          grant.SessionID,

@@ -21,6 +21,7 @@ const (
 	// livePongTimeout tolerates one unanswered ping.
 	livePongTimeout     = 2*liveHeartbeatInterval + liveWriteTimeout
 	liveMaxMessageBytes = 4 << 10
+	liveBufferBytes     = 256
 
 	closeMalformedAuthentication = 4400
 	closeUnauthorized            = 4401
@@ -34,6 +35,8 @@ var (
 func (h *handlers) ConnectLive(c *gin.Context) {
 	upgrader := websocket.Upgrader{
 		HandshakeTimeout: liveWriteTimeout,
+		ReadBufferSize:   liveBufferBytes,
+		WriteBufferSize:  liveBufferBytes,
 		// The CORS middleware refuses origins outside CORS_ORIGINS. No cookie authenticates the
 		// connection, so a page of another origin gains nothing by opening it.
 		CheckOrigin: func(*http.Request) bool { return true },
@@ -44,35 +47,39 @@ func (h *handlers) ConnectLive(c *gin.Context) {
 	if err != nil {
 		return
 	}
-	defer connection.Close()
-	connection.SetReadLimit(liveMaxMessageBytes)
-
-	err = h.serveLiveConnection(c.Request.Context(), connection)
-	closeCode := getCloseCode(err)
-	if closeCode == websocket.CloseTryAgainLater {
-		_ = c.Error(err)
+	subscription, err := h.subscribeConnection(c.Request.Context(), connection)
+	if err != nil {
+		if getCloseCode(err) == websocket.CloseTryAgainLater {
+			_ = c.Error(err)
+		}
+		closeConnection(connection, err)
+		return
 	}
-	// The write fails if the client is already gone.
-	_ = connection.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""), time.Now().Add(liveWriteTimeout))
+	// Returning frees the request's buffers and its large stack, which the connection does not need.
+	go func() {
+		defer h.Hub.Unsubscribe(subscription)
+		closeConnection(connection, sendLiveEvents(connection, subscription))
+	}()
 }
 
-// serveLiveConnection returns the reason why the connection must close.
-func (h *handlers) serveLiveConnection(ctx context.Context, connection *websocket.Conn) error {
+// subscribeConnection authenticates the first message of connection.
+func (h *handlers) subscribeConnection(ctx context.Context, connection *websocket.Conn) (*syncevents.Subscription, error) {
+	connection.SetReadLimit(liveMaxMessageBytes)
 	var authentication api.LiveAuthentication
 	if connection.SetReadDeadline(time.Now().Add(liveAuthenticationTimeout)) != nil || connection.ReadJSON(&authentication) != nil {
-		return errMalformedAuthentication
+		return nil, errMalformedAuthentication
 	}
+	ctx, cancel := context.WithTimeout(ctx, liveAuthenticationTimeout)
+	defer cancel()
 	principal, err := h.Accounts.Authenticate(ctx, authentication.AccessToken)
 	if err != nil {
-		return err
+		return nil, err
 	}
-	return h.Hub.Subscribe(ctx, principal.UserID, principal.SessionID,
-		func(ctx context.Context, subscription *syncevents.Subscription) error {
-			return sendLiveEvents(ctx, connection, subscription)
-		})
+	return h.Hub.Subscribe(ctx, principal.UserID, principal.SessionID)
 }
 
-func sendLiveEvents(ctx context.Context, connection *websocket.Conn, subscription *syncevents.Subscription) error {
+// sendLiveEvents returns the reason why the connection must close.
+func sendLiveEvents(connection *websocket.Conn, subscription *syncevents.Subscription) error {
 	disconnected := watchDisconnect(connection)
 	heartbeats := time.Tick(liveHeartbeatInterval)
 	var sentSequenceNumber int64
@@ -86,8 +93,8 @@ func sendLiveEvents(ctx context.Context, connection *websocket.Conn, subscriptio
 	err := sendEvent(api.LiveEventTypeReady)
 	for err == nil {
 		select {
-		case <-ctx.Done():
-			return context.Cause(ctx)
+		case reason := <-subscription.Ended():
+			return reason
 		case err = <-disconnected:
 		case <-subscription.Changed():
 			if subscription.SequenceNumber() > sentSequenceNumber {
@@ -115,6 +122,13 @@ func watchDisconnect(connection *websocket.Conn) <-chan error {
 		disconnected <- err
 	}()
 	return disconnected
+}
+
+func closeConnection(connection *websocket.Conn, reason error) {
+	defer connection.Close()
+	message := websocket.FormatCloseMessage(getCloseCode(reason), "")
+	// The write fails if the client is already gone.
+	_ = connection.WriteControl(websocket.CloseMessage, message, time.Now().Add(liveWriteTimeout))
 }
 
 func getCloseCode(err error) int {

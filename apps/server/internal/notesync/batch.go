@@ -2,110 +2,157 @@ package notesync
 
 import (
 	"cmp"
-	"context"
+	"errors"
 	"fmt"
 	"maps"
-	"slices"
+	"time"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"inkfold/server/internal/database"
-	"inkfold/server/internal/media"
-	"inkfold/server/internal/syncevents"
 )
 
-// writeBatch collects one user's note writes in a transaction that holds the user's row lock.
-// Under the lock, writes commit in sequence number order, so a pull never skips one.
+// errConcurrentWrite means that the user's notes changed between loadBatch and commit.
+var errConcurrentWrite = errors.New("another write of the user committed first")
+
+// loadBatchQuery returns the user's state once per note id, with that note if it exists. The lateral
+// join makes a key lookup of each id; for "id = ANY(?)" the planner may scan all of the user's notes.
+const loadBatchQuery = `
+	SELECT users.sequence_number AS user_sequence_number, (SELECT database_generation FROM server_state),
+		notes.id, notes.sequence_number, trash_received_at, media_ids, accepted_operations
+	FROM users
+	LEFT JOIN unnest(?::uuid[]) AS note_id ON true
+	LEFT JOIN LATERAL (SELECT * FROM notes WHERE user_id = users.id AND id = note_id LIMIT 1) AS notes ON true
+	WHERE users.id = ?`
+
+// commitBatchStatement is one transaction. It takes the user's row lock and writes nothing unless
+// the user's sequence number is still the loaded one. Writes therefore commit in sequence number
+// order, and a pull never skips one.
+const commitBatchStatement = `
+	WITH locked_user AS (
+		UPDATE users SET sequence_number = ? WHERE id = ? AND sequence_number = ? RETURNING id
+	)
+	INSERT INTO notes (user_id, id, sequence_number, version, updated_at, device_id,
+		snapshot, snapshot_bytes, trash_received_at, media_ids, accepted_operations)
+	SELECT * FROM locked_user, unnest(?::uuid[], ?::bigint[], ?::bigint[], ?::bigint[], ?::text[],
+		?::json[], ?::integer[], ?::timestamptz[], ?::jsonb[], ?::jsonb[])
+	ON CONFLICT (user_id, id) DO UPDATE SET
+		sequence_number = excluded.sequence_number, version = excluded.version,
+		updated_at = excluded.updated_at, device_id = excluded.device_id,
+		snapshot = excluded.snapshot, snapshot_bytes = excluded.snapshot_bytes,
+		trash_received_at = excluded.trash_received_at, media_ids = excluded.media_ids,
+		accepted_operations = excluded.accepted_operations`
+
+// noteRow is a Note with the columns that only the server uses.
+type noteRow struct {
+	Note
+
+	TrashReceivedAt    *time.Time
+	MediaIDs           []string                     `gorm:"serializer:json"`
+	AcceptedOperations map[string]acceptedOperation `gorm:"serializer:json"`
+}
+
+// acceptedOperation lets the server answer the retry of a push whose response was lost.
+type acceptedOperation struct {
+	ID             string `json:"id"`
+	SequenceNumber int64  `json:"sequenceNumber"`
+}
+
+// writeBatch applies operations to an in-memory copy of a user's notes. With optimistic locking, a
+// push of any size takes one statement to read and one to write.
 type writeBatch struct {
-	tx     *gorm.DB
-	userID string
-	state  syncState
-	// rows holds the loaded and the written notes by id. Loaded rows lack their snapshot.
-	rows        map[string]noteRow
-	writtenRows map[string]noteRow
+	db             *gorm.DB
+	userID         string
+	loadedState    syncState
+	sequenceNumber int64
+	// rows holds the loaded and the written notes by id. A loaded row lacks its content.
+	rows map[string]noteRow
 	// mediaIDs holds the files that the batch's notes refer to or referred to before.
 	mediaIDs []string
 }
 
-// runWriteBatch runs write in a transaction and announces the new sequence number after the commit.
-func (s *Service) runWriteBatch(ctx context.Context, userID string, write func(*writeBatch) error) error {
-	batch := &writeBatch{userID: userID, rows: map[string]noteRow{}, writtenRows: map[string]noteRow{}}
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		batch.tx = tx
-		if batch.state, err = readSyncState(tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), userID); err != nil {
-			return err
-		}
-		return write(batch)
-	})
-	if err != nil {
-		return fmt.Errorf("write notes of user %s: %w", userID, err)
+func loadBatch(db *gorm.DB, userID string, operations []Operation) (*writeBatch, error) {
+	var rows []struct {
+		State syncState `gorm:"embedded"`
+		Note  noteRow   `gorm:"embedded"`
 	}
-	if len(batch.writtenRows) > 0 {
-		s.hub.Publish(syncevents.Event{UserID: userID, SequenceNumber: batch.state.SequenceNumber})
+	noteIDs := toColumn(operations, func(operation Operation) string { return operation.Note.ID })
+	if err := db.Raw(loadBatchQuery, noteIDs, userID).Find(&rows).Error; err != nil {
+		return nil, fmt.Errorf("load %d notes of user %s: %w", len(operations), userID, err)
 	}
-	return nil
-}
-
-func (b *writeBatch) loadRows(condition string, argument any) error {
-	var rows []noteRow
-	if err := b.tx.Omit("snapshot").Where("user_id = ?", b.userID).Where(condition, argument).Find(&rows).Error; err != nil {
-		return fmt.Errorf("load notes: %w", err)
+	if len(rows) == 0 {
+		return nil, ErrUserDeleted
 	}
+	state := rows[0].State
+	batch := &writeBatch{db: db, userID: userID, loadedState: state, sequenceNumber: state.UserSequenceNumber, rows: map[string]noteRow{}}
 	for _, row := range rows {
-		b.rows[row.ID] = row
+		if row.Note.ID != "" {
+			batch.rows[row.Note.ID] = row.Note
+		}
 	}
-	return nil
+	return batch, nil
 }
 
-// writeNote replaces a note in memory and returns its new sequence number.
-func (b *writeBatch) writeNote(operation Operation) int64 {
-	b.state.SequenceNumber++
-	previous := b.rows[operation.Note.ID]
-	row := noteRow{
-		UserID:             b.userID,
-		Note:               operation.Note,
-		SnapshotBytes:      len(operation.Note.Snapshot),
-		MediaIDs:           operation.MediaIDs,
-		AcceptedOperations: map[string]acceptedOperation{},
+func (b *writeBatch) applyOperation(operation Operation) Result {
+	b.mediaIDs = append(b.mediaIDs, operation.MediaIDs...)
+	stored, exists := b.rows[operation.Note.ID]
+	if accepted := stored.AcceptedOperations[operation.Note.DeviceID]; accepted.ID == operation.ID {
+		return Result{SequenceNumber: accepted.SequenceNumber}
 	}
-	row.SequenceNumber = b.state.SequenceNumber
-	maps.Copy(row.AcceptedOperations, previous.AcceptedOperations)
+	if exists && stored.SequenceNumber != operation.BaseSequenceNumber {
+		return Result{IsStale: true}
+	}
+
+	b.sequenceNumber++
+	row := noteRow{Note: operation.Note, MediaIDs: operation.MediaIDs, AcceptedOperations: map[string]acceptedOperation{}}
+	row.SequenceNumber = b.sequenceNumber
+	maps.Copy(row.AcceptedOperations, stored.AcceptedOperations)
 	row.AcceptedOperations[row.DeviceID] = acceptedOperation{ID: operation.ID, SequenceNumber: row.SequenceNumber}
 	if operation.IsTrashed {
-		row.TrashReceivedAt = cmp.Or(previous.TrashReceivedAt, new(b.tx.NowFunc()))
+		row.TrashReceivedAt = cmp.Or(stored.TrashReceivedAt, new(b.db.NowFunc()))
 	}
 	b.rows[row.ID] = row
-	b.writtenRows[row.ID] = row
-	b.mediaIDs = append(b.mediaIDs, previous.MediaIDs...)
-	return row.SequenceNumber
+	b.mediaIDs = append(b.mediaIDs, stored.MediaIDs...)
+	return Result{SequenceNumber: row.SequenceNumber}
 }
 
-// flush stores the written notes and returns the set of the batch's media files that exist.
-func (b *writeBatch) flush() (map[string]bool, error) {
-	if len(b.writtenRows) > 0 {
-		rows := slices.Collect(maps.Values(b.writtenRows))
-		if err := b.tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&rows).Error; err != nil {
-			return nil, fmt.Errorf("store %d notes: %w", len(rows), err)
-		}
-		if err := b.tx.Table("users").Where("id = ?", b.userID).Update("sequence_number", b.state.SequenceNumber).Error; err != nil {
-			return nil, fmt.Errorf("store sequence number: %w", err)
+// commit stores the written notes, or nothing if it returns errConcurrentWrite.
+func (b *writeBatch) commit() error {
+	var rows []noteRow
+	for _, row := range b.rows {
+		if row.SequenceNumber > b.loadedState.UserSequenceNumber {
+			rows = append(rows, row)
 		}
 	}
-	return media.TouchFiles(b.tx, b.userID, b.mediaIDs)
+	if len(rows) == 0 {
+		return nil
+	}
+	result := b.db.Exec(commitBatchStatement, b.sequenceNumber, b.userID, b.loadedState.UserSequenceNumber,
+		toColumn(rows, func(row noteRow) string { return row.ID }),
+		toColumn(rows, func(row noteRow) int64 { return row.SequenceNumber }),
+		toColumn(rows, func(row noteRow) int64 { return row.Version }),
+		toColumn(rows, func(row noteRow) int64 { return row.UpdatedAt }),
+		toColumn(rows, func(row noteRow) string { return row.DeviceID }),
+		toColumn(rows, func(row noteRow) []byte { return row.Snapshot }),
+		toColumn(rows, func(row noteRow) int { return len(row.Snapshot) }),
+		toColumn(rows, func(row noteRow) *time.Time { return row.TrashReceivedAt }),
+		toColumn(rows, func(row noteRow) any { return row.MediaIDs }),
+		toColumn(rows, func(row noteRow) any { return row.AcceptedOperations }),
+	)
+	if result.Error != nil {
+		return fmt.Errorf("store %d notes of user %s: %w", len(rows), b.userID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return errConcurrentWrite
+	}
+	return nil
 }
 
-func (b *writeBatch) findNotes(noteIDs []string) (map[string]Note, error) {
-	noteByID := map[string]Note{}
-	if len(noteIDs) == 0 {
-		return noteByID, nil
+// toColumn returns one value per row as an array parameter.
+func toColumn[Row, Value any](rows []Row, getValue func(Row) Value) any {
+	values := make([]Value, len(rows))
+	for index, row := range rows {
+		values[index] = getValue(row)
 	}
-	var notes []Note
-	if err := b.tx.Where("user_id = ? AND id = ANY(?)", b.userID, database.ToArray(noteIDs)).Find(&notes).Error; err != nil {
-		return nil, fmt.Errorf("find %d notes: %w", len(noteIDs), err)
-	}
-	for _, note := range notes {
-		noteByID[note.ID] = note
-	}
-	return noteByID, nil
+	return database.ToArray(values)
 }

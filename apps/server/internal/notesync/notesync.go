@@ -6,7 +6,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"time"
 
 	"gorm.io/gorm"
 
@@ -36,7 +35,7 @@ func (e *GenerationMismatchError) Error() string {
 
 // Note is the latest state of a note as devices see it.
 type Note struct {
-	ID             string `gorm:"primaryKey"`
+	ID             string
 	SequenceNumber int64
 	Version        int64
 	// UpdatedAt is the device's time and decides conflicts, so GORM must not overwrite it.
@@ -46,30 +45,9 @@ type Note struct {
 	Snapshot []byte
 }
 
-// noteRow is a Note with the columns that only the server uses.
-type noteRow struct {
-	UserID string `gorm:"primaryKey"`
-	Note
-
-	SnapshotBytes      int
-	TrashReceivedAt    *time.Time
-	MediaIDs           []string                     `gorm:"serializer:json"`
-	AcceptedOperations map[string]acceptedOperation `gorm:"serializer:json"`
-}
-
-func (noteRow) TableName() string {
-	return "notes"
-}
-
-// acceptedOperation lets the server answer the retry of a push whose response was lost.
-type acceptedOperation struct {
-	ID             string `json:"id"`
-	SequenceNumber int64  `json:"sequenceNumber"`
-}
-
 // syncState is a user's latest sequence number and the generation that it belongs to.
 type syncState struct {
-	SequenceNumber     int64
+	UserSequenceNumber int64
 	DatabaseGeneration string
 }
 
@@ -108,7 +86,7 @@ func (s *Service) GetDatabaseGeneration(ctx context.Context) (string, error) {
 func readSyncState(db *gorm.DB, userID string) (syncState, error) {
 	var state syncState
 	err := db.Table("users").
-		Select("sequence_number, (SELECT database_generation FROM server_state)").
+		Select("sequence_number AS user_sequence_number, (SELECT database_generation FROM server_state)").
 		Take(&state, "id = ?", userID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return syncState{}, ErrUserDeleted

@@ -27,11 +27,11 @@ func (s *Service) PullNotes(ctx context.Context, userID, generation string, sinc
 	if err := state.checkGeneration(generation); err != nil {
 		return Page{}, err
 	}
-	if since > state.SequenceNumber {
+	if since > state.UserSequenceNumber {
 		return Page{}, &validation.Error{Field: "since", Reason: "the server has not issued this cursor"}
 	}
 	page := Page{Cursor: since}
-	if since == state.SequenceNumber {
+	if since == state.UserSequenceNumber {
 		return page, nil
 	}
 	err = db.Raw(`
@@ -51,7 +51,7 @@ func (s *Service) PullNotes(ctx context.Context, userID, generation string, sinc
 	}
 	if len(page.Notes) > 0 {
 		page.Cursor = page.Notes[len(page.Notes)-1].SequenceNumber
-		page.HasMore = page.Cursor < state.SequenceNumber
+		page.HasMore = page.Cursor < state.UserSequenceNumber
 	}
 	return page, nil
 }

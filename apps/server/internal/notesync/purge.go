@@ -22,8 +22,12 @@ func (s *Service) PurgeTrash(ctx context.Context) error {
 		return err
 	}
 	now := s.db.NowFunc()
-	var rows []noteRow
-	err = s.db.WithContext(ctx).Select("user_id", "id", "sequence_number", "version").
+	var rows []struct {
+		Note
+
+		UserID string
+	}
+	err = s.db.WithContext(ctx).Table("notes").Select("user_id", "id", "sequence_number", "version").
 		Where("trash_received_at <= ?", now.Add(-trashRetention)).
 		Find(&rows).Error
 	if err != nil {

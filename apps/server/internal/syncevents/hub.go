@@ -57,7 +57,7 @@ func NewHub(db *gorm.DB, redisClient *redis.Client, namespace string, logger *sl
 	}
 }
 
-// Run exchanges events until ctx ends. It then cancels the subscribers and waits for them.
+// Run exchanges events until ctx ends. It then ends the subscriptions and waits for their release.
 func (h *Hub) Run(ctx context.Context) {
 	var loops sync.WaitGroup
 	loops.Go(func() { h.sendEvents(ctx) })
@@ -69,7 +69,7 @@ func (h *Hub) Run(ctx context.Context) {
 	h.isClosed = true
 	h.mutex.Unlock()
 	for _, subscription := range h.listSubscriptions() {
-		subscription.cancel(ErrHubClosed)
+		sendUnlessFull(subscription.ended, ErrHubClosed)
 	}
 	h.subscribers.Wait()
 }
@@ -77,30 +77,36 @@ func (h *Hub) Run(ctx context.Context) {
 // Publish delivers event on every replica. It never waits for Redis or for a subscriber.
 func (h *Hub) Publish(event Event) {
 	h.deliverEvent(event)
-	select {
-	case h.outbox <- event:
-	default:
-		// Redis is behind. The other replicas find the change when they reconcile.
-	}
+	// If Redis is too far behind, the other replicas find the change when they reconcile.
+	sendUnlessFull(h.outbox, event)
 }
 
-// Subscribe calls subscriber with an up-to-date subscription and unsubscribes when it returns.
-// The subscriber's context is cancelled with the cause ErrSessionRevoked or ErrHubClosed.
-func (h *Hub) Subscribe(
-	ctx context.Context, userID, sessionID string, subscriber func(context.Context, *Subscription) error,
-) error {
-	subscriberCtx, cancel := context.WithCancelCause(ctx)
-	defer cancel(nil)
-	subscription := &Subscription{userID: userID, sessionID: sessionID, changed: make(chan struct{}, 1), cancel: cancel}
+// Subscribe returns an up-to-date subscription, which the caller must pass to Unsubscribe.
+func (h *Hub) Subscribe(ctx context.Context, userID, sessionID string) (*Subscription, error) {
+	subscription := &Subscription{userID: userID, sessionID: sessionID, changed: make(chan struct{}, 1), ended: make(chan error, 1)}
 	if err := h.addSubscription(subscription); err != nil {
-		return err
+		return nil, err
 	}
-	defer h.removeSubscription(subscription)
 	// Reading the state after registering leaves no window in which an event is missed.
 	if err := h.reconcileSubscriptions(ctx, []*Subscription{subscription}); err != nil {
-		return err
+		h.Unsubscribe(subscription)
+		return nil, err
 	}
-	return subscriber(subscriberCtx, subscription)
+	return subscription, nil
+}
+
+// Unsubscribe releases subscription.
+func (h *Hub) Unsubscribe(subscription *Subscription) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	userID := subscription.userID
+	h.subscriptionsByUser[userID] = slices.DeleteFunc(h.subscriptionsByUser[userID], func(candidate *Subscription) bool {
+		return candidate == subscription
+	})
+	if len(h.subscriptionsByUser[userID]) == 0 {
+		delete(h.subscriptionsByUser, userID)
+	}
+	h.subscribers.Done()
 }
 
 func (h *Hub) addSubscription(subscription *Subscription) error {
@@ -112,19 +118,6 @@ func (h *Hub) addSubscription(subscription *Subscription) error {
 	h.subscribers.Add(1)
 	h.subscriptionsByUser[subscription.userID] = append(h.subscriptionsByUser[subscription.userID], subscription)
 	return nil
-}
-
-func (h *Hub) removeSubscription(subscription *Subscription) {
-	h.mutex.Lock()
-	defer h.mutex.Unlock()
-	userID := subscription.userID
-	h.subscriptionsByUser[userID] = slices.DeleteFunc(h.subscriptionsByUser[userID], func(candidate *Subscription) bool {
-		return candidate == subscription
-	})
-	if len(h.subscriptionsByUser[userID]) == 0 {
-		delete(h.subscriptionsByUser, userID)
-	}
-	h.subscribers.Done()
 }
 
 func (h *Hub) listSubscriptions() []*Subscription {

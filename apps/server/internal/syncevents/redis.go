@@ -8,9 +8,13 @@ import (
 	"github.com/go-json-experiment/json"
 )
 
-const publishTimeout = time.Second
+const (
+	publishTimeout     = time.Second
+	minPublishInterval = 10 * time.Millisecond
+)
 
-// sendEvents publishes the outbox. Events that queue up during one publish share the next message.
+// sendEvents publishes the outbox. A lone event goes out at once; under load, the events of
+// minPublishInterval share one message.
 func (h *Hub) sendEvents(ctx context.Context) {
 	for {
 		select {
@@ -24,6 +28,7 @@ func (h *Hub) sendEvents(ctx context.Context) {
 			if err := h.publishEvents(ctx, events); err != nil {
 				h.logger.WarnContext(ctx, "publishing to Redis failed", "error", err)
 			}
+			time.Sleep(minPublishInterval)
 		}
 	}
 }

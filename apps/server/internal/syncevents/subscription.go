@@ -1,7 +1,6 @@
 package syncevents
 
 import (
-	"context"
 	"errors"
 	"sync/atomic"
 )
@@ -19,7 +18,7 @@ type Subscription struct {
 	sessionID      string
 	sequenceNumber atomic.Int64
 	changed        chan struct{}
-	cancel         context.CancelCauseFunc
+	ended          chan error
 }
 
 // SequenceNumber returns the user's latest known sequence number.
@@ -32,16 +31,25 @@ func (s *Subscription) Changed() <-chan struct{} {
 	return s.changed
 }
 
+// Ended receives ErrSessionRevoked or ErrHubClosed when the connection must close.
+func (s *Subscription) Ended() <-chan error {
+	return s.ended
+}
+
 // applyEvent is called with the hub's mutex held.
 func (s *Subscription) applyEvent(event Event) {
 	if event.RevokedSessionID == s.sessionID {
-		s.cancel(ErrSessionRevoked)
+		sendUnlessFull(s.ended, ErrSessionRevoked)
 	}
 	if event.SequenceNumber > s.sequenceNumber.Load() {
 		s.sequenceNumber.Store(event.SequenceNumber)
-		select {
-		case s.changed <- struct{}{}:
-		default:
-		}
+		sendUnlessFull(s.changed, struct{}{})
+	}
+}
+
+func sendUnlessFull[T any](channel chan<- T, value T) {
+	select {
+	case channel <- value:
+	default:
 	}
 }

@@ -20,7 +20,7 @@ const Password = "correct horse battery"
 
 // Client calls the API as one device. It checks every response against the OpenAPI contract.
 type Client struct {
-	api.AuthResponse
+	api.SessionGrant
 
 	BaseURL string
 	Device  api.Device
@@ -71,7 +71,7 @@ func (c *Client) Login(email, password string) Response {
 func (c *Client) RefreshAccessToken() Response {
 	c.t.Helper()
 	response := c.Send(http.MethodPost, "/auth/refresh", api.RefreshTokenRequest{RefreshToken: c.RefreshToken})
-	response.DecodeJSON(&c.AuthResponse)
+	response.DecodeJSON(&c.SessionGrant)
 	return response
 }
 
@@ -154,7 +154,7 @@ func EncodeJSON(t *testing.T, value any) []byte {
 
 func (c *Client) requestSession(path, email, password string) Response {
 	c.t.Helper()
-	response := c.Send(http.MethodPost, path, api.LoginRequest{Email: email, Password: password, Device: c.Device})
-	response.DecodeJSON(&c.AuthResponse)
+	response := c.Send(http.MethodPost, path, api.SignInRequest{Email: email, Password: password, Device: c.Device})
+	response.DecodeJSON(&c.SessionGrant)
 	return response
 }

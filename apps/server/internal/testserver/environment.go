@@ -3,7 +3,6 @@
 package testserver
 
 import (
-	"context"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -14,34 +13,13 @@ import (
 // Settings holds environment variables by name.
 type Settings map[string]string
 
-// CreateDatabase returns the URL of an empty database that is dropped after the test.
-func CreateDatabase(t *testing.T) string {
-	t.Helper()
-	databaseURL, err := scratchdb.GenerateURL("inkfold_test")
-	require.NoError(t, err)
-	require.NoError(t, scratchdb.Create(t.Context(), databaseURL), "the tests need PostgreSQL at DATABASE_URL")
-	t.Cleanup(func() { require.NoError(t, scratchdb.Drop(context.WithoutCancel(t.Context()), databaseURL)) })
-	return databaseURL
-}
-
-// NewSettings returns the settings of a new, isolated deployment.
+// NewSettings returns the settings of a new, empty deployment that is dropped after the test.
 func NewSettings(t *testing.T) Settings {
 	t.Helper()
-	databaseURL := CreateDatabase(t)
-	namespace, err := scratchdb.GetName(databaseURL)
-	require.NoError(t, err)
-	redisURL := scratchdb.GetRedisURL()
-	require.NoError(t, scratchdb.PingRedis(t.Context(), redisURL), "the tests need Redis at REDIS_URL")
-	t.Cleanup(func() { require.NoError(t, scratchdb.DropQueue(redisURL, namespace)) })
-	return Settings{
-		"HOST":               "127.0.0.1",
-		"PORT":               "0",
-		"DATABASE_URL":       databaseURL,
-		"DATABASE_POOL_SIZE": "3",
-		"REDIS_URL":          redisURL,
-		"REDIS_NAMESPACE":    namespace,
-		"MEDIA_DIRECTORY":    t.TempDir(),
-		"TOKEN_SECRET":       "test-token-secret-of-at-least-32-bytes",
-		"BCRYPT_COST":        "4",
-	}
+	settings, err := scratchdb.CreateDeployment(t.Context(), "inkfold_test", t.TempDir())
+	require.NoError(t, err, "the tests need PostgreSQL at DATABASE_URL and Redis at REDIS_URL")
+	t.Cleanup(func() { require.NoError(t, scratchdb.DropDeployment(t.Context(), settings)) })
+	// Parallel tests share the connection limit of one PostgreSQL server.
+	settings["DATABASE_POOL_SIZE"] = "3"
+	return settings
 }
