@@ -60,7 +60,7 @@ const IMAGES = [
 ];
 
 async function renderImages(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch({ executablePath: String(findChromium()) });
   const page = await browser.newPage();
   for (const { name, size, markup } of IMAGES) {
     await page.setViewportSize({ width: size, height: size });

@@ -4,7 +4,8 @@ import {
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, useLayoutEffect, useRef } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_SHEET_WIDTH } from '../theme/tokens';
@@ -32,7 +33,8 @@ function PresentedSheet(layoutProps: SheetLayoutProps): ReactElement {
 
   useLayoutEffect(() => {
     const modal = modalRef.current;
-    Keyboard.dismiss();
+    // React Native's `Keyboard.dismiss` ignores a keyboard that the editor's WebView opened.
+    void KeyboardController.dismiss();
     modal?.present();
     // The content stays in the portal until the closing animation ends.
     return () => modal?.dismiss();

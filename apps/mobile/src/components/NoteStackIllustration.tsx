@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { NoteColour } from '../domain/note/noteStyle';
-import { useAppTheme } from '../theme/useAppTheme';
+import { AppThemeProvider } from '../theme/AppThemeProvider';
+import { LIGHT_THEME } from '../theme/buildAppTheme';
 import type { IconComponent } from './icons';
 import { NoteSurface } from './noteSurface/NoteSurface';
 
@@ -12,34 +13,36 @@ interface NoteStackIllustrationProps {
   swatch: NoteColour;
 }
 
+/** Uses the light note colours in both schemes, because the dark ones recede on black. */
 export function NoteStackIllustration({
   icon: Icon,
   swatch,
 }: NoteStackIllustrationProps): ReactElement {
-  const { notePalettes } = useAppTheme();
   return (
     <View aria-hidden style={styles.illustration}>
-      <NoteSurface
-        colour={swatch === 'teal' ? 'blue' : 'teal'}
-        shape="spiralNotebook"
-        pattern="ruled"
-        style={[styles.backNote, styles.leftNote]}
-      />
-      <NoteSurface
-        colour={swatch === 'purple' ? 'pink' : 'purple'}
-        shape="postageStamp"
-        pattern="mountains"
-        style={[styles.backNote, styles.rightNote]}
-      />
-      <NoteSurface
-        colour={swatch}
-        shape="washiTape"
-        pattern="none"
-        style={styles.frontNote}
-        contentStyle={styles.frontContent}
-      >
-        <Icon size={42} strokeWidth={1.6} color={notePalettes[swatch].foreground} />
-      </NoteSurface>
+      <AppThemeProvider theme={LIGHT_THEME}>
+        <NoteSurface
+          colour={swatch === 'teal' ? 'blue' : 'teal'}
+          shape="spiralNotebook"
+          pattern="ruled"
+          style={[styles.backNote, styles.leftNote]}
+        />
+        <NoteSurface
+          colour={swatch === 'purple' ? 'pink' : 'purple'}
+          shape="postageStamp"
+          pattern="mountains"
+          style={[styles.backNote, styles.rightNote]}
+        />
+        <NoteSurface
+          colour={swatch}
+          shape="washiTape"
+          pattern="none"
+          style={styles.frontNote}
+          contentStyle={styles.frontContent}
+        >
+          <Icon size={42} strokeWidth={1.6} color={LIGHT_THEME.notePalettes[swatch].foreground} />
+        </NoteSurface>
+      </AppThemeProvider>
     </View>
   );
 }

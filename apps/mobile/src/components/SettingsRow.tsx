@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, Switch, View } from 'react-native';
 
+import { blendColours } from '../theme/colourMath';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacing } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
@@ -123,7 +124,10 @@ export function SettingsSwitchRow({
             disabled={disabled}
             onValueChange={onValueChange}
             thumbColor={colours.inverseText}
-            trackColor={{ true: colours.accent, false: colours.secondaryText }}
+            trackColor={{
+              true: colours.accent,
+              false: blendColours(colours.surface, colours.secondaryText, 0.5),
+            }}
           />
         </View>
       }

@@ -1,6 +1,6 @@
 import { BottomSheetView } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,8 +42,10 @@ export function SheetLayout({
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const maxHeight = windowHeight - insets.top - keyboardHeight - spacing.xl;
-  const paddingBottom = keyboardHeight > 0 ? 0 : insets.bottom;
+  const maxHeight = windowHeight - insets.top - keyboardHeight - spacing.sm;
+  // On Android the sheet rises by the keyboard's height less the navigation bar's, so the inset stays.
+  const bottomInset = keyboardHeight > 0 && Platform.OS === 'ios' ? 0 : insets.bottom;
+  const bottomPadding = { paddingBottom: bottomInset + spacing.lg };
   return (
     <BottomSheetView>
       <TextInputContext value={textInput}>
@@ -52,7 +54,7 @@ export function SheetLayout({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { maxHeight, paddingBottom }]}
+          style={[styles.sheet, { maxHeight }]}
         >
           <View style={styles.handle} />
           <View style={styles.header}>
@@ -72,11 +74,11 @@ export function SheetLayout({
             ref={scrollRef}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, !footer && bottomPadding]}
           >
             {children}
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
         </View>
       </TextInputContext>
     </BottomSheetView>

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { blendColours } from '../theme/colourMath';
-import type { NotePalette } from '../theme/notePalettes';
+import { getChipColour, type NotePalette } from '../theme/notePalettes';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import type { IconComponent } from './icons';
-
-export const TAG_CHIP_TINT_OPACITY = 0.13;
 
 export interface TagChipProps {
   label: string;
@@ -24,10 +21,8 @@ export function TagChip({
   palette,
   icon: Icon,
 }: TagChipProps): ReactElement {
-  // An opaque background hides the note's pattern behind the small text.
-  const backgroundColor = blendColours(palette.fill, palette.foreground, TAG_CHIP_TINT_OPACITY);
   return (
-    <View style={[styles.chip, { backgroundColor }]}>
+    <View style={[styles.chip, { backgroundColor: getChipColour(palette) }]}>
       {Icon && (
         <View>
           <Icon size={12} strokeWidth={2.4} color={palette.foreground} />

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Handles Android's Back while `isEnabled`. The handler that was enabled last has priority. */
 export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (!isEnabled) return undefined;
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;

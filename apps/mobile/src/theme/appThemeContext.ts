@@ -1,8 +1,5 @@
 import { createContext } from 'react';
 
-import { buildAppTheme } from './buildAppTheme';
+import { LIGHT_THEME } from './buildAppTheme';
 
-/** The default lets the recovery screens render before the settings have loaded. */
-export const AppThemeContext = createContext(
-  buildAppTheme({ scheme: 'light', dynamicPalette: null }),
-);
+export const AppThemeContext = createContext(LIGHT_THEME);

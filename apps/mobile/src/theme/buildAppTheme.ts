@@ -14,6 +14,8 @@ interface AppThemeOptions {
   dynamicPalette: DynamicPalette | null;
 }
 
+export const LIGHT_THEME = buildAppTheme({ scheme: 'light', dynamicPalette: null });
+
 export function buildAppTheme({ scheme, dynamicPalette }: AppThemeOptions): AppTheme {
   return {
     scheme,
@@ -36,7 +38,7 @@ function buildDynamicColours(scheme: ColourScheme, palette: DynamicPalette): The
     background: blendColours(isDark ? defaults.background : defaults.surface, primary, 0.07),
     sheetBackground: blendColours(isDark ? defaults.background : defaults.surface, primary, 0.09),
     surface: blendColours(defaults.surface, primary, isDark ? 0.06 : 0.01),
-    fill: blendColours(defaults.fill, primary, 0.04),
+    fill: blendColours(defaults.fill, primary, 0.03),
     separator: blendColours(defaults.separator, primary, 0.06),
   };
 }

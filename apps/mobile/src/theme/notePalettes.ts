@@ -1,4 +1,5 @@
 import { NOTE_COLOURS, type NoteColour } from '../domain/note/noteStyle';
+import { blendColours } from './colourMath';
 import type { ColourScheme } from './themeColours';
 
 export interface NotePalette {
@@ -36,13 +37,18 @@ export const NOTE_PALETTES: Record<ColourScheme, NotePalettes> = {
   },
 };
 
+/** Opaque, so that it hides the note's pattern behind a chip's small text. */
+export function getChipColour({ fill, foreground }: NotePalette): string {
+  return blendColours(fill, foreground, 0.13);
+}
+
 const TAG_COLOURS = NOTE_COLOURS.filter((colour) => colour !== 'white' && colour !== 'grey');
 
 /** Hashes `tagName`, so that a tag has the same swatch on every device. */
 export function getTagColour(tagName: string): NoteColour {
   let hash = 0;
   for (const character of tagName.toLowerCase()) {
-    hash = (hash * 31 + character.charCodeAt(0)) % 65521;
+    hash = (hash * 29 + character.charCodeAt(0)) % 65521;
   }
   return TAG_COLOURS[hash % TAG_COLOURS.length] ?? 'blue';
 }

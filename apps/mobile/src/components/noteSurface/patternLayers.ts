@@ -11,25 +11,30 @@ import {
   transformPoint,
 } from './pathGeometry';
 
+/** The strongest tint over which text in a note's foreground colour keeps a contrast of 4.5. */
+const MAX_OPACITY = 0.18;
+
 const LAYER_BUILDERS: Record<NotePattern, (size: Size) => PathLayer[]> = {
   none: () => [],
   blueprint: buildBlueprint,
-  topography: (size) => [{ path: traceTopography(size), strokeWidth: 1, opacity: 0.2 }],
+  topography: (size) => [{ path: traceTopography(size), strokeWidth: 1, opacity: MAX_OPACITY }],
   mountains: buildMountains,
   // Round caps turn very short dashes into dots.
   dots: (size) => [
-    { path: traceRows(size, 14, 8), strokeWidth: 2.4, dashes: [0.1, 13.9], opacity: 0.22 },
+    { path: traceRows(size, 14, 8), strokeWidth: 2.4, dashes: [0.1, 13.9], opacity: MAX_OPACITY },
   ],
   grid: (size) => [{ path: traceGrid(size, 18), strokeWidth: 1, opacity: 0.14 }],
-  ruled: (size) => [{ path: traceRows(size, 22), strokeWidth: 1, opacity: 0.18 }],
+  ruled: (size) => [{ path: traceRows(size, 22), strokeWidth: 1, opacity: MAX_OPACITY }],
   waves: (size) => [{ path: traceWaves(size), strokeWidth: 1.2, opacity: 0.16 }],
   honeycomb: (size) => [{ path: traceHoneycomb(size), strokeWidth: 1, opacity: 0.17 }],
   stripes: (size) => [{ path: traceStripes(size), strokeWidth: 6, opacity: 0.08 }],
   confetti: (size) => [
-    { path: scatterMotif(size, 25, traceConfettiPiece), strokeWidth: 2.8, opacity: 0.18 },
+    { path: scatterMotif(size, 25, traceConfettiPiece), strokeWidth: 2.8, opacity: MAX_OPACITY },
   ],
-  stars: (size) => [{ path: scatterMotif(size, 31, traceStar), opacity: 0.2 }],
-  leaves: (size) => [{ path: scatterMotif(size, 36, traceLeaf), strokeWidth: 1, opacity: 0.22 }],
+  stars: (size) => [{ path: scatterMotif(size, 31, traceStar), opacity: MAX_OPACITY }],
+  leaves: (size) => [
+    { path: scatterMotif(size, 36, traceLeaf), strokeWidth: 1, opacity: MAX_OPACITY },
+  ],
 };
 
 export function buildPatternLayers(pattern: NotePattern, size: Size): PathLayer[] {
@@ -54,7 +59,7 @@ function buildBlueprint(size: Size): PathLayer[] {
   const drawing = traceCircle(centre, radius) + traceCircle(centre, radius * 0.55) + crosshair;
   return [
     { path: traceGrid(size, 9), strokeWidth: 0.6, opacity: 0.11 },
-    { path: traceGrid(size, 45) + drawing, strokeWidth: 1, opacity: 0.19 },
+    { path: traceGrid(size, 45) + drawing, strokeWidth: 1, opacity: MAX_OPACITY },
   ];
 }
 

@@ -46,13 +46,11 @@ export function CardChips({ note, isMarkedArchived }: CardChipsProps): ReactElem
       palette,
     },
     isMarkedArchived && { label: 'Archived', icon: ArchiveIcon, palette },
-    ...note.tags
-      .slice(0, MAX_TAG_COUNT)
-      .map(({ name, source }) => ({
-        label: name,
-        icon: source === 'ai' ? SparklesIcon : undefined,
-        palette,
-      })),
+    ...note.tags.slice(0, MAX_TAG_COUNT).map(({ name, source }) => ({
+      label: name,
+      icon: source === 'ai' ? SparklesIcon : undefined,
+      palette,
+    })),
     hiddenTagCount > 0 && {
       label: `+${hiddenTagCount}`,
       accessibleName: formatCount(hiddenTagCount, 'more tag'),

@@ -55,7 +55,8 @@ export function NoteGrid<Note extends NotePreview>({
   // Opening the editor pane narrows the grid, which moves the opened card.
   const revealPaneNote = useEffectEvent(() => {
     const index = notes?.findIndex((note) => note.id === paneNoteId) ?? -1;
-    if (index >= 0)
+    const isBelowFirstRows = index >= columnCount * 2;
+    if (isBelowFirstRows)
       void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   });
   useEffect(() => revealPaneNote(), [columnCount]);

@@ -8,7 +8,7 @@ import type { NotePattern, NoteShape, NoteStyle } from '../../domain/note/noteSt
 import { MAX_SHEET_WIDTH, spacing } from '../../theme/tokens';
 import { formatStyleName } from './formatStyleName';
 
-const MIN_OPTION_WIDTH = 70;
+const MIN_OPTION_WIDTH = 72;
 /** A thumbnail is drawn at this size and scaled down, so its decoration keeps its proportions. */
 const ARTWORK_SIZE = { width: 100, height: 84 };
 
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.md,
     marginHorizontal: -spacing.xs,
   },
-  option: { gap: 5 },
+  option: { gap: 5, paddingHorizontal: 3 },
   thumbnail: { alignItems: 'center', justifyContent: 'center' },
   name: { fontSize: 11, lineHeight: 13, fontWeight: '500', textAlign: 'center' },
 });

@@ -15,7 +15,8 @@ const TOAST_DURATION_MS = 5000;
 const TONE_ICONS = { success: CircleCheckIcon, info: InfoIcon, error: CircleAlertIcon };
 
 export function ToastHost(): ReactElement | null {
-  const { toasts } = useServices();
+  const { toasts, media } = useServices();
+  const isRecording = useStore(media.recorder.store, (state) => state.recording !== null);
   const runAction = useActionRunner();
   const toast = useStore(toasts.store, (state) => state.toast);
   const insets = useSafeAreaInsets();
@@ -30,7 +31,9 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   const { id, message, tone = 'success', action } = toast;
-  const bottom = Math.max(insets.bottom, keyboardHeight) + TAB_BAR_HEIGHT + spacing.lg;
+  // The toast clears the tab bar or editor toolbar, and the recording bar of the same height.
+  const barHeight = TAB_BAR_HEIGHT * (isRecording ? 2 : 1);
+  const bottom = Math.max(insets.bottom, keyboardHeight) + barHeight + spacing.lg;
   return (
     <Animated.View
       key={id}

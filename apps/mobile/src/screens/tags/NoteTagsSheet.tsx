@@ -7,7 +7,6 @@ import { GroupedSection } from '../../components/GroupedSection';
 import { PlusIcon } from '../../components/icons';
 import { SearchField } from '../../components/SearchField';
 import { SettingsRow } from '../../components/SettingsRow';
-import { normalizeSearchText } from '../../domain/search/searchText';
 import {
   getTagKey,
   getTagNameError,
@@ -18,6 +17,7 @@ import { useActionRunner } from '../../hooks/useActionRunner';
 import { useServices } from '../../hooks/useServices';
 import type { NoteSheetProps } from '../editor/noteSheetProps';
 import { TagOptionRow } from './TagOptionRow';
+import { listTagOptions, type TagOption } from './tagOptions';
 import { useTagSummaries } from './useTagSummaries';
 
 /** The rows are not virtualized; typing narrows a longer list. */
@@ -34,27 +34,22 @@ export function NoteTagsSheet({ note, isOpen, onClose }: NoteSheetProps): ReactE
 function TagPicker({ note }: Pick<NoteSheetProps, 'note'>): ReactElement {
   const { tags, adapters } = useServices();
   const runAction = useActionRunner();
-  const { data: allTags, hasFailed, reload } = useTagSummaries();
+  const { data: summaries, hasFailed, reload } = useTagSummaries();
   const [input, setInput] = useState('');
-  const noteTags = new Map(getVisibleTags(note).map((tag) => [getTagKey(tag.name), tag]));
-  // The note's tags come first, as they were on opening, so that no row moves under the finger.
-  const [leadingKeys, setLeadingKeys] = useState([...noteTags.keys()]);
+  const noteTags = getVisibleTags(note);
+  const [leadingKeys, setLeadingKeys] = useState(() => noteTags.map((tag) => getTagKey(tag.name)));
 
   const typedName = normalizeTagName(input);
+  const options = listTagOptions({
+    summaries: summaries ?? [],
+    noteTags,
+    leadingKeys,
+    filterText: typedName,
+  });
   const errorMessage = typedName === '' ? null : getTagNameError(typedName);
   const isValidName = typedName !== '' && errorMessage === null;
   const canCreate =
-    isValidName && !allTags?.some((tag) => getTagKey(tag.name) === getTagKey(typedName));
-
-  function getSortRank(name: string): number {
-    return leadingKeys.includes(getTagKey(name)) ? 0 : 1;
-  }
-  const matchingTags = (allTags ?? [])
-    .filter((tag) => normalizeSearchText(tag.name).includes(normalizeSearchText(typedName)))
-    .sort(
-      (first, second) =>
-        getSortRank(first.name) - getSortRank(second.name) || first.name.localeCompare(second.name),
-    );
+    isValidName && !options.some(({ name }) => getTagKey(name) === getTagKey(typedName));
 
   function addTypedTag(): void {
     if (!isValidName) return;
@@ -65,11 +60,9 @@ function TagPicker({ note }: Pick<NoteSheetProps, 'note'>): ReactElement {
     });
   }
 
-  function toggleTag(name: string): void {
+  function toggleTag({ name, isOnNote }: TagOption): void {
     adapters.haptics.playSelection();
-    runAction(() =>
-      noteTags.has(getTagKey(name)) ? tags.removeTag(note.id, name) : tags.addTag(note.id, name),
-    );
+    runAction(() => (isOnNote ? tags.removeTag(note.id, name) : tags.addTag(note.id, name)));
   }
 
   return (
@@ -94,16 +87,16 @@ function TagPicker({ note }: Pick<NoteSheetProps, 'note'>): ReactElement {
           action={{ label: 'Retry', onPress: reload }}
         />
       )}
-      {allTags?.length === 0 && typedName === '' && (
+      {summaries && options.length === 0 && typedName === '' && (
         <AppText variant="callout" colour="secondaryText">
           No tags yet. Type a name, such as “work” or “recipes”, to create your first.
         </AppText>
       )}
-      {(canCreate || matchingTags.length > 0) && (
+      {(canCreate || options.length > 0) && (
         <GroupedSection
           footer={
-            matchingTags.length > MAX_ROW_COUNT
-              ? `Showing ${MAX_ROW_COUNT} of ${matchingTags.length} tags. Type to find the others.`
+            options.length > MAX_ROW_COUNT
+              ? `Showing ${MAX_ROW_COUNT} of ${options.length} tags. Type to find the others.`
               : undefined
           }
         >
@@ -115,12 +108,12 @@ function TagPicker({ note }: Pick<NoteSheetProps, 'note'>): ReactElement {
               onPress={addTypedTag}
             />
           )}
-          {matchingTags.slice(0, MAX_ROW_COUNT).map((tag) => (
+          {options.slice(0, MAX_ROW_COUNT).map((tag) => (
             <TagOptionRow
               key={tag.name}
               tag={tag}
-              noteTag={noteTags.get(getTagKey(tag.name))}
-              onToggle={() => toggleTag(tag.name)}
+
+              onToggle={() => toggleTag(tag)}
             />
           ))}
         </GroupedSection>

@@ -4,28 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { CheckIcon } from '../../components/icons';
-import type { TagSummary } from '../../database/notes/tagQueries';
-import type { NoteTag } from '../../domain/note/noteSnapshot';
 import { formatCount } from '../../domain/text';
 import { getTagColour } from '../../theme/notePalettes';
 import { radii, spacing } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { TagMenu } from './TagMenu';
+import type { TagOption } from './tagOptions';
 
 interface TagOptionRowProps {
-  tag: TagSummary;
-  /** The open note's entry for `tag`, if the note has the tag. */
-  noteTag: NoteTag | undefined;
+  tag: TagOption;
   onToggle(): void;
 }
 
-export function TagOptionRow({ tag, noteTag, onToggle }: TagOptionRowProps): ReactElement {
+export function TagOptionRow({ tag, onToggle }: TagOptionRowProps): ReactElement {
   const { fill, foreground } = useAppTheme().notePalettes[getTagColour(tag.name)];
-  const isChecked = noteTag !== undefined;
+  const isChecked = tag.isOnNote;
   const details = [
     formatCount(tag.noteCount, 'note'),
-    noteTag?.category ?? tag.category,
-    noteTag?.source === 'ai' && 'Added by AI',
+    tag.category,
+    tag.isAddedByAi && 'Added by AI',
   ];
   return (
     <View style={styles.row}>
