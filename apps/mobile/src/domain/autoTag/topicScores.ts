@@ -1,5 +1,3 @@
-import { stemmer } from 'stemmer';
-
 import { extractWords, parseWordList } from '../ai/words';
 import { type Topic, TOPICS } from './tagSuggestions';
 import { GROCERY_TERMS } from './vocabulary/groceries';
@@ -8,16 +6,11 @@ import { TOPIC_VOCABULARIES } from './vocabulary/topicVocabularies';
 /** A grocery counts towards food in a recipe, and towards shopping in a list. */
 type TermClass = Topic | 'grocery';
 type TermWeights = Map<TermClass, number>;
+type TermIndex = Map<string, TermWeights>;
 
 export interface TopicScore {
   topic: Topic;
   score: number;
-}
-
-interface TermIndex {
-  byWords: Map<string, TermWeights>;
-  /** Consulted second, because a stem can join unrelated words, such as "train" and "training". */
-  byStems: Map<string, TermWeights>;
 }
 
 const TIER_WEIGHTS = [
@@ -29,12 +22,22 @@ const GROCERY_WEIGHT = 1.5;
 const PATTERN_WEIGHT = 2;
 const TITLE_FACTOR = 2;
 const MAX_REPEAT_FACTOR = 1.5;
-/** An inflected form is less certain to have the listed word's meaning. */
-const MAX_STEM_MATCH_WEIGHT = 2;
-/** Phrases in which a listed word says nothing about the topic. */
-const NEUTRAL_PHRASES = `no_idea any_idea good_idea bad_idea of_course it_work doesn_work not_work after_work go_home got_home way_home came_home at_home nice_meeting in_theory`;
 const MIN_RECIPE_SCORE = 4;
 const MAX_WORDS_PER_LIST_ITEM = 4;
+/** Phrases in which a listed word says nothing about the topic. */
+const NEUTRAL_PHRASES = `no_idea any_idea good_idea bad_idea of_course it_work doesn_work not_work
+  after_work go_home got_home way_home came_home at_home nice_meeting in_theory`;
+/** Plural and verb endings only. A full stemmer would take "grateful" for "grate". */
+const INFLECTIONS = [
+  ['s', ''],
+  ['es', ''],
+  ['ies', 'y'],
+  ['ed', 'e'],
+  ['ed', ''],
+  ['ing', 'e'],
+  ['ing', ''],
+] as const;
+const MIN_BASE_LENGTH = 3;
 
 let termIndex: TermIndex | undefined;
 
@@ -42,17 +45,16 @@ let termIndex: TermIndex | undefined;
 export function scoreTopics(title: string, text: string): TopicScore[] {
   const words = extractWords(text);
   const scores: TermWeights = new Map();
-  function addScore(termClass: TermClass, score: number): void {
-    scores.set(termClass, getScore(termClass) + score);
-  }
   function getScore(termClass: TermClass): number {
     return scores.get(termClass) ?? 0;
   }
+  function addScore(termClass: TermClass, score: number): void {
+    scores.set(termClass, getScore(termClass) + score);
+  }
 
-  const factors = new Map(
-    [...countTerms(words)].map(([term, count]) => [term, getRepeatFactor(count)]),
-  );
-  for (const term of countTerms(extractWords(title)).keys()) factors.set(term, TITLE_FACTOR);
+  const factors = new Map<TermWeights, number>();
+  for (const [weights, count] of countTerms(words)) factors.set(weights, getRepeatFactor(count));
+  for (const [weights] of countTerms(extractWords(title))) factors.set(weights, TITLE_FACTOR);
   for (const [weights, factor] of factors) {
     for (const [termClass, weight] of weights) addScore(termClass, weight * factor);
   }
@@ -77,46 +79,41 @@ function getRepeatFactor(count: number): number {
 
 /** A two-word phrase takes precedence over its words. */
 function countTerms(words: string[]): Map<TermWeights, number> {
-  // Built on first use, which keeps it out of the app's start.
-  const { byWords, byStems } = (termIndex ??= buildTermIndex());
   const counts = new Map<TermWeights, number>();
   let phraseEndIndex = -1;
   words.forEach((word, index) => {
     if (index === phraseEndIndex) return;
-    const phraseWeights = findWithPlural(byWords, `${word}_${words[index + 1] ?? ''}`);
+    const phraseWeights = findTerm(`${word}_${words[index + 1] ?? ''}`);
     if (phraseWeights) phraseEndIndex = index + 1;
-    const weights = phraseWeights ?? findWithPlural(byWords, word) ?? byStems.get(stemmer(word));
+    const weights = phraseWeights ?? findTerm(word);
     if (weights) counts.set(weights, (counts.get(weights) ?? 0) + 1);
   });
   return counts;
 }
 
-function findWithPlural(index: Map<string, TermWeights>, term: string): TermWeights | undefined {
-  return index.get(term) ?? (term.endsWith('s') ? index.get(term.slice(0, -1)) : undefined);
+function findTerm(term: string): TermWeights | undefined {
+  // Built on first use, which keeps it out of the app's start.
+  termIndex ??= buildTermIndex();
+  let weights = termIndex.get(term);
+  for (const [ending, baseEnding] of INFLECTIONS) {
+    if (term.endsWith(ending) && term.length - ending.length >= MIN_BASE_LENGTH) {
+      weights ??= termIndex.get(term.slice(0, -ending.length) + baseEnding);
+    }
+  }
+  return weights;
 }
 
 function buildTermIndex(): TermIndex {
-  const index: TermIndex = { byWords: new Map(), byStems: new Map() };
+  const index: TermIndex = new Map();
   function addTerms(list: string, termClass: TermClass, weight: number): void {
-    for (const term of parseWordList(list)) {
-      setWeight(index.byWords, term, termClass, weight);
-      setWeight(index.byStems, stemmer(term), termClass, Math.min(weight, MAX_STEM_MATCH_WEIGHT));
-    }
+    for (const term of parseWordList(list))
+      index.set(term, new Map(index.get(term)).set(termClass, weight));
   }
   for (const topic of TOPICS) {
     for (const [tier, weight] of TIER_WEIGHTS)
       addTerms(TOPIC_VOCABULARIES[topic][tier], topic, weight);
   }
   addTerms(GROCERY_TERMS, 'grocery', GROCERY_WEIGHT);
-  for (const phrase of parseWordList(NEUTRAL_PHRASES)) index.byWords.set(phrase, new Map());
+  for (const phrase of parseWordList(NEUTRAL_PHRASES)) index.set(phrase, new Map());
   return index;
-}
-
-function setWeight(
-  index: Map<string, TermWeights>,
-  key: string,
-  termClass: TermClass,
-  weight: number,
-): void {
-  index.set(key, new Map(index.get(key)).set(termClass, weight));
 }

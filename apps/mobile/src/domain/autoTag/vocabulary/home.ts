@@ -14,33 +14,36 @@ export const HOME_VOCABULARY: TopicVocabulary = {
     tumble_dryer veg_patch vegetable_garden wallpaper water_heater water_plants weekend_jobs
     window_cleaner worktop`,
   typical: `
-    air_conditioning air_filter alcove ants apartment aphids appliance armchair attic back_door
-    backyard balcony basement bathroom bathtub bedding bedroom bin bins bins_out blinds blocked
-    bookcase bookshelf breaker broadband builder cabinet carpet ceiling cellar change_sheets
-    chimney clean cleaner cleaning closet coffee_table compost conservatory contractor
-    conveyancing couch cracked cupboard curtain cushion daffodil dahlia damp deck_stain decking
-    defrost dehumidifier descale dimmer dining_room dining_table dishwasher disposal door_handle
-    doorbell double_glazing drain draught drawer dresser drill drip driveway dryer dulux dust
-    dusting duvet emulsion ensuite estate_agent extractor farrow fence fern fertiliser fertilizer
-    fireplace flatmate floor_plan floorboard flooring flower_bed front_door frost furniture fuse
-    garage garden gloss grass gravel greenhouse guest_room hallway hardwood headboard heating
-    hedge hinge hoa hob hoover hoovering hose house household housemate hydrangea insulation
-    ironing kettle kitchen ladder laminate lamp landing laundry lavender leak leaking lease
-    letterbox letting_agent light_fitting light_switch limescale loft lounge mantel mattress mdf
-    mice microwave mirror mold monstera mop mould mulch nightstand nursery orchid paint pantry
-    patio paving perennial pergola picture_frame pillow pipe plant plant_out planter plaster
-    plasterboard plywood porch pothos primer prune rake rawl realtor recycling regrout repaint
-    repair reseal roof roommate router rubbish rug sandpaper screw scrub sealant secateurs
-    seedling seeds septic shed shelf shelves shower shrub silicone sink slugs socket sofa
-    solar_panel sow spare_key spare_room spirit_level sprinkler squeaky stairs stove strimmer
-    stud_finder succulent sump sweep tap tenancy tenant termites tidy tile timber toilet toolbox
-    trash trellis tulip unblock unclog undercoat underlay unpack utility_room vacuum varnish
-    vinyl_floor wardrobe wash_the washer washing_machine weed weeding wi_fi wifi wiring wobbly
-    yard`,
+    air_conditioning air_filter alarm_code alcove ants apartment aphids appliance architrave
+    armchair attic back_door backyard balcony banister basement bathroom bathtub bedding bedroom
+    bin bins bins_out blinds blocked bookcase bookshelf breaker broadband builder building_control
+    cabinet cactus carpet ceiling cellar change_sheets chimney chimney_sweep clean cleaner
+    cleaning clear_out closet coats_of cobwebs coffee_table compost conservatory contractor
+    conveyancing couch coving cracked cupboard curtain cushion daffodil dahlia damp deck_stain
+    decking defrost dehumidifier descale dimmer dining_room dining_table dishes dishwasher
+    disposal door_handle doorbell double_glazing drain draught drawer dresser drill drip driveway
+    dryer dulux dust dusting duvet emulsion ensuite estate_agent extension extractor farrow fence
+    fern fertiliser fertilizer fiddle_leaf filler fireplace flatmate floor_plan floorboard
+    flooring flower_bed fold_laundry front_door frost furniture fuse garage garden gloss grass
+    gravel greenhouse guest_room hall hallway hamper hardwood headboard heating hedge hinge hoa
+    hob hoover hoovering hose house household housemate hydrangea insulation ironing junk_drawer
+    kettle keys_back kitchen ladder laminate lamp landing laundry lavender leak leaking lease
+    letterbox letting_agent light_fitting light_switch limescale linen loft lounge mantel mattress
+    mdf microwave mildew mirror mold monstera mop mould mulch mulching next_door nightstand
+    nursery orchid overwater paint pantry party_wall patio paving perennial pergola picture_frame
+    pillow pipe planning_permission plant plant_out planter plaster plasterboard plywood porch
+    pothos power_wash pressure_wash primer prune rake rawl realtor recycling redirect regrout
+    repaint repair reseal reseed roof roommate router rubbish rug sandpaper screw scrub sealant
+    secateurs seedling seeds septic shed shelf shelves shower shrub silicone sink sitter slugs
+    socket sofa solar_panel sow spare_key spare_room spirit_level sprinkler squeaky stain stairs
+    stove strimmer stud_finder succulent sump sweep tap tenancy tenant termites tidy tile timber
+    toilet toolbox trash trellis tulip unblock unclog undercoat underlay unpack utility
+    utility_room vacuum van varnish vinyl_floor wardrobe wash_the washer washing_machine
+    water_softener weed weeding wi_fi wifi wiring wobbly yard`,
   weak: `
     bath bed boxes broken bulb door error fan feed filter fix flat floor freezer fridge gate hang
-    home indoors install inventory key lock loose measure meter move moving neighbor neighbour
-    noisy outdoors oven pots quote replace room roses seal sheets soil storage towels viewing wall
-    wash water window wipe`,
+    home indoors install inventory key layout lock loose measure meter move moving neighbor
+    neighbour noisy outdoors oven pots quote quotes replace room roses seal sheets sizes soil
+    storage towels viewing wall wash water window wipe`,
   pattern: /\b\d+(?:\.\d+)? ?(?:cm|mm|m) ?(?:x|×|wide|deep|high)|\bsq ?(?:ft|m)\b/gi,
 };
