@@ -1,3 +1,4 @@
+import { isOpenableUrl } from '../richText/links';
 import type { RichTextMark } from '../richText/richText';
 
 export type Attributes = Record<string, string | undefined>;
@@ -16,9 +17,12 @@ const MARK_RULES = [
 const CODE_TAG_NAMES = ['code', 'kbd', 'pre', 'tt'];
 const EVERNOTE_CODE_BLOCK_STYLE = /-en-codeblock:\s*true/;
 
-/** Other schemes, such as `javascript:` and `evernote:`, are unsafe or cannot be opened. */
-export function isOpenableUrl(url: string): boolean {
-  return /^(https?:\/\/|mailto:|tel:)/i.test(url);
+const HIDDEN_TAG_NAMES = ['en-crypt', 'head', 'script', 'style', 'svg', 'title'];
+/** Evernote's task group holds only a "Content not supported" notice. */
+const HIDDEN_STYLE = /display:\s*none|--en-task-group:\s*true/;
+
+export function isHiddenElement(tagName: string, { style = '' }: Attributes): boolean {
+  return HIDDEN_TAG_NAMES.includes(tagName) || HIDDEN_STYLE.test(style);
 }
 
 /** Returns the marks of the text inside an element whose parent has `parentMarks`. */

@@ -1,12 +1,13 @@
 import { Parser } from 'htmlparser2';
 
+import { isOpenableUrl } from '../richText/links';
 import type { RichTextMark } from '../richText/richText';
 import {
   type Attributes,
   getCheckboxState,
   getElementMarks,
   getHeadingLevel,
-  isOpenableUrl,
+  isHiddenElement,
 } from './elementStyle';
 import { LineBuffer } from './lineBuffer';
 import {
@@ -35,7 +36,6 @@ const BLOCK_TAG_NAMES = new Set(
   `address article aside blockquote caption center dd details div dl dt figcaption figure footer
    h1 h2 h3 h4 h5 h6 header hr li main nav ol p pre section summary table tr ul`.split(/\s+/),
 );
-const HIDDEN_TAG_NAMES = new Set(['en-crypt', 'head', 'script', 'style', 'svg', 'title']);
 /** Keeps a body well inside `MAX_BODY_DEPTH`. Deeper items join the list at this depth. */
 const MAX_LIST_DEPTH = 20;
 
@@ -151,7 +151,7 @@ function createContext(
     marks: getElementMarks(tagName, attributes, parent.marks),
     headingLevel: getHeadingLevel(tagName) ?? parent.headingLevel,
     isPreformatted: parent.isPreformatted || tagName === 'pre',
-    isHidden: parent.isHidden || HIDDEN_TAG_NAMES.has(tagName),
+    isHidden: parent.isHidden || isHiddenElement(tagName, attributes),
     isInCell: parent.isInCell || isCell(tagName),
     initialLineCount: lines.length,
   };

@@ -1,6 +1,11 @@
 import isEqual from 'fast-deep-equal';
 
-import { createParagraph, type RichTextMark, type RichTextNode } from '../richText/richText';
+import {
+  createParagraph,
+  getPlainText,
+  type RichTextMark,
+  type RichTextNode,
+} from '../richText/richText';
 
 /** Lists and their items are compared by object identity. */
 export interface ListReference {
@@ -20,6 +25,23 @@ export interface TextLine {
   listItems: ListItemReference[];
   /** Null if the line has no checkbox. */
   isChecked: boolean | null;
+}
+
+export function createTextLine(text: string, isChecked: boolean | null = null): TextLine {
+  return {
+    inlineNodes: createParagraph(text).content ?? [],
+    headingLevel: null,
+    listItems: [],
+    isChecked,
+  };
+}
+
+export function splitIntoLines(text: string): TextLine[] {
+  return text.split(/\r\n|\r|\n/).map((lineText) => createTextLine(lineText));
+}
+
+export function getLineText(line: TextLine): string {
+  return line.inlineNodes.map(getPlainText).join('');
 }
 
 /** Rich text has no checkbox node, so a symbol keeps the state. */

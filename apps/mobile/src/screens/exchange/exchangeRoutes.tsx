@@ -1,7 +1,14 @@
 import { RootStack } from '../../navigation/routes';
+import { ImportExportScreen } from './ImportExportScreen';
 
 export type ExchangeRouteParams = {
   ImportExport: undefined;
 };
 
-export const exchangeRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const exchangeRoutes = (
+  <RootStack.Screen
+    name="ImportExport"
+    component={ImportExportScreen}
+    options={{ title: 'Import & export' }}
+  />
+);

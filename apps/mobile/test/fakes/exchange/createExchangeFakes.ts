@@ -1,3 +1,20 @@
+import { createEventEmitter } from '../../../src/domain/eventEmitter';
+
 export function createExchangeFakes(_core) {
-  return {};
+  const arrivals = createEventEmitter();
+  let share = null;
+  return {
+    shareInbox: {
+      hasShare: () => share !== null,
+      readShare: async () => share,
+      clearShare() {
+        share = null;
+      },
+      subscribe: arrivals.subscribe,
+      deliverShare({ texts = [], files = [] }) {
+        share = { texts, files };
+        arrivals.emit();
+      },
+    },
+  };
 }
