@@ -1,7 +1,15 @@
 import { RootStack } from '../../navigation/routes';
+import { CanvasScreen } from './CanvasScreen';
 
 export type CanvasRouteParams = {
   Canvas: { noteId: string; attachmentId?: string };
 };
 
-export const canvasRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const canvasRoutes = (
+  <RootStack.Screen
+    name="Canvas"
+    component={CanvasScreen}
+    // A stroke that starts at the left edge must not swipe the screen away.
+    options={{ title: 'Drawing', headerShown: false, gestureEnabled: false }}
+  />
+);
