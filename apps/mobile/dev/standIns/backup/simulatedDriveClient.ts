@@ -5,7 +5,7 @@ import type {
   DriveFileKind,
 } from '../../../src/platform/backup/driveClient';
 import type { CoreAdapters } from '../../../src/platform/coreAdapters';
-import { getFileRange } from '../../../src/services/backup/fileChunks';
+import { getFileRange } from '../../../src/services/fileChunks';
 
 export interface SimulatedDriveFile extends DriveFile {
   kind: DriveFileKind;

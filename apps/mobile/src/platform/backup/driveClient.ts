@@ -1,4 +1,4 @@
-import type { TaskContext } from '../../domain/backup/taskContext';
+import type { TaskContext } from '../../domain/taskContext';
 import type { Timestamp } from '../../domain/note/noteSnapshot';
 
 export type DriveFileKind = 'archive' | 'media';

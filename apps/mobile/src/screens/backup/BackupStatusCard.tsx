@@ -20,6 +20,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
 import { BackupProgress } from './BackupProgress';
 import { StatusHeading, type StatusHeadingProps } from './StatusHeading';
+import { useDateFormatter } from './useDateFormatter';
 import { useDriveAccess } from './useDriveAccess';
 
 const HEADINGS = {
@@ -63,7 +64,8 @@ export function BackupStatusCard(): ReactElement {
   const navigation = useNavigation();
   const runAction = useActionRunner();
   const styles = useStyles();
-  const { hasPassphrase, lastStatus, lastErrorCode } = useStore(backup.configStore);
+  const { formatDateTime } = useDateFormatter();
+  const { hasPassphrase, lastStatus, lastRunAt, lastErrorCode } = useStore(backup.configStore);
   const { setupAction, createReconnectAction } = useDriveAccess();
   const operation = useBackupOperation();
   const isRunning = operation === 'driveBackup' || operation === 'scheduledBackup';
@@ -78,7 +80,8 @@ export function BackupStatusCard(): ReactElement {
     }
     const backUpAction = { label: 'Back up now', onPress: () => runAction(backup.backUpToDrive) };
     if (lastStatus !== 'failed') return [HEADINGS[lastStatus], backUpAction];
-    const message = getBackupErrorMessage(lastErrorCode ?? 'unknown');
+    const cause = getBackupErrorMessage(lastErrorCode ?? 'unknown');
+    const message = lastRunAt === null ? cause : `${formatDateTime(lastRunAt)} · ${cause}`;
     return [
       { icon: CloudAlertIcon, tone: 'danger', title: 'Backup failed', message },
       lastErrorCode === 'driveRevoked' ? createReconnectAction(backup.backUpToDrive) : backUpAction,

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { BackupConfig, BackupSummary } from '../../domain/backup/backupConfig';
-import type { TaskContext } from '../../domain/backup/taskContext';
+import type { TaskContext } from '../../domain/taskContext';
 import type { NoteRepository } from '../notes/noteRepository';
 import { loadBackupConfigStore } from './backupConfigStore';
 import type { BackupContext, BackupDependencies } from './backupContext';

@@ -1,10 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import {
-  createTaskContext,
-  type TaskContext,
-  type TaskStatus,
-} from '../../domain/backup/taskContext';
+import { createTaskContext, type TaskContext, type TaskStatus } from '../../domain/taskContext';
 import { createTaskQueue } from '../../domain/taskQueue';
 import type { CoreAdapters } from '../../platform/coreAdapters';
 import { TEMPORARY_DIRECTORY } from '../../platform/fileStore';

@@ -9,11 +9,11 @@ import {
   MAC_BYTES,
 } from '../../../domain/backup/archiveHeader';
 import { BackupError } from '../../../domain/backup/backupErrors';
-import { areBytesEqual, convertWordsToBytes } from '../../../domain/backup/bytes';
+import { areBytesEqual, convertWordsToBytes } from '../../../domain/bytes';
 import type { ArchiveKeys } from '../../../domain/backup/keyDerivation';
-import { createSubtask, type TaskContext } from '../../../domain/backup/taskContext';
+import { createSubtask, type TaskContext } from '../../../domain/taskContext';
 import type { FileStore } from '../../../platform/fileStore';
-import { createBufferedWriter, type FileRange, getFileRange, readChunks } from '../fileChunks';
+import { createBufferedWriter, type FileRange, getFileRange, readChunks } from '../../fileChunks';
 
 export interface ArchiveFile {
   path: string;

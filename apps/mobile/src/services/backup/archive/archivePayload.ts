@@ -5,11 +5,11 @@ import {
   parseArchivedNote,
   parseManifest,
 } from '../../../domain/backup/archiveRecords';
-import { createDataView, splitBytes } from '../../../domain/backup/bytes';
-import type { TaskContext } from '../../../domain/backup/taskContext';
+import { createDataView, splitBytes } from '../../../domain/bytes';
+import type { TaskContext } from '../../../domain/taskContext';
 import type { NoteSnapshot } from '../../../domain/note/noteSnapshot';
 import type { FileStore } from '../../../platform/fileStore';
-import { createBufferedWriter, type FileRange, getFileRange, readChunks } from '../fileChunks';
+import { createBufferedWriter, type FileRange, getFileRange, readChunks } from '../../fileChunks';
 
 /**
  * Writes an archive's plaintext: the deflated notes, the manifest, and the manifest's length. The

@@ -6,12 +6,12 @@ import {
   splitTaskBySize,
   type TaskContext,
   waitUnlessAborted,
-} from '../../../domain/backup/taskContext';
+} from '../../../domain/taskContext';
 import { getAttachmentFiles } from '../../../domain/media/mediaFile';
 import type { Attachment } from '../../../domain/note/noteSnapshot';
 import type { BackupDependencies } from '../backupContext';
 import type { BackupKeys } from '../backupKeys';
-import { getFileRange } from '../fileChunks';
+import { getFileRange } from '../../fileChunks';
 import { WORK_DIRECTORY } from '../operationRunner';
 import { createArchiveCipher, getCiphertextLength } from './archiveCipher';
 import { createPayloadWriter, type PayloadWriter } from './archivePayload';

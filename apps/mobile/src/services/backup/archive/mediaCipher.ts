@@ -1,8 +1,8 @@
 import type { MediaEntry } from '../../../domain/backup/archiveRecords';
-import type { TaskContext } from '../../../domain/backup/taskContext';
+import type { TaskContext } from '../../../domain/taskContext';
 import type { Adapters } from '../../../platform/adapters';
 import { GCM_OVERHEAD_BYTES } from '../../../platform/backup/cryptoProvider';
-import { type FileRange, readChunks } from '../fileChunks';
+import { type FileRange, readChunks } from '../../fileChunks';
 
 /** Encrypts media files one chunk at a time, so memory use does not depend on their size. */
 export interface MediaCipher {

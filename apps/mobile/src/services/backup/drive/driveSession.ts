@@ -1,5 +1,5 @@
 import { BackupError, getBackupErrorCode } from '../../../domain/backup/backupErrors';
-import { assertNotAborted, waitUnlessAborted } from '../../../domain/backup/taskContext';
+import { assertNotAborted, waitUnlessAborted } from '../../../domain/taskContext';
 import type { KeyValueStorage } from '../../../platform/keyValueStorage';
 
 export interface DriveSessionOptions {

@@ -1,7 +1,7 @@
 import { BackupError, getBackupErrorCode } from '../../../domain/backup/backupErrors';
-import type { TaskContext } from '../../../domain/backup/taskContext';
+import type { TaskContext } from '../../../domain/taskContext';
 import type { FileStore } from '../../../platform/fileStore';
-import { getFileRange } from '../fileChunks';
+import { getFileRange } from '../../fileChunks';
 import type { DriveResponse, DriveSession } from './driveSession';
 
 interface ResumableUpload {

@@ -1,10 +1,6 @@
 import type { ArchiveManifest } from '../../../domain/backup/archiveRecords';
 import { deriveArchiveKeys, deriveMasterKey } from '../../../domain/backup/keyDerivation';
-import {
-  createSubtask,
-  splitTaskBySize,
-  type TaskContext,
-} from '../../../domain/backup/taskContext';
+import { createSubtask, splitTaskBySize, type TaskContext } from '../../../domain/taskContext';
 import { getNoteFiles } from '../../../domain/media/mediaFile';
 import type { Adapters } from '../../../platform/adapters';
 import type { CoreServices } from '../../coreServices';

@@ -1,6 +1,6 @@
-import { splitBytes } from '../../domain/backup/bytes';
-import type { TaskContext } from '../../domain/backup/taskContext';
-import type { FileStore } from '../../platform/fileStore';
+import { splitBytes } from '../domain/bytes';
+import type { TaskContext } from '../domain/taskContext';
+import type { FileStore } from '../platform/fileStore';
 
 export interface FileRange {
   path: string;
