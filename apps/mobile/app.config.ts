@@ -8,6 +8,8 @@ const MICROPHONE_PERMISSION =
   'Inkfold uses the microphone to record voice memos and the sound of videos in your notes.';
 const FACE_ID_PERMISSION = 'Inkfold uses Face ID to unlock your private notes.';
 
+const environment: Record<string, string | undefined> = process.env;
+
 const config: ExpoConfig = {
   name: 'Inkfold',
   slug: 'inkfold',
@@ -32,8 +34,8 @@ const config: ExpoConfig = {
   },
   extra: {
     googleClientIds: {
-      android: process.env.GOOGLE_ANDROID_CLIENT_ID,
-      ios: process.env.GOOGLE_IOS_CLIENT_ID,
+      android: environment.GOOGLE_ANDROID_CLIENT_ID,
+      ios: environment.GOOGLE_IOS_CLIENT_ID,
     },
   },
   plugins: [

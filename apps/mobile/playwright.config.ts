@@ -7,6 +7,7 @@ const VIEWPORTS = {
   small: { width: 360, height: 640 },
   phone: { width: 390, height: 844 },
   tablet: { width: 834, height: 1194 },
+  largeText: { width: 390, height: 844 },
 };
 
 // PREVIEW_URL points the tests at a running preview; without it they export and serve their own.

@@ -20,3 +20,21 @@ textarea {
 textarea {
   field-sizing: content;
 }
+/* A phone's switch has a white thumb inside its track. */
+div:has(> input[role='switch']) {
+  width: 48px !important;
+  height: 28px !important;
+}
+div:has(> input[role='switch']) > div:nth-child(1) {
+  height: 100% !important;
+  border-radius: 14px !important;
+}
+div:has(> input[role='switch']) > div:nth-child(2) {
+  width: 24px !important;
+  height: 24px !important;
+  margin: 2px !important;
+  background: #fff !important;
+}
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  margin-left: -26px !important;
+}

@@ -58,5 +58,5 @@ function buildPageHtml(editor: EditorBridge): string {
     ${getInjectedJS(editor.bridgeExtensions ?? [])}`;
   // A WebView evaluates the script outside the page, where "</script>" in a note is plain text.
   const headElements = `<link rel="stylesheet" href="/preview.css"><script>eval(decodeURIComponent("${encodeURIComponent(script)}"))</script>`;
-  return editorHtml.replace('<head>', () => `<head>${headElements}`);
+  return (editorHtml as string).replace('<head>', () => `<head>${headElements}`);
 }

@@ -1,14 +1,14 @@
 import type { Adapters } from '../../src/platform/adapters';
+import { createAiStandIns } from './ai/createAiStandIns';
+import { createBackupStandIns } from './backup/createBackupStandIns';
 import { createCoreStandIns } from './createCoreStandIns';
-import { createSyncStandIns } from './sync/createSyncStandIns';
+import { createExchangeStandIns } from './exchange/createExchangeStandIns';
 import { createMediaStandIns } from './media/createMediaStandIns';
 import { createPrivacyStandIns } from './privacy/createPrivacyStandIns';
 import { createReminderStandIns } from './reminders/createReminderStandIns';
-import { createAiStandIns } from './ai/createAiStandIns';
-import { createBackupStandIns } from './backup/createBackupStandIns';
-import { createExchangeStandIns } from './exchange/createExchangeStandIns';
-import { createWidgetStandIns } from './widgets/createWidgetStandIns';
+import { createSyncStandIns } from './sync/createSyncStandIns';
 import { createThemeStandIns } from './theme/createThemeStandIns';
+import { createWidgetStandIns } from './widgets/createWidgetStandIns';
 
 export async function createPreviewAdapters(): Promise<Adapters> {
   const core = await createCoreStandIns();

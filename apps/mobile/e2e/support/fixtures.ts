@@ -9,9 +9,14 @@ const SAFE_AREA_INSETS = {
   small: { top: 24, bottom: 16 },
   phone: { top: 47, bottom: 34 },
   tablet: { top: 24, bottom: 20 },
+  largeText: { top: 47, bottom: 34 },
 };
 /** Longer than a sheet's opening animation. */
 const ANIMATION_FRAME_COUNT = 30;
+
+/** A line of an ARIA snapshot whose control role is not followed by a name. */
+const UNNAMED_CONTROL =
+  /^ *- (button|checkbox|link|menuitem|radio|searchbox|slider|switch|tab|textbox)(:.*| \[.*)?$/gm;
 
 export { expect };
 
@@ -26,12 +31,15 @@ export const test = baseTest.extend({
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     }
     const app = new AppDriver(page);
-    await app.launch();
+    await app.launch(testInfo.project.name === 'largeText' ? '/?fontScale=2' : '/');
     await provideFixture(app);
     expect(pageErrors).toEqual([]);
   },
 
-  /** Saves the current screen as screenshots/<size>/<name>.light.png and <name>.dark.png. */
+  /**
+   * Saves the current screen as screenshots/<project>/<name>.light.png and <name>.dark.png.
+   * A control without an accessible name fails the test.
+   */
   async captureScreen({ page }, provideFixture, testInfo) {
     await provideFixture(async (name) => {
       for (const colorScheme of ['dark', 'light']) {
@@ -44,6 +52,8 @@ export const test = baseTest.extend({
           path: `${SCREENSHOT_DIRECTORY}/${testInfo.project.name}/${name}.${colorScheme}.png`,
         });
       }
+      const ariaSnapshot = await page.locator('body').ariaSnapshot();
+      expect.soft(ariaSnapshot.match(UNNAMED_CONTROL), `unnamed controls in ${name}`).toBeNull();
     });
   },
 });

@@ -1,5 +1,6 @@
 import {
   BoldBridge,
+  type BridgeExtension,
   BulletListBridge,
   CodeBridge,
   CoreBridge,
@@ -12,7 +13,6 @@ import {
   PlaceholderBridge,
   StrikeBridge,
   UnderlineBridge,
-  type BridgeExtension,
 } from '@10play/tentap-editor';
 
 import type { EditorAppearance } from '../platform/richTextEditor';

@@ -9,7 +9,11 @@ import { createNodeFileStore } from './nodeFileStore';
 /** Tuesday 12 January 2027, 09:00 local time. */
 export const TEST_START_TIME = new Date(2027, 0, 12, 9).getTime();
 
-export async function createCoreFakes({ deviceName = 'Test phone', now = TEST_START_TIME, sqlDriver } = {}) {
+export async function createCoreFakes({
+  deviceName = 'Test phone',
+  now = TEST_START_TIME,
+  sqlDriver,
+} = {}) {
   const disk = { isFull: false, directory: join(tmpdir(), `inkfold-test-${randomUUID()}`) };
   /** What the app handed to the system, for tests to assert on. */
   const outputs = {

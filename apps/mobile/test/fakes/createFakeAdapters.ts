@@ -1,13 +1,13 @@
+import { createAiFakes } from './ai/createAiFakes';
+import { createBackupFakes } from './backup/createBackupFakes';
 import { createCoreFakes } from './createCoreFakes';
-import { createSyncFakes } from './sync/createSyncFakes';
+import { createExchangeFakes } from './exchange/createExchangeFakes';
 import { createMediaFakes } from './media/createMediaFakes';
 import { createPrivacyFakes } from './privacy/createPrivacyFakes';
 import { createReminderFakes } from './reminders/createReminderFakes';
-import { createAiFakes } from './ai/createAiFakes';
-import { createBackupFakes } from './backup/createBackupFakes';
-import { createExchangeFakes } from './exchange/createExchangeFakes';
-import { createWidgetFakes } from './widgets/createWidgetFakes';
+import { createSyncFakes } from './sync/createSyncFakes';
 import { createThemeFakes } from './theme/createThemeFakes';
+import { createWidgetFakes } from './widgets/createWidgetFakes';
 
 export async function createFakeAdapters(options = {}) {
   const core = await createCoreFakes(options);

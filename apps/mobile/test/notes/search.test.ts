@@ -63,6 +63,20 @@ describe('matching', () => {
     expect(await searchNotes([{ text: 'oat milk' }], { text: 'oat tea' })).toEqual([]);
   });
 
+  it('returns the latest matches of a term that hundreds of notes contain', async () => {
+    const fieldSets = Array.from({ length: 1000 }, (_, index) => ({
+      title: `${index}`,
+      text: index % 2 === 0 ? 'zebra' : 'horse',
+    }));
+    const results = await searchNotes(fieldSets, { text: 'zebra' });
+    expect(getTitles(results).slice(0, 3)).toEqual(['0', '2', '4']);
+  });
+
+  it('finds a note by a pasted page of its text', async () => {
+    const text = Array.from({ length: 2000 }, (_, index) => `word${index}`).join(' ');
+    expect(await searchNotes([{ text }], { text })).toHaveLength(1);
+  });
+
   it('accepts a NUL character in the query', async () => {
     expect(await searchNotes([{ text: 'oat milk' }], { text: 'oat\0' })).toEqual([]);
   });

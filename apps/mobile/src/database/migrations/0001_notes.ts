@@ -6,7 +6,6 @@ CREATE TABLE notes (
   id TEXT NOT NULL UNIQUE,
   state TEXT NOT NULL,
   is_pinned INTEGER NOT NULL,
-  is_private INTEGER NOT NULL,
   has_reminder INTEGER NOT NULL,
   colour_index INTEGER NOT NULL,
   title_sort_key TEXT NOT NULL,
@@ -38,9 +37,10 @@ CREATE TABLE tags (
 CREATE TABLE note_tags (
   note_row_id INTEGER NOT NULL REFERENCES notes ON DELETE CASCADE,
   tag_id INTEGER NOT NULL REFERENCES tags,
+  listed_state TEXT,
   PRIMARY KEY (note_row_id, tag_id)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX note_tags_by_tag ON note_tags (tag_id);
+CREATE INDEX note_tags_by_tag ON note_tags (tag_id, listed_state);
 
 CREATE TABLE search_texts (
   note_row_id INTEGER PRIMARY KEY REFERENCES notes ON DELETE CASCADE,

@@ -9,7 +9,6 @@ export const notesTable = sqliteTable('notes', {
   id: text('id').notNull(),
   state: text('state').$type<NoteState>().notNull(),
   isPinned: integer('is_pinned', { mode: 'boolean' }).notNull(),
-  isPrivate: integer('is_private', { mode: 'boolean' }).notNull(),
   hasReminder: integer('has_reminder', { mode: 'boolean' }).notNull(),
   colourIndex: integer('colour_index').notNull(),
   titleSortKey: text('title_sort_key').notNull(),
@@ -36,6 +35,8 @@ export const tagsTable = sqliteTable('tags', {
 export const noteTagsTable = sqliteTable('note_tags', {
   noteRowId: integer('note_row_id').notNull(),
   tagId: integer('tag_id').notNull(),
+  /** The note's state, or null if it is trashed or private. It lets tags be counted without a join. */
+  listedState: text('listed_state').$type<NoteState>(),
 });
 
 /** The content table of the FTS5 table `search_index`. Both texts have the same offsets. */

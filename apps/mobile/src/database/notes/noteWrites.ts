@@ -53,7 +53,6 @@ async function upsertListRows(
       set: {
         state: getExcludedValue(notesTable.state),
         isPinned: getExcludedValue(notesTable.isPinned),
-        isPrivate: getExcludedValue(notesTable.isPrivate),
         hasReminder: getExcludedValue(notesTable.hasReminder),
         colourIndex: getExcludedValue(notesTable.colourIndex),
         titleSortKey: getExcludedValue(notesTable.titleSortKey),
@@ -71,12 +70,11 @@ async function upsertListRows(
 }
 
 function buildListRow(preview: NotePreview): typeof notesTable.$inferInsert {
-  const { id, state, isPinned, isPrivate, createdAt, updatedAt, trashedAt } = preview;
+  const { id, state, isPinned, createdAt, updatedAt, trashedAt } = preview;
   return {
     id,
     state,
     isPinned,
-    isPrivate,
     createdAt,
     updatedAt,
     trashedAt,

@@ -4,6 +4,7 @@ import type { NotePreview } from '../../domain/note/notePreview';
 import { parseSearchTerms } from '../../domain/search/searchText';
 import { countCodePoints } from '../../domain/text';
 import type { Connection } from '../database';
+import { isOneOf } from '../sqlExpressions';
 import type { PageRange } from './noteQueries';
 import { noteContentsTable, notesTable, searchTextsTable } from './noteSchema';
 import { hasTag } from './tagQueries';
@@ -24,6 +25,9 @@ export interface SearchResult extends NotePreview {
 
 /** The trigram index cannot match a shorter term. */
 const MIN_INDEXED_TERM_LENGTH = 3;
+/** Keeps a pasted page of text within SQLite's limit on expression depth. */
+const MAX_TERM_COUNT = 64;
+const MAX_SORTED_MATCH_COUNT = 400;
 const SNIPPET_PREFIX_LENGTH = 32;
 const SNIPPET_LENGTH = 180;
 
@@ -39,13 +43,20 @@ export async function selectSearchResults(
   query: SearchQuery,
   range: PageRange,
 ): Promise<SearchResult[]> {
-  const terms = parseSearchTerms(query.text);
+  const terms = parseSearchTerms(query.text).slice(0, MAX_TERM_COUNT);
   const orderBy = [...SORT_COLUMNS[query.sort], desc(notesTable.updatedAt), asc(notesTable.rowId)];
   // Sorting row ids first limits the work on previews and snippets to one page.
   const pageRowIds = connection
     .select({ rowId: notesTable.rowId })
     .from(notesTable)
-    .where(buildCondition(query, terms))
+    .where(
+      and(
+        sql`notes.state != 'trashed'`,
+        query.hasReminder ? sql`notes.has_reminder` : undefined,
+        query.tagName ? hasTag(query.tagName) : undefined,
+        ...(await buildTermConditions(connection, terms)),
+      ),
+    )
     .orderBy(...orderBy)
     .limit(range.limit)
     .offset(range.offset);
@@ -68,39 +79,45 @@ export function isIndexedTerm(term: string): boolean {
   return countCodePoints(term) >= MIN_INDEXED_TERM_LENGTH;
 }
 
-function buildCondition({ tagName, hasReminder }: SearchQuery, terms: string[]): SQL | undefined {
+/**
+ * Few index matches are sorted directly. With many, reading notes in sort order fills a page
+ * sooner than the index can list them all.
+ */
+async function buildTermConditions(connection: Connection, terms: string[]): Promise<SQL[]> {
   const matchExpression = terms.filter(isIndexedTerm).map(quoteSearchTerm).join(' ');
+  if (matchExpression === '') return terms.map(containsTerm);
+
+  const [rowIdsJson] = await connection.get<[string]>(sql`
+    SELECT json_group_array(rowid) FROM (
+      SELECT rowid FROM search_index WHERE search_index MATCH ${matchExpression}
+      LIMIT ${MAX_SORTED_MATCH_COUNT + 1})`);
+  const rowIds = JSON.parse(rowIdsJson) as number[];
+  if (rowIds.length > MAX_SORTED_MATCH_COUNT) return terms.map(containsTerm);
+
   const shortTerms = terms.filter((term) => !isIndexedTerm(term));
-  return and(
-    sql`notes.state != 'trashed'`,
-    hasReminder ? sql`notes.has_reminder` : undefined,
-    tagName ? hasTag(tagName) : undefined,
-    matchExpression
-      ? sql`notes.row_id IN (SELECT rowid FROM search_index WHERE search_index MATCH ${matchExpression})`
-      : undefined,
-    ...shortTerms.map(
-      (term) =>
-        sql`(SELECT instr(normalized_text, ${term}) FROM search_texts WHERE note_row_id = notes.row_id)`,
-    ),
-  );
+  return [isOneOf(notesTable.rowId, rowIds), ...shortTerms.map(containsTerm)];
 }
 
+function containsTerm(term: string): SQL {
+  return sql`(SELECT instr(normalized_text, ${term}) FROM search_texts WHERE note_row_id = notes.row_id)`;
+}
+
+/** Uses the first of `terms` that occurs after the title line. */
 function buildSnippet(terms: string[]): SQL<string> {
-  const titleLength = sql`instr(normalized_text || char(10), char(10))`;
-  return sql`(
-    SELECT coalesce(
-      iif(min(position) > ${SNIPPET_PREFIX_LENGTH + 1}, '…', '') ||
-        substr(display_text, ${titleLength} + max(1, min(position) - ${SNIPPET_PREFIX_LENGTH}), ${SNIPPET_LENGTH}),
-      '')
-    FROM (
-      SELECT nullif(instr(substr(normalized_text, ${titleLength} + 1), value), 0) AS position
-      FROM json_each(${JSON.stringify(terms)})))`;
+  const titleLength = sql`nullif(instr(normalized_text, char(10)), 0)`;
+  const snippets = terms.map(
+    (term) => sql`(
+      SELECT iif(position > ${SNIPPET_PREFIX_LENGTH + 1}, '…', '') ||
+        substr(display_text, ${titleLength} + max(1, position - ${SNIPPET_PREFIX_LENGTH}), ${SNIPPET_LENGTH})
+      FROM (SELECT nullif(instr(substr(normalized_text, ${titleLength} + 1), ${term}), 0) AS position))`,
+  );
+  return terms.length === 0 ? sql`''` : sql`coalesce(${sql.join(snippets, sql`, `)}, '')`;
 }
 
 /** Joins lines, and drops the part of a word that a snippet starts in. */
 function formatSnippet(snippet: string): string {
   return snippet
-    .replace(/\s+/g, ' ')
+    .replace(/\n+/g, ' ')
     .replace(/^…\S{0,16} /, '…')
     .trim();
 }

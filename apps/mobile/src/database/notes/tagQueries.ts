@@ -1,9 +1,9 @@
-import { asc, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { asc, count, desc, eq, gt, type SQL, sql } from 'drizzle-orm';
 
 import type { ContentSource } from '../../domain/note/noteSnapshot';
 import { getTagKey } from '../../domain/tag/noteTags';
 import type { Connection } from '../database';
-import { notesTable, noteTagsTable, tagsTable } from './noteSchema';
+import { noteTagsTable, tagsTable } from './noteSchema';
 
 export interface TagSummary {
   name: string;
@@ -16,21 +16,30 @@ export interface TagSummary {
 
 /** Returns the tags of notes that are neither trashed nor private, most used first. */
 export function selectTags(connection: Connection): Promise<TagSummary[]> {
-  const noteCount = sql<number>`count(*)`;
-  return connection
+  const counts = connection
     .select({
-      name: tagsTable.name,
-      category: tagsTable.category,
-      source: tagsTable.source,
-      noteCount,
-      activeNoteCount: sql<number>`sum(${notesTable.state} = 'active')`,
+      tagId: noteTagsTable.tagId,
+      noteCount: count(noteTagsTable.listedState).as('note_count'),
+      activeNoteCount: sql<number>`sum(${noteTagsTable.listedState} = 'active')`.as(
+        'active_note_count',
+      ),
     })
     .from(noteTagsTable)
-    .innerJoin(tagsTable, eq(tagsTable.id, noteTagsTable.tagId))
-    .innerJoin(notesTable, eq(notesTable.rowId, noteTagsTable.noteRowId))
-    .where(sql`${notesTable.state} != 'trashed' AND NOT ${notesTable.isPrivate}`)
     .groupBy(noteTagsTable.tagId)
-    .orderBy(desc(noteCount), asc(tagsTable.key));
+    .as('counts');
+  const { name, category, source } = tagsTable;
+  return connection
+    .select({
+      name,
+      category,
+      source,
+      noteCount: counts.noteCount,
+      activeNoteCount: counts.activeNoteCount,
+    })
+    .from(counts)
+    .innerJoin(tagsTable, eq(tagsTable.id, counts.tagId))
+    .where(gt(counts.noteCount, 0))
+    .orderBy(desc(counts.noteCount), asc(tagsTable.key));
 }
 
 /** Returns the stored spelling of the tag called `name` in any letter case. */

@@ -1,7 +1,7 @@
 import { eq, notExists, sql } from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
 
-import type { NoteTag } from '../../domain/note/noteSnapshot';
+import type { NoteSnapshot, NoteState, NoteTag } from '../../domain/note/noteSnapshot';
 import { getTagKey, getVisibleTags } from '../../domain/tag/noteTags';
 import type { Connection } from '../database';
 import { getExcludedValue, isOneOf, splitIntoBatches } from '../sqlExpressions';
@@ -13,7 +13,7 @@ export async function replaceNoteTags(
   allWrites: StoredNoteWrite[],
 ): Promise<void> {
   const writes = allWrites.filter(
-    ({ note, previous }) => !isEqual(note.tags, previous?.tags ?? []),
+    ({ note, previous }) => !isEqual(getTagLinks(note), previous ? getTagLinks(previous) : []),
   );
   if (writes.length === 0) return;
 
@@ -28,11 +28,15 @@ export async function replaceNoteTags(
     ),
   );
   const links = writes.flatMap(({ rowId, note }) =>
-    getVisibleTags(note).map((tag) => ({ rowId, key: getTagKey(tag.name) })),
+    getTagLinks(note).map(({ tag, listedState }) => ({
+      rowId,
+      key: getTagKey(tag.name),
+      listedState,
+    })),
   );
   await connection.run(sql`
-    INSERT OR IGNORE INTO ${noteTagsTable} (note_row_id, tag_id)
-    SELECT link.value ->> 'rowId', ${tagsTable.id}
+    INSERT OR IGNORE INTO ${noteTagsTable} (note_row_id, tag_id, listed_state)
+    SELECT link.value ->> 'rowId', ${tagsTable.id}, link.value ->> 'listedState'
     FROM json_each(${JSON.stringify(links)}) AS link
     JOIN ${tagsTable} ON ${tagsTable.key} = link.value ->> 'key'`);
   await deleteUnusedTags(connection);
@@ -44,6 +48,11 @@ export async function deleteUnusedTags(connection: Connection): Promise<void> {
     .from(noteTagsTable)
     .where(eq(noteTagsTable.tagId, tagsTable.id));
   await connection.delete(tagsTable).where(notExists(links));
+}
+
+function getTagLinks(note: NoteSnapshot): { tag: NoteTag; listedState: NoteState | null }[] {
+  const listedState = note.isPrivate || note.state === 'trashed' ? null : note.state;
+  return getVisibleTags(note).map((tag) => ({ tag, listedState }));
 }
 
 async function upsertTags(connection: Connection, tags: NoteTag[]): Promise<void> {

@@ -1,14 +1,14 @@
 import type { Adapters } from '../adapters';
+import { createAiAdapters } from './ai/createAiAdapters';
+import { createBackupAdapters } from './backup/createBackupAdapters';
 import { createCoreAdapters } from './createCoreAdapters';
-import { createSyncAdapters } from './sync/createSyncAdapters';
+import { createExchangeAdapters } from './exchange/createExchangeAdapters';
 import { createMediaAdapters } from './media/createMediaAdapters';
 import { createPrivacyAdapters } from './privacy/createPrivacyAdapters';
 import { createReminderAdapters } from './reminders/createReminderAdapters';
-import { createAiAdapters } from './ai/createAiAdapters';
-import { createBackupAdapters } from './backup/createBackupAdapters';
-import { createExchangeAdapters } from './exchange/createExchangeAdapters';
-import { createWidgetAdapters } from './widgets/createWidgetAdapters';
+import { createSyncAdapters } from './sync/createSyncAdapters';
 import { createThemeAdapters } from './theme/createThemeAdapters';
+import { createWidgetAdapters } from './widgets/createWidgetAdapters';
 
 export async function createNativeAdapters(): Promise<Adapters> {
   const core = await createCoreAdapters();

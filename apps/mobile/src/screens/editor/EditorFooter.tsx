@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { NoteSnapshot } from '../../domain/note/noteSnapshot';
 import type { FormatState, RichTextEditorHandle } from '../../platform/richTextEditor';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { MAX_CONTENT_WIDTH } from '../../theme/tokens';
 import { AttachmentStrip } from '../media/AttachmentStrip';
 import { RecordingBar } from '../recorder/RecordingBar';
 import { ReminderBanner } from '../reminders/ReminderBanner';
-import { EDITOR_MAX_WIDTH } from './editorLayout';
 import { type EditorTool, EditorToolbar } from './EditorToolbar';
 import { FormatBar } from './FormatBar';
 
@@ -68,7 +68,7 @@ export function EditorFooter({
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  panels: { width: '100%', maxWidth: EDITOR_MAX_WIDTH, alignSelf: 'center' },
+  panels: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   hidden: { display: 'none' },
   bar: {
     borderTopWidth: StyleSheet.hairlineWidth,

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { ConfirmationDialog } from '../../components/ConfirmationDialog';
@@ -10,6 +10,7 @@ import { useHardwareBack } from '../../components/useHardwareBack';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import type { RichTextEditorHandle } from '../../platform/richTextEditor';
 import type { EditorSession } from '../../services/editor/editorSession';
+import { MAX_CONTENT_WIDTH } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { BodyEditor } from './BodyEditor';
 import { ChecklistEditor } from './checklist/ChecklistEditor';
@@ -18,7 +19,6 @@ import { EditorChipRow } from './EditorChipRow';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader, type EditorNavigationProps } from './EditorHeader';
 import { EditorHeaderButtons } from './EditorHeaderButtons';
-import { EDITOR_MAX_WIDTH } from './editorLayout';
 import { type EditorSheetName, EditorSheets } from './EditorSheets';
 import type { EditorTool } from './EditorToolbar';
 import { NoteMenu } from './NoteMenu';
@@ -45,7 +45,7 @@ export function EditorView({ session, isEmbedded, onClose }: EditorViewProps): R
 
   /** Ends text input and saves every keystroke. Resolves to false if the save failed. */
   async function commitInput(): Promise<boolean> {
-    Keyboard.dismiss();
+    void KeyboardController.dismiss();
     editorRef.current?.blur();
     await editorRef.current?.flushChanges();
     const isSaved = await session.saveNow();
@@ -146,5 +146,5 @@ export function EditorView({ session, isEmbedded, onClose }: EditorViewProps): R
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flex: 1, width: '100%', maxWidth: EDITOR_MAX_WIDTH, alignSelf: 'center' },
+  content: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
 });

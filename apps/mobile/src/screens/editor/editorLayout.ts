@@ -1,3 +1,2 @@
 /** The distance from the pane's edge to the title, the body and the checklist. */
 export const EDITOR_TEXT_INSET = 20;
-export const EDITOR_MAX_WIDTH = 760;
