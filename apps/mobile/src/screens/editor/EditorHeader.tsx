@@ -36,5 +36,5 @@ export function EditorHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 2, padding: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
 });

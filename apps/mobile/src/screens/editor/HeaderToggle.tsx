@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import type { IconComponent } from '../../components/icons';
 import type { NoteColour } from '../../domain/note/noteStyle';
-import { applyOpacity } from '../../theme/colourMath';
-import { radii } from '../../theme/tokens';
+import { getChipColour } from '../../theme/notePalettes';
 import { useAppTheme } from '../../theme/useAppTheme';
 
 interface HeaderToggleProps {
@@ -21,14 +20,12 @@ export function HeaderToggle({
   noteColour,
   ...buttonProps
 }: HeaderToggleProps): ReactElement {
-  const { foreground } = useAppTheme().notePalettes[noteColour];
+  const palette = useAppTheme().notePalettes[noteColour];
   return (
     <IconButton
       aria-selected={isActive}
-      iconColour={isActive ? foreground : undefined}
-      style={
-        isActive && { borderRadius: radii.pill, backgroundColor: applyOpacity(foreground, 0.16) }
-      }
+      iconColour={isActive ? palette.foreground : undefined}
+      circleColour={isActive ? getChipColour(palette) : undefined}
       {...buttonProps}
     />
   );
