@@ -56,7 +56,7 @@ test('a second device shows a placeholder, then opens the identical file', async
   await expect
     .poll(async () => (await secondApp.getStoredNote(note.id))?.attachments.length)
     .toBe(1);
-  await secondApp.getText('Bank').click();
+  await secondApp.page.getByRole('button', { name: /^Bank/ }).click();
   await secondApp.pressButton(`Open ${file.name}`);
   await expect(secondApp.getText('Your other device hasn’t uploaded this file yet.')).toBeVisible();
 

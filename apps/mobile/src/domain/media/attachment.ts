@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from '../note/noteLimits';
 import type { Attachment, NoteSnapshot, Timestamp } from '../note/noteSnapshot';
 import { formatByteCount, formatDuration } from '../quantityFormat';
-import { getFileType } from './fileTypes';
+import { getFileExtension, getFileType } from './fileTypes';
 
 export const ATTACHMENT_COUNT_LIMIT_TEXT = `A note can have up to ${MAX_ATTACHMENT_COUNT} attachments.`;
 export const ATTACHMENT_SIZE_LIMIT_TEXT = `A file can be up to ${formatByteCount(MAX_ATTACHMENT_BYTES)}.`;

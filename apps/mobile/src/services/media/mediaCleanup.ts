@@ -59,7 +59,7 @@ export function startMediaCleanup(services: CoreServices): Unsubscribe {
  * Deletes files that a crash left without a row. A running import also has such files, so only
  * those that two scans, at least a day apart, both found are deleted.
  */
-async function deleteOrphanFiles({ database, adapters }: CoreServices): Promise<void> {
+export async function deleteOrphanFiles({ database, adapters }: CoreServices): Promise<void> {
   const storedScan = await database.read((connection) =>
     getDeviceValue(connection, ORPHAN_SCAN_KEY),
   );

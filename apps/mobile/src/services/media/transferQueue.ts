@@ -56,7 +56,8 @@ export function createTransferQueue(dependencies: TransferDependencies): Transfe
   const loadQueue = createCoalescedTask(async () => {
     const connectivity = await getConnectivity(dependencies);
     const canTransfer = isStarted && (connectivity === 'metered' || connectivity === 'unmetered');
-    const maxBytes = connectivity === 'metered' ? MAX_METERED_DOWNLOAD_BYTES : Number.MAX_VALUE;
+    const maxBytes =
+      connectivity === 'metered' ? MAX_METERED_DOWNLOAD_BYTES : Number.MAX_SAFE_INTEGER;
     const pendingIds = canTransfer
       ? await database.read((connection) => selectPendingMediaIds(connection, maxBytes))
       : [];

@@ -7,8 +7,8 @@ import {
 
 /** 1,024 samples at 16 kHz. */
 const FRAME_DURATION_MS = 64;
-/** An ADTS header for AAC-LC at 16 kHz mono, and a channel element without spectral data. */
-const SILENT_FRAME = Buffer.from('fff16040017ffc01182007', 'hex');
+/** An ADTS header for AAC-LC at 16 kHz mono and an empty channel element, padded to 32 kbit/s. */
+const SILENT_FRAME = Buffer.concat([Buffer.from('fff16040201ffc01182007', 'hex')], 256);
 
 /** Writes an ADTS capture, as a phone does, and exports it with the production code. */
 export function createFakeAudioRecorder(fileStore) {
