@@ -22,7 +22,7 @@ const SAMPLE_TRANSCRIPT =
   'Sample transcript. On a phone, the system’s speech recognition writes down what was said.';
 
 /** The `deviceModel` switch gives the preview a phone's three models, with canned output. */
-export function createAiStandIns(_core: CoreAdapters): AiAdapters {
+export function createAiStandIns({ networkMonitor }: CoreAdapters): AiAdapters {
   const hasDeviceModels = (): boolean => isSwitchEnabled('deviceModel');
   return {
     textModel: {
@@ -43,7 +43,8 @@ export function createAiStandIns(_core: CoreAdapters): AiAdapters {
     },
     encodeImage,
     async fetchStream(url, request) {
-      if (isSwitchEnabled('offline')) throw new TypeError('Network request failed');
+      if (!(await networkMonitor.getState()).isOnline)
+        throw new TypeError('Network request failed');
       return fetch(url, request);
     },
   };

@@ -52,8 +52,12 @@ export function selectLatestNotes(
   condition?: SQL,
 ): Promise<IndexedNote[]> {
   const { displayText, normalizedText } = searchTextsTable;
+  const doneItemTexts = sql`(SELECT json_group_array(value ->> 'text')
+    FROM json_each(snapshot, '$.checklistItems') WHERE value ->> 'done')`.mapWith(
+    (json: string) => JSON.parse(json) as string[],
+  );
   return connection
-    .select({ preview: noteContentsTable.preview, displayText, normalizedText })
+    .select({ preview: noteContentsTable.preview, displayText, normalizedText, doneItemTexts })
     .from(notesTable)
     .innerJoin(noteContentsTable, eq(noteContentsTable.noteRowId, notesTable.rowId))
     .innerJoin(searchTextsTable, eq(searchTextsTable.noteRowId, notesTable.rowId))

@@ -26,6 +26,11 @@ export function listCitations(answer: string, passages: Passage[]): Citation[] {
   return [...citationsByNoteId.values()];
 }
 
+/** Keeps each marker on the line of the word before it. */
+export function formatCitationMarkers(answer: string): string {
+  return answer.replace(CITATION_MARKER, (marker) => marker.replace(/ /g, '\u00a0'));
+}
+
 export function removeCitationMarkers(answer: string): string {
   return answer.replace(CITATION_MARKER, '');
 }

@@ -9,6 +9,8 @@ export interface IndexedNote {
   preview: NotePreview;
   displayText: string;
   normalizedText: string;
+  /** The index does not record which items of a checklist are ticked. */
+  doneItemTexts: string[];
 }
 
 export interface Passage {
@@ -32,10 +34,11 @@ const MIN_COVERAGE = 0.28;
 const MIN_SHARE_OF_BEST_SCORE = 0.55;
 export const TITLE_MATCH_BONUS = 0.4;
 
-/** The inverse document frequency of BM25: a term that few notes have counts for more. */
+/** The inverse document frequency, scaled so that a term in at most one note weighs 1. */
 export function getRarityWeight(matchCount: number, noteCount: number): number {
-  const boundedCount = Math.max(1, matchCount);
-  return Math.log(1 + (Math.max(0, noteCount - boundedCount) + 5) / (boundedCount + 0.5));
+  // The offset keeps a few notes from making every shared word look common.
+  const smoothedCount = noteCount + 20;
+  return Math.log(1 + smoothedCount / Math.max(1, matchCount)) / Math.log(1 + smoothedCount);
 }
 
 /** Returns the passages of `notes` that are relevant to `terms`, best first. */
@@ -94,12 +97,15 @@ function splitBody(note: IndexedNote): string[] {
   return chunks.length > 0 ? chunks : [''];
 }
 
-function createPassage({ preview }: IndexedNote, text: string): Passage {
+function createPassage({ preview, doneItemTexts }: IndexedNote, text: string): Passage {
+  const lines = text
+    .split('\n')
+    .map((line) => (line !== '' && doneItemTexts.includes(line) ? `${line} (done)` : line));
   return {
     noteId: preview.id,
     noteTitle: getPreviewHeading(preview),
     noteColour: preview.colour,
-    text: text.trim(),
+    text: lines.join('\n').trim(),
   };
 }
 

@@ -1,7 +1,7 @@
 import { stemmer } from 'stemmer';
 
 import { extractContentWords, extractWords, isUnspacedScript } from '../ai/words';
-import { GENERIC_WORDS, REQUEST_WORDS, SYNONYM_GROUPS } from './questionVocabulary';
+import { CALENDAR_WORDS, GENERIC_WORDS, REQUEST_WORDS, SYNONYM_GROUPS } from './questionVocabulary';
 
 export interface WordForm {
   stem: string;
@@ -19,12 +19,15 @@ export interface QuestionTerm {
 
 const MAX_TERM_COUNT = 12;
 const GENERIC_TERM_WEIGHT = 0.3;
-const PROPER_NOUN_WEIGHT = 2;
+/** High enough that one other word does not make a note relevant to a question about a name. */
+const PROPER_NOUN_WEIGHT = 3;
 const SYNONYM_WEIGHT = 0.7;
 /** A word this long also matches longer words, which covers compounds and other languages' endings. */
 const MIN_OPEN_PREFIX_LENGTH = 6;
 const CAPITALIZED_WORD_IN_SENTENCE = /[\p{Ll},] \p{Lu}\p{Ll}+/gu;
 const BACK_REFERENCE = /^(?:and|also)\b|\b(?:it|its|that|they|them|their|he|him|his|she|her)\b/i;
+/** Such as "Why?" or "What time?". */
+const ELLIPTICAL_QUESTION = /^(?:what|when|where|which|who|why|how)(?: \w+)?\W*$/i;
 const RECENCY_PHRASE =
   /\b(?:recent|recently|lately|latest|last notes?|(?:write|wrote) (?:today|yesterday|this week))\b/i;
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
@@ -41,7 +44,8 @@ export function parseQuestionTerms(question: string): QuestionTerm[] {
   return [...new Map(words.map((word) => [stemmer(word), word]))]
     .map(([stem, word]) => {
       const isGeneric = genericStems.has(stem);
-      const specificWeight = properNouns.includes(word) ? PROPER_NOUN_WEIGHT : 1;
+      const specificWeight =
+        properNouns.includes(word) && !CALENDAR_WORDS.has(word) ? PROPER_NOUN_WEIGHT : 1;
       const forms = [createWordForm(word, 1), ...findSynonymForms(stem)];
       return { forms, isGeneric, weight: isGeneric ? GENERIC_TERM_WEIGHT : specificWeight };
     })
@@ -57,7 +61,9 @@ export function parseConversationTerms(
   const terms = parseQuestionTerms(question);
   const previousQuestion = earlierQuestions.at(-1);
   const specificCount = countSpecificTerms(question);
-  const isFollowUp = specificCount === 0 || (specificCount === 1 && BACK_REFERENCE.test(question));
+  const isFollowUp = BACK_REFERENCE.test(question)
+    ? specificCount <= 1
+    : specificCount === 0 && ELLIPTICAL_QUESTION.test(question);
   if (previousQuestion === undefined || !isFollowUp) return terms;
   const subjectTerms = parseConversationTerms(
     previousQuestion,

@@ -5,7 +5,7 @@ export const REQUEST_WORDS = new Set(
   parseWordList(`note notes noted write wrote written jot jotted say says said tell told show find
   remind remember recall mention mentioned know please summarise summarize summary explain describe
   anything something everything anyone someone thing things stuff info information details regarding
-  according exactly supposed much many hi hello hey thanks thank ok okay`),
+  whats wheres whens whos hows according exactly supposed much many hi hello hey thanks thank ok okay`),
 );
 
 /** Words that frame a question. The note that answers it often lacks them. */
@@ -16,6 +16,12 @@ export const GENERIC_WORDS = parseWordList(`time date day week month year today 
   thought happen start begin end finish leave left arrive open close due cost price pay paid spend
   spent charge recommend suggest ask talk discuss look see saw meet bring set good best main important
   still really one mean work help check total current usual right available`);
+
+/** Capitalized, but not the subject of a question in the way that a name is. */
+export const CALENDAR_WORDS = new Set(
+  parseWordList(`monday tuesday wednesday thursday friday saturday sunday january february march
+  april may june july august september october november december`),
+);
 
 /** Each line holds words that people use for one thing. A hyphenated entry matches as it is. */
 export const SYNONYM_GROUPS = `

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import type { EngineKind } from '../../domain/ai/engineChoice';
+import { formatCitationMarkers } from '../../domain/retrieval/citations';
 import type { ChatTurn } from '../../services/ai/askNotesService';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
@@ -41,7 +42,9 @@ export function ChatTurnView({
       </View>
       {(status !== 'failed' || text !== '') && (
         <View style={[styles.bubble, styles.answerBubble, text !== '' && styles.fullWidthBubble]}>
-          <ModelMarkdown text={status === 'done' && !hasPassages ? NO_MATCH_ANSWER : text} />
+          <ModelMarkdown
+            text={status === 'done' && !hasPassages ? NO_MATCH_ANSWER : formatCitationMarkers(text)}
+          />
           <RunProgress run={turn} />
         </View>
       )}

@@ -48,7 +48,7 @@ export function AiSettingsSection(): ReactElement {
         <SettingsSwitchRow
           icon={TagsIcon}
           title="Auto-tagging"
-          subtitle="Up to three tags, chosen on this device"
+          subtitle="Chosen on this device"
           value={isAutoTaggingEnabled}
           onValueChange={(isEnabled) => updateSettings({ isAutoTaggingEnabled: isEnabled })}
         />

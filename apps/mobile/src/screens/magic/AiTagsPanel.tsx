@@ -40,7 +40,7 @@ export function AiTagsPanel({ note, run }: AiTagsPanelProps): ReactElement | nul
     );
   }
   return (
-    <OutputCard caption="Added to this note. A tag you remove won’t come back.">
+    <OutputCard caption="Added to this note. Tap one to remove it.">
       <View style={styles.chips}>
         {aiTags.map(({ name }) => (
           <FilterChip

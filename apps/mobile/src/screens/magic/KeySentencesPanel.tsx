@@ -14,7 +14,7 @@ export function KeySentencesPanel({ sentences }: { sentences: string[] }): React
       <Banner title="No sentences yet" message="Write something, or transcribe a recording." />
     );
   return (
-    <OutputCard caption="Picked word for word from your note. Not an AI summary.">
+    <OutputCard caption="Quoted from your note, not written by AI">
       {sentences.map((sentence) => (
         <View key={sentence} style={styles.quote}>
           <AppText selectable>{sentence}</AppText>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppButton } from '../../components/AppButton';
-import { AudioLinesIcon, SquareIcon } from '../../components/icons';
+import { AudioLinesIcon, SquareIcon, TextQuoteIcon } from '../../components/icons';
 import { convertModelOutputToBlocks } from '../../domain/ai/modelOutput';
 import { createParagraph, type RichTextNode } from '../../domain/richText/richText';
 import type { MagicPanelProps } from './magicPanelProps';
@@ -35,7 +35,18 @@ export function MagicFooter({ note, controller, onClose }: MagicPanelProps): Rea
         : text.split(/\n+/).map(createParagraph);
     return <OutputButtons note={note} getBlocks={getBlocks} onInserted={onClose} />;
   }
-  if (!attachment || run?.failure) return null;
+  if (action === 'summary' && run?.failure) {
+    return (
+      <AppButton
+        label="Show key sentences instead"
+        icon={TextQuoteIcon}
+        variant="secondary"
+        onPress={() => controller.selectAction('keySentences')}
+      />
+    );
+  }
+  // The banner of a denied permission opens the system's settings, so this button is its retry.
+  if (!attachment || (run?.failure && run.failure.reason !== 'microphoneDenied')) return null;
   return (
     <AppButton
       label="Transcribe recording"

@@ -43,7 +43,8 @@ export const ModelMarkdown = memo(function ModelMarkdown({ text }: { text: strin
 
 const HEADING_STYLE: TextStyle = {
   ...textVariants.header,
-  marginVertical: spacing.xs,
+  marginTop: spacing.md,
+  marginBottom: 0,
   paddingBottom: 0,
   borderBottomWidth: 0,
 };

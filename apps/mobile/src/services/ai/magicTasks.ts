@@ -12,9 +12,9 @@ import type { AiResult, Attachment, NoteSnapshot } from '../../domain/note/noteS
 import { sanitizeText } from '../../domain/note/noteValidation';
 import type { AiDependencies } from './aiDependencies';
 import type { AiEngine } from './aiEngine';
-import type { RunListener } from './runList';
 import type { EngineSelector } from './engineSelector';
 import { tagNote } from './noteTagging';
+import type { RunListener } from './runList';
 import { createSourceReader } from './summarySources';
 
 export type MagicTask =

@@ -5,6 +5,7 @@ import { applyTagSuggestions } from '../../domain/autoTag/tagSuggestions';
 import type { Unsubscribe } from '../../domain/eventEmitter';
 import type { NoteChange } from '../../domain/note/noteChange';
 import type { NoteSnapshot } from '../../domain/note/noteSnapshot';
+import { createTaskQueue } from '../../domain/taskQueue';
 import type { AiDependencies } from './aiDependencies';
 import type { AiEngine } from './aiEngine';
 import { reportUnexpectedError } from './aiFailure';
@@ -41,6 +42,8 @@ export function startAutoTagging(
 ): Unsubscribe {
   const { notes, settings, adapters } = dependencies;
   const controllers = new Map<string, AbortController>();
+  // One note at a time, so that a user's request to the model waits for at most one.
+  const enqueueTagging = createTaskQueue();
 
   const suggestTags: AiEngine['suggestTags'] = async (note, existingNames, signal) => {
     const { length } = formatNoteForModel(note);
@@ -67,7 +70,10 @@ export function startAutoTagging(
     controllers.get(noteId)?.abort();
     const controller = new AbortController();
     controllers.set(noteId, controller);
-    const timer = setTimeout(() => void runTagging(noteId, controller.signal), AUTO_TAG_DELAY_MS);
+    const timer = setTimeout(
+      () => void enqueueTagging(() => runTagging(noteId, controller.signal)),
+      AUTO_TAG_DELAY_MS,
+    );
     controller.signal.addEventListener('abort', () => clearTimeout(timer));
   }
 

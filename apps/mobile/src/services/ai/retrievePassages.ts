@@ -8,6 +8,7 @@ import { selectNoteCount } from '../../database/notes/noteQueries';
 import {
   getOpeningPassages,
   getRarityWeight,
+  type IndexedNote,
   type Passage,
   rankPassages,
   TITLE_MATCH_BONUS,
@@ -33,27 +34,36 @@ export async function retrievePassages(
       await database.read((connection) => selectLatestNotes(connection, RECENT_NOTE_COUNT)),
     );
   }
-  return database.read(async (connection) => {
-    const noteCount = await selectNoteCount(connection, {});
-    const weightedTerms: QuestionTerm[] = [];
-    const scoresByRowId = new Map<number, number>();
-    for (const term of parseConversationTerms(question, earlierQuestions)) {
-      const matches = await findTermMatches(connection, term);
-      const weight = term.weight * getRarityWeight(matches.size, noteCount);
-      weightedTerms.push({ ...term, weight });
-      for (const [rowId, matchWeight] of matches) {
-        scoresByRowId.set(rowId, (scoresByRowId.get(rowId) ?? 0) + weight * matchWeight);
-      }
+  const terms = parseConversationTerms(question, earlierQuestions);
+  const candidates = await database.read((connection) => findCandidates(connection, terms));
+  return rankPassages(candidates.notes, candidates.weightedTerms);
+}
+
+async function findCandidates(
+  connection: Connection,
+  terms: QuestionTerm[],
+): Promise<{ notes: IndexedNote[]; weightedTerms: QuestionTerm[] }> {
+  // Generic terms match too many notes to be worth a search, unless the question has no others.
+  const searchTerms = terms.every((term) => term.isGeneric)
+    ? terms
+    : terms.filter((term) => !term.isGeneric);
+  const weightedTerms = terms.filter((term) => !searchTerms.includes(term));
+  const noteCount = await selectNoteCount(connection, {});
+  const scoresByRowId = new Map<number, number>();
+  for (const term of searchTerms) {
+    const matches = await findTermMatches(connection, term);
+    const weight = term.weight * getRarityWeight(matches.size, noteCount);
+    weightedTerms.push({ ...term, weight });
+    for (const [rowId, matchWeight] of matches) {
+      scoresByRowId.set(rowId, (scoresByRowId.get(rowId) ?? 0) + weight * matchWeight);
     }
-    const candidateRowIds = [...scoresByRowId]
-      .sort(
-        ([firstRowId, firstScore], [secondRowId, secondScore]) =>
-          secondScore - firstScore || secondRowId - firstRowId,
-      )
-      .slice(0, CANDIDATE_COUNT)
-      .map(([rowId]) => rowId);
-    return rankPassages(await selectIndexedNotes(connection, candidateRowIds), weightedTerms);
-  });
+  }
+  const rowIds = [...scoresByRowId]
+    .map(([rowId, score]) => ({ rowId, score }))
+    .sort((first, second) => second.score - first.score || second.rowId - first.rowId)
+    .slice(0, CANDIDATE_COUNT)
+    .map(({ rowId }) => rowId);
+  return { notes: await selectIndexedNotes(connection, rowIds), weightedTerms };
 }
 
 /** Maps the row id of each note that has a form of `term` to the weight of its best match. */

@@ -6,8 +6,8 @@ import type { Attachment, NoteSnapshot } from '../../domain/note/noteSnapshot';
 import type { AiDependencies } from './aiDependencies';
 import type { AiEngine } from './aiEngine';
 import { reportUnexpectedError } from './aiFailure';
-import type { RunListener } from './runList';
 import { readImageText } from './attachmentFiles';
+import type { RunListener } from './runList';
 
 /** Resolves to `note` with every transcript and image text that can be had. It saves nothing. */
 export type SourceReader = (

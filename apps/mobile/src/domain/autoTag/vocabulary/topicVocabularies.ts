@@ -6,9 +6,9 @@ import { HOME_VOCABULARY } from './home';
 import { IDEAS_VOCABULARY } from './ideas';
 import { SHOPPING_VOCABULARY } from './shopping';
 import { STUDY_VOCABULARY } from './study';
+import type { TopicVocabulary } from './topicVocabulary';
 import { TRAVEL_VOCABULARY } from './travel';
 import { WORK_VOCABULARY } from './work';
-import type { TopicVocabulary } from './topicVocabulary';
 
 export const TOPIC_VOCABULARIES: Record<Topic, TopicVocabulary> = {
   work: WORK_VOCABULARY,

@@ -6,12 +6,15 @@ import type { DeviceTextModel } from '../../ai/aiAdapters';
 /** The library reports a failed stream as final text that starts with this. */
 const ERROR_PREFIX = '[Error:';
 
+/** Checked once, because the check blocks the JavaScript thread on a call to the system. */
+let availability: Promise<boolean> | undefined;
+
 /** The package is imported on use, because importing it throws in a build that does not link it. */
 export const geminiNanoTextModel: DeviceTextModel = {
   async isAvailable() {
     if (requireOptionalNativeModule('ExpoAiKit') === null) return false;
-    const { isAvailable } = await import('expo-ai-kit');
-    return isAvailable();
+    availability ??= import('expo-ai-kit').then(({ isAvailable }) => isAvailable());
+    return availability;
   },
 
   async generateText({ instructions, input }, { signal, onText }) {

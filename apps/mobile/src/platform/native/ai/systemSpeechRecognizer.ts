@@ -32,8 +32,8 @@ export function createSystemSpeechRecognizer(platform: DeviceInfo['platform']): 
 
 /** `supportsOnDeviceRecognition` answers for this locale only, so no other may be used. */
 function getDeviceLocale(): string {
-  const [{ languageCode, regionCode }] = getLocales();
-  return `${languageCode}-${regionCode}`;
+  const [{ languageCode, languageRegionCode, regionCode }] = getLocales();
+  return `${languageCode}-${languageRegionCode ?? regionCode}`;
 }
 
 function runRecognition(

@@ -1,0 +1,53 @@
+import { classifyNote } from './classifyNote';
+
+function getTagNames(title, text, existingNames = []) {
+  return classifyNote({ title, text }, existingNames).map((tag) => tag.name);
+}
+
+it.each([
+  ['work', 'Monday', 'Send the client the proposal before the deadline'],
+  ['study', 'Cells', 'Revise mitosis for the exam'],
+  ['shopping', '', 'milk\neggs\nbread'],
+  ['travel', 'Lisbon', 'Flights and a hotel for 3 nights'],
+  ['food', 'Pancakes', 'milk\neggs\nflour\nWhisk, then fry'],
+  ['health', 'HEADACHES', 'Worse after screens'],
+  ['finance', '', 'Pay back Ali £40'],
+  ['home', '', 'The boiler is leaking'],
+  ['ideas', '', 'What if libraries lent tools'],
+])('tags a note about %s', (expectedName, title, text) => {
+  expect(classifyNote({ title, text })).toEqual([{ name: expectedName, category: expectedName }]);
+});
+
+it.each([
+  '',
+  'Call Sam back after 6',
+  'No idea why it doesn’t work',
+  'constructor __proto__',
+  '明天见',
+])('abstains on %j', (text) => {
+  expect(getTagNames('', text)).toEqual([]);
+});
+
+it('abstains on a long note that mentions a topic in passing', () => {
+  expect(
+    getTagNames('', `${'We talked for hours by the river. '.repeat(20)}She is a dentist.`),
+  ).toEqual([]);
+});
+
+it('puts a tag of the user first if the note mentions it', () => {
+  expect(
+    getTagNames('Standup', 'Project Atlas ships on Friday', ['Garden', 'project atlas']),
+  ).toEqual(['project atlas', 'work']);
+});
+
+it('does not find a tag of the user inside a longer word', () => {
+  expect(getTagNames('', 'Start of the party', ['art'])).toEqual([]);
+});
+
+it('uses the name that the user already has for a topic', () => {
+  expect(getTagNames('', 'milk, eggs, bread', ['Groceries'])).toEqual(['Groceries']);
+});
+
+it('returns at most three tags', () => {
+  expect(getTagNames('Standup', 'red green blue', ['red', 'green', 'blue'])).toHaveLength(3);
+});
