@@ -298,7 +298,7 @@ paths:
       description: |
         Messages are JSON text frames. Within 10 s the client sends one `LiveAuthentication`.
         The server then sends `LiveEvent` messages: `ready` once, `changed` after a write, and
-        `heartbeat` every 25 s. The connection outlives the access token and ends with the session.
+        `heartbeat` at least every 25 s. The connection outlives the access token and ends with the session.
 
         Close codes: 4400 for a missing or malformed first message, 4401 for a refused token or a
         revoked session, 1001 for a server shutdown, 1013 while the database is unavailable.

@@ -11,7 +11,11 @@ import (
 	"golang.org/x/crypto/bcrypt"
 )
 
-const minTokenSecretBytes = 32
+const (
+	minTokenSecretBytes = 32
+	// maxLiveHeartbeatInterval is what the API contract promises; the app reconnects after a silence.
+	maxLiveHeartbeatInterval = 25 * time.Second
+)
 
 // Config holds every setting except those of the mail transport.
 type Config struct {
@@ -20,6 +24,8 @@ type Config struct {
 	CORSOrigins    []string   `env:"CORS_ORIGINS"`
 	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+
+	LiveHeartbeatInterval time.Duration `env:"LIVE_HEARTBEAT_INTERVAL" envDefault:"25s"`
 
 	DatabaseURL      string `env:"DATABASE_URL,notEmpty"`
 	DatabasePoolSize int    `env:"DATABASE_POOL_SIZE" envDefault:"16"`
@@ -65,6 +71,8 @@ func Load(environment map[string]string) (Config, error) {
 	return settings, errors.Join(
 		requireMinimum("the byte length of TOKEN_SECRET", len(settings.Auth.TokenSecret), minTokenSecretBytes),
 		requireMinimum("ACCESS_TOKEN_LIFETIME", settings.Auth.AccessTokenLifetime, time.Second),
+		requireMinimum("LIVE_HEARTBEAT_INTERVAL", settings.LiveHeartbeatInterval, time.Second),
+		requireMaximum("LIVE_HEARTBEAT_INTERVAL", settings.LiveHeartbeatInterval, maxLiveHeartbeatInterval),
 		requireMinimum("BCRYPT_COST", settings.Auth.BcryptCost, bcrypt.MinCost),
 		requireMinimum("DATABASE_POOL_SIZE", settings.DatabasePoolSize, 2),
 		requireMinimum("AUTH_REQUESTS_PER_MINUTE", settings.RateLimits.AuthRequestsPerMinute, 1),
@@ -82,6 +90,13 @@ func LoadSMTP(environment map[string]string) (SMTP, error) {
 func requireMinimum[T int | time.Duration](name string, value, minimum T) error {
 	if value < minimum {
 		return fmt.Errorf("%s is %v, expected at least %v", name, value, minimum)
+	}
+	return nil
+}
+
+func requireMaximum(name string, value, maximum time.Duration) error {
+	if value > maximum {
+		return fmt.Errorf("%s is %v, expected at most %v", name, value, maximum)
 	}
 	return nil
 }

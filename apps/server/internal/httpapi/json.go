@@ -11,6 +11,8 @@ import (
 	"inkfold/server/internal/validation"
 )
 
+const jsonContentType = "application/json; charset=utf-8"
+
 // bindJSON decodes the body into target, a pointer to a generated type, after validating it against
 // the schema with that type's name. On failure it responds with the error and returns false.
 func (h *handlers) bindJSON(c *gin.Context, target any) bool {
@@ -42,7 +44,7 @@ func respondJSON(c *gin.Context, status int, body any) {
 		respondError(c, err)
 		return
 	}
-	c.Data(status, "application/json; charset=utf-8", data)
+	c.Data(status, jsonContentType, data)
 }
 
 // respondEmpty responds with err, or with status and no body if err is nil.

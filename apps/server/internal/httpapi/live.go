@@ -17,11 +17,10 @@ import (
 const (
 	liveAuthenticationTimeout = 10 * time.Second
 	liveWriteTimeout          = 10 * time.Second
-	liveHeartbeatInterval     = 25 * time.Second
-	// livePongTimeout tolerates one unanswered ping.
-	livePongTimeout     = 2*liveHeartbeatInterval + liveWriteTimeout
-	liveMaxMessageBytes = 4 << 10
-	liveBufferBytes     = 256
+	// liveMaxSilentIntervals is how many heartbeat intervals may pass without a pong.
+	liveMaxSilentIntervals = 3
+	liveMaxMessageBytes    = 4 << 10
+	liveBufferBytes        = 256
 
 	closeMalformedAuthentication = 4400
 	closeUnauthorized            = 4401
@@ -58,7 +57,7 @@ func (h *handlers) ConnectLive(c *gin.Context) {
 	// Returning frees the request's buffers and its large stack, which the connection does not need.
 	go func() {
 		defer h.Hub.Unsubscribe(subscription)
-		closeConnection(connection, sendLiveEvents(connection, subscription))
+		closeConnection(connection, h.sendLiveEvents(connection, subscription))
 	}()
 }
 
@@ -79,9 +78,9 @@ func (h *handlers) subscribeConnection(ctx context.Context, connection *websocke
 }
 
 // sendLiveEvents returns the reason why the connection must close.
-func sendLiveEvents(connection *websocket.Conn, subscription *syncevents.Subscription) error {
-	disconnected := watchDisconnect(connection)
-	heartbeats := time.Tick(liveHeartbeatInterval)
+func (h *handlers) sendLiveEvents(connection *websocket.Conn, subscription *syncevents.Subscription) error {
+	disconnected := watchDisconnect(connection, liveMaxSilentIntervals*h.Config.LiveHeartbeatInterval)
+	heartbeats := time.Tick(h.Config.LiveHeartbeatInterval)
 	var sentSequenceNumber int64
 	sendEvent := func(eventType api.LiveEventType) error {
 		sentSequenceNumber = subscription.SequenceNumber()
@@ -110,8 +109,8 @@ func sendLiveEvents(connection *websocket.Conn, subscription *syncevents.Subscri
 
 // watchDisconnect discards the client's messages. The returned channel receives an error when the
 // connection closes or stops answering pings.
-func watchDisconnect(connection *websocket.Conn) <-chan error {
-	extendDeadline := func(string) error { return connection.SetReadDeadline(time.Now().Add(livePongTimeout)) }
+func watchDisconnect(connection *websocket.Conn, pongTimeout time.Duration) <-chan error {
+	extendDeadline := func(string) error { return connection.SetReadDeadline(time.Now().Add(pongTimeout)) }
 	connection.SetPongHandler(extendDeadline)
 	disconnected := make(chan error, 1)
 	go func() {

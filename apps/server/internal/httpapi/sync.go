@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"bufio"
 	"cmp"
 	"fmt"
 	"net/http"
@@ -13,7 +14,10 @@ import (
 	"inkfold/server/internal/validation"
 )
 
-const defaultPageLimit = 500
+const (
+	defaultPageLimit = 500
+	pageBufferBytes  = 32 << 10
+)
 
 // pushRequest is api.PushRequest with undecoded operations, so that each is validated on its own.
 type pushRequest struct {
@@ -76,11 +80,28 @@ func (h *handlers) PullNotes(c *gin.Context, params api.PullNotesParams) {
 		respondError(c, err)
 		return
 	}
-	response := api.PullResponse{Notes: make([]api.StoredNote, len(page.Notes)), Cursor: page.Cursor, HasMore: page.HasMore}
-	for index, note := range page.Notes {
-		response.Notes[index] = toStoredNote(note)
+	respondPage(c, page)
+}
+
+// respondPage writes an api.PullResponse. It copies each snapshot as stored, because a JSON encoder
+// would parse it again, which costs more than the rest of the pull.
+func respondPage(c *gin.Context, page notesync.Page) {
+	c.Header("Content-Type", jsonContentType)
+	output := bufio.NewWriterSize(c.Writer, pageBufferBytes)
+	defer output.Flush()
+	fmt.Fprintf(output, `{"cursor":%d,"hasMore":%t,"notes":[`, page.Cursor, page.HasMore)
+	separator := ""
+	for _, note := range page.Notes {
+		if note.Snapshot == nil {
+			note.Snapshot = []byte("null")
+		}
+		// Quoting fails only for invalid UTF-8, which PostgreSQL does not store.
+		deviceID, _ := jsontext.AppendQuote(nil, note.DeviceID)
+		fmt.Fprintf(output, `%s{"noteId":"%s","sequenceNumber":%d,"version":%d,"updatedAt":%d,"deviceId":%s,"snapshot":%s}`,
+			separator, note.ID, note.SequenceNumber, note.Version, note.UpdatedAt, deviceID, note.Snapshot)
+		separator = ","
 	}
-	respondJSON(c, http.StatusOK, response)
+	fmt.Fprint(output, "]}")
 }
 
 func readPushRequest(c *gin.Context) (pushRequest, error) {

@@ -55,7 +55,7 @@ func (s *Store) DeleteIncompleteUploads(context.Context) error {
 	for _, entry := range entries {
 		info, err := entry.Info()
 		if err == nil && info.ModTime().Before(cutoff) {
-			err = s.root.Remove(filepath.Join(uploadDirectory, entry.Name()))
+			err = s.root.RemoveAll(filepath.Join(uploadDirectory, entry.Name()))
 		}
 		// An upload in progress can complete between the listing and the stat.
 		if err != nil && !errors.Is(err, fs.ErrNotExist) {

@@ -105,15 +105,15 @@ func (s *Store) RemoveUserFiles(userID string) error {
 
 // TouchFiles restarts the retention period of the user's files in mediaIDs, and returns the set of
 // those ids that are stored.
-func TouchFiles(tx *gorm.DB, userID string, mediaIDs []string) (map[string]bool, error) {
+func TouchFiles(db *gorm.DB, userID string, mediaIDs []string) (map[string]bool, error) {
 	isStored := map[string]bool{}
 	if len(mediaIDs) == 0 {
 		return isStored, nil
 	}
 	var files []mediaFile
-	err := tx.Model(&files).Clauses(clause.Returning{}).
+	err := db.Model(&files).Clauses(clause.Returning{}).
 		Where("user_id = ? AND id = ANY(?)", userID, database.ToArray(mediaIDs)).
-		Update("last_referenced_at", tx.NowFunc()).Error
+		Update("last_referenced_at", db.NowFunc()).Error
 	if err != nil {
 		return nil, fmt.Errorf("touch %d media files: %w", len(mediaIDs), err)
 	}

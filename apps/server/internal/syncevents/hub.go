@@ -178,11 +178,13 @@ func (h *Hub) reconcileSubscriptions(ctx context.Context, subscriptions []*Subsc
 	for _, session := range sessions {
 		sequenceNumberBySession[session.ID] = session.SequenceNumber
 	}
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
 	for _, subscription := range subscriptions {
 		if sequenceNumber, ok := sequenceNumberBySession[subscription.sessionID]; ok {
-			h.deliverEvent(Event{UserID: subscription.userID, SequenceNumber: sequenceNumber})
+			subscription.applyEvent(Event{SequenceNumber: sequenceNumber})
 		} else {
-			h.deliverEvent(Event{UserID: subscription.userID, RevokedSessionID: subscription.sessionID})
+			subscription.applyEvent(Event{RevokedSessionID: subscription.sessionID})
 		}
 	}
 	return nil

@@ -9,6 +9,7 @@ import (
 	"testing"
 
 	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
@@ -144,10 +145,11 @@ func (c *Client) DownloadMedia(mediaID string) Response {
 	return c.Send(http.MethodGet, "/media/"+mediaID, nil)
 }
 
-// EncodeJSON returns the JSON of value.
+// EncodeJSON returns the JSON of value. A jsontext.Value in it keeps its defects.
 func EncodeJSON(t *testing.T, value any) []byte {
 	t.Helper()
-	data, err := json.Marshal(value)
+	data, err := json.Marshal(value, json.Deterministic(true), json.FormatNilMapAsNull(true),
+		jsontext.PreserveRawStrings(true), jsontext.AllowInvalidUTF8(true), jsontext.AllowDuplicateNames(true))
 	require.NoError(t, err)
 	return data
 }

@@ -19,44 +19,53 @@ import (
 // WaitTimeout bounds a wait for something that a correct server does much sooner.
 const WaitTimeout = 30 * time.Second
 
+// Deployment is the storage, clock and mail server that replicas share.
+type Deployment struct {
+	Settings Settings
+	Inbox    *Inbox
+
+	t           *testing.T
+	clockOffset atomic.Int64
+}
+
 // Server is a running replica.
 type Server struct {
 	*app.App
+	*Deployment
 
 	URL string
-	// Inbox is the local SMTP server that receives the replica's mail.
-	Inbox *Inbox
 	// Stop shuts the replica down gracefully. The end of the test also calls it.
 	Stop func()
 
-	t           *testing.T
-	settings    Settings
-	clockOffset *atomic.Int64
-	log         lockedBuffer
+	log lockedBuffer
+}
+
+// NewDeployment returns an empty deployment without a replica.
+func NewDeployment(t *testing.T) *Deployment {
+	t.Helper()
+	return &Deployment{t: t, Settings: NewSettings(t), Inbox: StartInbox(t)}
 }
 
 // Start runs the first replica of a new deployment. overrides replace default settings.
 func Start(t *testing.T, overrides ...Settings) *Server {
 	t.Helper()
-	template := &Server{t: t, settings: NewSettings(t), Inbox: StartInbox(t), clockOffset: new(atomic.Int64)}
-	return template.StartReplica(overrides...)
+	deployment := NewDeployment(t)
+	deployment.Settings = mergeSettings(deployment.Settings, overrides)
+	return deployment.StartReplica()
 }
 
-// StartReplica runs another replica with the storage, clock and inbox of s.
-func (s *Server) StartReplica(overrides ...Settings) *Server {
-	t := s.t
+// StartReplica runs a replica. overrides replace the deployment's settings for this replica only.
+func (d *Deployment) StartReplica(overrides ...Settings) *Server {
+	t := d.t
 	t.Helper()
-	replica := &Server{t: t, settings: maps.Clone(s.settings), Inbox: s.Inbox, clockOffset: s.clockOffset}
-	for _, override := range overrides {
-		maps.Copy(replica.settings, override)
-	}
-	settings, err := config.Load(replica.settings)
+	replica := &Server{Deployment: d}
+	settings, err := config.Load(mergeSettings(d.Settings, overrides))
 	require.NoError(t, err)
 	replica.App, err = app.New(t.Context(), app.Options{
 		Config:  settings,
 		Logger:  slog.New(slog.NewJSONHandler(&replica.log, nil)),
-		Mailer:  s.Inbox.newMailer(),
-		GetTime: func() time.Time { return time.Now().Add(time.Duration(s.clockOffset.Load())) },
+		Mailer:  d.Inbox.newMailer(),
+		GetTime: func() time.Time { return time.Now().Add(time.Duration(d.clockOffset.Load())) },
 	})
 	require.NoError(t, err)
 	replica.URL = "http://" + replica.Addr().String()
@@ -78,8 +87,8 @@ func (s *Server) StartReplica(overrides ...Settings) *Server {
 }
 
 // AdvanceClock moves the clock of every replica of the deployment forward.
-func (s *Server) AdvanceClock(duration time.Duration) {
-	s.clockOffset.Add(int64(duration))
+func (d *Deployment) AdvanceClock(duration time.Duration) {
+	d.clockOffset.Add(int64(duration))
 }
 
 // ReadLog returns everything that the replica has logged.
@@ -96,6 +105,14 @@ func WaitUntil(t *testing.T, description string, condition func() bool) {
 	for ticks := time.Tick(10 * time.Millisecond); !condition(); <-ticks {
 		require.False(t, time.Now().After(deadline), "timeout while waiting until %s", description)
 	}
+}
+
+func mergeSettings(base Settings, overrides []Settings) Settings {
+	settings := maps.Clone(base)
+	for _, override := range overrides {
+		maps.Copy(settings, override)
+	}
+	return settings
 }
 
 type lockedBuffer struct {
