@@ -142,3 +142,11 @@ test('a tablet edits beside the list and keeps the editor through a rotation', a
   await expect(getCards(app)).toHaveCount(0);
   await expect(app.titleInput).toBeFocused();
 });
+
+test('a tablet loads further pages until its grid is full', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1194, height: 1000 });
+
+  await app.addNotes(Array.from({ length: 45 }, (_, index) => ({ title: `Note ${index + 1}` })));
+
+  await expect(getCards(app, 'Note 45')).toBeInViewport();
+});

@@ -54,6 +54,15 @@ test('unusual cards', async ({ app, page, captureScreen }) => {
   await captureScreen('list-marks');
 });
 
+test('failed load', async ({ app, page, captureScreen }) => {
+  await page.evaluate(() => {
+    window.inkfold.services.notes.listNotes = () => Promise.reject(new Error('disk I/O error'));
+  });
+  await app.addNotes([{ title: 'Groceries' }]);
+  await expect(app.getButton('Retry')).toBeVisible();
+  await captureScreen('list-error');
+});
+
 test('search', async ({ app, captureScreen }) => {
   await app.addSampleNotes();
   await app.pressButton('Search notes');

@@ -1,14 +1,16 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, useLayoutEffect, useRef } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { type PropsWithChildren, type ReactElement, useLayoutEffect, useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_SHEET_WIDTH } from '../theme/tokens';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { MAX_SHEET_WIDTH, radii } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
 import { SheetLayout, type SheetLayoutProps } from './SheetLayout';
 import { useHardwareBack } from './useHardwareBack';
@@ -57,13 +59,24 @@ function PresentedSheet(layoutProps: SheetLayoutProps): ReactElement {
       keyboardBlurBehavior="restore"
       activeOffsetY={[-8, 8]}
       handleComponent={null}
-      backgroundComponent={null}
+      backgroundComponent={SheetBackground}
       backdropComponent={SheetScrim}
+      containerComponent={SheetContainer}
       onDismiss={handleDismiss}
       style={{ marginHorizontal: Math.max(0, (windowWidth - MAX_SHEET_WIDTH) / 2) }}
     >
       <SheetLayout {...layoutProps} />
     </BottomSheetModal>
+  );
+}
+
+/** VoiceOver ignores the siblings of a modal view, and only this view is the navigator's sibling. */
+function SheetContainer({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
   );
 }
 
@@ -79,3 +92,22 @@ function SheetScrim({ style, ...backdropProps }: BottomSheetBackdropProps): Reac
     />
   );
 }
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles();
+  const { height: windowHeight } = useWindowDimensions();
+  // The overhang fills the gap below a sheet that is sliding down to fit shorter content.
+  return <View style={[style, styles.background, { bottom: -windowHeight }]} />;
+}
+
+const useStyles = createThemedStyles(({ scheme, colours }) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  background: {
+    borderRadius: radii.sheet,
+    // In the dark scheme the scrim alone does not separate the sheet from the screen.
+    borderWidth: scheme === 'dark' ? 1 : 0,
+    borderColor: colours.separator,
+    backgroundColor: colours.sheetBackground,
+    pointerEvents: 'none',
+  },
+}));

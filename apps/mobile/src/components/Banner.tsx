@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { applyOpacity } from '../theme/colourMath';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
 import type { ButtonAction } from './AppButton';
@@ -37,7 +38,13 @@ export function Banner({ message, title, tone = 'info', icon, action }: BannerPr
     <View
       role={tone === 'error' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: colours[background] }]}
+      style={[
+        styles.banner,
+        {
+          backgroundColor: colours[background],
+          borderColor: applyOpacity(colours[foreground], 0.18),
+        },
+      ]}
     >
       <View style={styles.icon}>
         <Icon size={20} color={colours[foreground]} />
@@ -60,7 +67,13 @@ export function Banner({ message, title, tone = 'info', icon, action }: BannerPr
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', gap: 10, paddingHorizontal: 14, borderRadius: radii.md },
+  banner: {
+    flexDirection: 'row',
+    gap: 10,
+    paddingHorizontal: 13,
+    borderWidth: 1,
+    borderRadius: radii.md,
+  },
   icon: { paddingTop: spacing.md },
   content: {
     flex: 1,

@@ -13,12 +13,19 @@ export function IconButton({
   icon,
   variant,
   iconColour,
+  circleColour,
   iconSize,
   ...pressableProps
 }: IconButtonProps): ReactElement {
   return (
     <AppPressable aria-label={label} {...pressableProps}>
-      <IconButtonFace icon={icon} variant={variant} iconColour={iconColour} iconSize={iconSize} />
+      <IconButtonFace
+        icon={icon}
+        variant={variant}
+        iconColour={iconColour}
+        circleColour={circleColour}
+        iconSize={iconSize}
+      />
     </AppPressable>
   );
 }

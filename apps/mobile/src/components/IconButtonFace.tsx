@@ -24,6 +24,7 @@ export interface IconButtonFaceProps {
   icon: IconComponent;
   variant?: IconButtonVariant;
   iconColour?: string;
+  circleColour?: string;
   iconSize?: number;
 }
 
@@ -32,12 +33,18 @@ export function IconButtonFace({
   icon: Icon,
   variant = 'plain',
   iconColour,
+  circleColour,
   iconSize = 22,
 }: IconButtonFaceProps): ReactElement {
   const { colours } = useAppTheme();
   const { background, foreground } = VARIANT_COLOURS[variant];
   return (
-    <View style={[styles.circle, background && { backgroundColor: colours[background] }]}>
+    <View
+      style={[
+        styles.circle,
+        { backgroundColor: circleColour ?? (background && colours[background]) },
+      ]}
+    >
       <Icon size={iconSize} color={iconColour ?? colours[foreground]} />
     </View>
   );

@@ -54,7 +54,7 @@ export function SheetLayout({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { maxHeight }]}
+          style={{ maxHeight }}
         >
           <View style={styles.handle} />
           <View style={styles.header}>
@@ -86,11 +86,6 @@ export function SheetLayout({
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  sheet: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colours.sheetBackground,
-  },
   handle: {
     alignSelf: 'center',
     width: 36,

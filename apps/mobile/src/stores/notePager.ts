@@ -6,7 +6,7 @@ import { createCoalescedTask } from '../domain/coalescedTask';
 import type { NotePreview } from '../domain/note/notePreview';
 import type { ErrorReporter } from '../platform/coreAdapters';
 
-export const NOTE_PAGE_SIZE = 40;
+export const NOTE_PAGE_SIZE = 20;
 
 export type PageLoader<Note> = (range: PageRange) => Promise<Note[]>;
 

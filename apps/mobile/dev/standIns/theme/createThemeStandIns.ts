@@ -3,10 +3,13 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 
 import type { ThemeAdapters } from '../../../src/platform/theme/themeAdapters';
 import { isSwitchEnabled } from '../../previewSwitches';
+import { emulateFontScale } from './emulateFontScale';
 
 const WALLPAPER_COLOUR = '#B5651D';
 
 export function createThemeStandIns(): ThemeAdapters {
+  const fontScale = Number(new URLSearchParams(location.search).get('fontScale'));
+  if (fontScale > 0) emulateFontScale(fontScale);
   return {
     getWallpaperPalettes: () =>
       isSwitchEnabled('wallpaperColours') ? createMaterial3Theme(WALLPAPER_COLOUR) : null,

@@ -7,7 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { spacing, TAB_BAR_HEIGHT } from '../../theme/tokens';
 
 /** The height of a two-line toast, and a gap. */
-const TOAST_CLEARANCE = 72;
+const TOAST_CLEARANCE = 78;
 
 interface FloatingControlsProps {
   isAboveTabBar: boolean;
