@@ -13,7 +13,10 @@ const MEASURED_QUANTITY = joinAlternatives(String.raw`
   pric\w+, valu\w+, cost\w*, sells?, shares, trad\w+, rates?, scores?, level, volume, ph, temp,
   temperature, thermostat, (?:set|preheat|keep) (?:the )?(?:oven|heating|dial), capped, limit, aged?,
   stands?, stuck, peaks?, index, counts?, numbers?, export, crop, mix, dilute, marathon, \d+k, mile,
-  best, ranges?, scale, increase, reduce, multiply, divide`);
+  best, ranges?, scale, increased?, reduced?, multipl\w+, divided?, followed`);
+const OTHER_DAY_REFERENCE = joinAlternatives(String.raw`
+  (?:next|last) (?:week|month|year|term), in (?:${MONTH}), (?:${MONTH}) \d+, \d+[/.-]\d\d?[/.-]\d+,
+  on (?:my|his|her|\w+'s) birthday, (?:\w+'s|labou?r|memorial|election|pay) ?day, on day \d+`);
 const OPINION = joinAlternatives(`
   good, great, nice, lovely, beautiful, amazing, fun, best, bad, awful, terrible, worst, long, busy,
   quiet, tired, happy, sad, cold, hot, warm, wet, rain\\w*, snow\\w*, frost\\w*, windy, sunny, cloudy`);
@@ -23,11 +26,11 @@ const FUTURE_MODIFIER = /\b(?:tomorrow|next|from now|\d{4})\b/i;
 const FREQUENCY_ADVERB =
   /\b(?:usually|normally|typically|always|never|often|sometimes|tends? to)\b/i;
 const OPENING_HOURS =
-  /\b(?:hours:|(?:opening|office|business|store|quiet) (?:hours|times)\b|(?<!doors )open(?: from| until| till?)?\W*$)/i;
+  /\b(?:hours:|is served|(?:opening|office|business|store|quiet) (?:hours|times)\b|(?<!doors )open(?: from| until| till?)?\W*$)/i;
 const TIMETABLE_VERB = /\b(?:opens|closes|closed|runs|operates)\b/i;
 const CANCELLATION =
   /\b(?:cancell?ed|called off|can(?:'?t|not) (?:make|do|come|attend)|(?:un|not )available)\b|^\W*no (?!later)/i;
-const UNRESOLVED_DAY = buildPattern`\b(?:(?:next|last) (?:week|month|year|term)|in ${MONTH}|on (?:my|his|her|\w+'s) birthday|(?:\w+'s|labou?r|memorial|election|pay) ?day|on day \d+)\b`;
+const UNRESOLVED_DAY = buildPattern`\b${OTHER_DAY_REFERENCE}\b`;
 const REMARK = buildPattern`^\W*(?:(?:what )?an? |so |very |really )?${OPINION}\b`;
 const CAPABILITY = /\b(?:how to|can(?! you| we)|ready|done|learn|goal|\d+ ?(?:k|km|miles?))\b/i;
 const MEASUREMENT = buildPattern`\b${MEASURED_QUANTITY}\b`;
@@ -62,13 +65,9 @@ function hasUnresolvedDay({ clause, components: { day, instant } }: PhraseContex
 
 /** "the Sunday Times", "Saturday Night Fever", "The 5am Club" */
 function isPartOfTitle({ components, textBefore, textAfter }: PhraseContext): boolean {
-  const precedesName = /^ [A-Z][a-z]/.test(textAfter);
-  return (
-    precedesName &&
-    (components.time
-      ? /\bthe $/i.test(textBefore)
-      : textBefore !== '' || components.dayPart !== undefined)
-  );
+  if (!/^ [A-Z][a-z]/.test(textAfter) || /\bon $/i.test(textBefore)) return false;
+  if (components.time) return /\bthe $/i.test(textBefore);
+  return textBefore !== '' || components.dayPart !== undefined;
 }
 
 /** "Great game tonight", "Cold tomorrow morning" */
@@ -112,6 +111,10 @@ function isUnexplainedNumber(context: PhraseContext): boolean {
   const isUnusualHour =
     /^(?:1[3-9]|2\d)$/.test(timeText) || /\b(?:from|after|until|look\w* at) $/i.test(textBefore);
   if (!hasColon && isUnusualHour) return !hasPlan(clause);
+  // In "divided by 2", "by" marks no deadline.
+  if (!hasColon && /\bby $/i.test(textBefore) && !isShortLabel(clause)) {
+    return !hasTaskOrPlan({ ...context, textBefore: '' });
+  }
   const isAgendaEntry = /\bat $/i.test(textBefore) || (hasColon && !textBefore.endsWith(': '));
   return (
     !hasTaskOrPlan(context) && !(isAgendaEntry && time.minute % 5 === 0 && isShortLabel(clause))

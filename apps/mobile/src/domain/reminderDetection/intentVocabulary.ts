@@ -52,7 +52,8 @@ export const PAST_VERB = joinAlternatives(`
   fell, felt, sat, spent, wrote, rang, broke, drank, swam, heard, made, gave, found, caught, kept,
   forgot, born, sent, paid, arrived, called, started, ended, happened, talked, visited, watched,
   walked, worked, played, missed, landed, died, received, posted, emailed, logged, attended, discussed,
-  left(?= (?:at|on|the|an?|for|home|work)\\b), got (?:up|home|back|in|there),
+  left(?= (?:at|on|the|an?|for|home|work)\\b),
+  got (?:up|home|back|in|there|to (?:the|work|school|bed)), (?:hit|struck) at, written by,
   (?:picked|dropped|checked|clocked) (?:up|off|in|out)`);
 
 /** Past forms that are adjectives in "send the signed form". */
@@ -63,4 +64,4 @@ export const ADJECTIVAL_PARTICIPLE = joinAlternatives(`
 /** Past forms that announce a future event. */
 export const PLANNING_VERB = joinAlternatives(`
   booked, (?:re)?scheduled, moved, pushed, postponed, delayed, changed, planned, arranged, confirmed,
-  reserved, agreed, promised, invited, expected, needed, required, proposed, suggested`);
+  reserved, signed up, registered, agreed, promised, invited, expected, needed, required, proposed, suggested`);

@@ -1,5 +1,5 @@
 import { detectPhrases, hasTimeHint, type TimePhrase } from './detectPhrases';
-import { findChangedSentences } from './sentences';
+import { containsSentence, findChangedSentences } from './sentences';
 import type { DetectionOptions } from './timeExpression';
 
 export interface PhraseChange {
@@ -16,7 +16,7 @@ interface LocatedPhrase extends TimePhrase {
 }
 
 /** Bounds the time for which pasting a long document blocks the editor. */
-const MAX_PARSED_SENTENCE_COUNT = 200;
+const MAX_PARSED_TEXT_LENGTH = 10_000;
 
 type PhraseMatcher = (previous: LocatedPhrase, next: LocatedPhrase) => boolean;
 
@@ -48,8 +48,11 @@ export function findPhraseChanges(
       unmatchedPhrases.delete(previous);
     }
   }
+  const removedPhrases = [...unmatchedPhrases].filter(
+    ({ sentenceText }) => !containsSentence(nextText, sentenceText),
+  );
   return [
-    ...[...unmatchedPhrases].map((previous) => ({ previous, next: null, needsResolution: false })),
+    ...removedPhrases.map((previous) => ({ previous, next: null, needsResolution: false })),
     ...nextPhrases.map((next) => {
       const previous = previousByNext.get(next) ?? null;
       return { previous, next, needsResolution: !previous || hasNewMeaning(previous, next) };
@@ -71,13 +74,15 @@ function detectChangedPhrases(
   otherText: string,
   options: DetectionOptions,
 ): LocatedPhrase[] {
-  return findChangedSentences(text, otherText)
-    .filter(hasTimeHint)
-    .slice(0, MAX_PARSED_SENTENCE_COUNT)
-    .flatMap((sentence) =>
-      detectPhrases(sentence, options).map((phrase) => ({
-        ...phrase,
-        sentenceText: sentence.text,
-      })),
-    );
+  const phrases: LocatedPhrase[] = [];
+  let parsedLength = 0;
+  for (const sentence of findChangedSentences(text, otherText)) {
+    if (parsedLength >= MAX_PARSED_TEXT_LENGTH) break;
+    if (!hasTimeHint(sentence)) continue;
+    parsedLength += sentence.text.length;
+    for (const phrase of detectPhrases(sentence, options)) {
+      phrases.push({ ...phrase, sentenceText: sentence.text });
+    }
+  }
+  return phrases;
 }

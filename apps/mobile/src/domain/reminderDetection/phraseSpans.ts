@@ -4,7 +4,8 @@ import type { TextSpan } from './timeExpression';
 import { findMatches } from './timeVocabulary';
 
 const SEGMENT_SEPARATOR = /[,;|](?: (?:and|but|then)\b)*| (?:and then|and|but|then|[&/-])(?= )/i;
-const CLAUSE_SEPARATOR = /[,;(]| - |\b(?:but|because|so|who|which|although|while|when|if)\b/i;
+const CLAUSE_SEPARATOR =
+  /[,;(]| - |\b(?:but|because|so|who|which|what(?! about)|although|while|when|if)\b/i;
 const SOURCE_CONTEXT_LENGTH = 70;
 
 /** Divides a sentence between its groups, at the last separator before each group. */

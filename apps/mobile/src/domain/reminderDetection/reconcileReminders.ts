@@ -12,7 +12,7 @@ export interface ReconciliationOptions extends DetectionOptions {
 }
 
 /** Bounds the upcoming reminders that a pasted timetable or log can add to one note. */
-export const MAX_DETECTED_REMINDER_COUNT = 50;
+const MAX_DETECTED_REMINDER_COUNT = 50;
 
 export function getDetectionText(note: NoteText): string {
   return `${note.title}\n${getContentText(note)}`;

@@ -132,6 +132,11 @@ export const NOTATION_RULES: Record<string, RewriteRule> = {
     pattern: buildPattern`(\b${RESCHEDULING_VERB}\b.{0,40}\d(?: ?[ap]m)? to) (?=\d)`,
     getReplacement: (prefix) => `${prefix} at `,
   },
+  /** "between 1 and 3 on Friday" */
+  bareHourRange: {
+    pattern: buildPattern`\bbetween (${CLOCK_HOUR}) and (${CLOCK_HOUR})\b(?![:.]\d| ?[ap]m)`,
+    getReplacement: (startHour, endHour) => `from ${startHour}-${endHour}`,
+  },
   /** "March the 3rd" */
   articleInDate: {
     pattern: buildPattern`\b(${MONTH}) the (?=\d)`,

@@ -10,7 +10,7 @@ export interface Sentence {
 const MAX_SENTENCE_LENGTH = 1000;
 const MAX_HEADING_DISTANCE = 12;
 
-const SENTENCE_END = /[.!?]+\s+(?=["“(]?[A-Za-z])/g;
+const SENTENCE_END = /[.!?]\s+(?=["“(]?[A-Za-z])/g;
 const ABBREVIATION = buildPattern`(?:\b(?:mrs?|ms|dr|prof|st|appt|approx|vs|e\.g|i\.e|[ap] ?|mon|tues?|wed|thu|thurs?|fri|jan|feb|aug|sept?|oct|nov|dec))$`;
 /** "It starts at 3pm." belongs to the sentence before it, which names the day. */
 const TIME_DETAIL = /^(?:it(?:['’]s| is) at|(?:it )?(?:starts|begins)(?: at)?) \d/i;
@@ -38,6 +38,17 @@ export function findChangedSentences(text: string, otherText: string): Sentence[
     }
   });
   return sentences;
+}
+
+/** Ignores letter case and a final full stop. */
+export function containsSentence(text: string, sentenceText: string): boolean {
+  const removeFullStop = (sentence: string): string => sentence.replace(/\.$/, '');
+  const expectedSentence = removeFullStop(sentenceText.toLowerCase());
+  return text
+    .toLowerCase()
+    .split('\n')
+    .filter((line) => line.includes(expectedSentence))
+    .some((line) => splitSentences(line).map(removeFullStop).includes(expectedSentence));
 }
 
 function splitSentences(line: string): string[] {

@@ -73,7 +73,7 @@ export const SPOKEN_NUMBER_RULES: Record<string, RewriteRule> = {
   },
   /** "quarter to five". Other minutes need "at" or "minutes", since "five to ten" is usually a range. */
   minutesToHour: {
-    pattern: buildPattern`\b(?:at )?(?:a )?(quarter|(?<=at )(?:five|ten|twenty(?:[ -]five)?)|${MINUTE_COUNT}(?= ${MINUTES}))(?: ${MINUTES})? (?:to|till?) (${HOUR})(?! h)`,
+    pattern: buildPattern`\b(?:at )?(?:a )?(quarter|(?<=at )(?:five|ten|twenty(?:[ -]five)?)|${MINUTE_COUNT}(?= ${MINUTES}))(?: ${MINUTES})? (?:to|till?) (${HOUR})(?! h| ${MINUTE_WORD})`,
     getReplacement: (minute, hour) =>
       `at ${formatSpokenTime(`${parseNumberWords(hour) - 1 || 12}`, `${60 - parseNumberWords(minute)}`)} oclock`,
   },
@@ -86,5 +86,10 @@ export const SPOKEN_NUMBER_RULES: Record<string, RewriteRule> = {
   hourBeforeMeridiem: {
     pattern: buildPattern`\b(${HOUR_WORD})(?:[ -](${MINUTE_WORD}))?(?=${TIME_SUFFIX})(?<!one(?= tonight| this))`,
     getReplacement: formatSpokenTime,
+  },
+  /** "in forty five minutes" */
+  offsetAboveTwelve: {
+    pattern: buildPattern`\b(${MINUTE_WORD})(?= (?:${MINUTES}|hours|days)\b)`,
+    getReplacement: (count) => `${parseNumberWords(count)}`,
   },
 };

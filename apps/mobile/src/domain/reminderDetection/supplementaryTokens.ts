@@ -52,7 +52,7 @@ const TOKEN_PARSERS: Record<string, TokenParser> = {
   firstThing: { pattern: /\bfirst thing\b/i, getComponents: () => ({ dayPart: 'morning' }) },
   lunchtime: { pattern: /\blunch ?time\b/i, getComponents: () => ({ dayPart: 'lunchtime' }) },
   endOfDay: {
-    pattern: /\b(?:eod|cob|end of (?:the )?day|close of business)\b/i,
+    pattern: buildPattern`\b(?:eod|cob|end of (?:the )?day|close of business|end of(?= ${DAY_NAME}\b))\b`,
     getComponents: () => ({ dayPart: 'endOfDay' }),
   },
   dailyRepeat: {

@@ -91,9 +91,12 @@ function isQuantityOfNoun({ components, text, textBefore, textAfter }: TokenCont
   );
 }
 
-/** "on the 3rd floor" */
-function isOrdinalOfNoun({ text, textAfter }: TokenContext): boolean {
-  return ORDINAL.test(text) && !TOKEN_END.test(textAfter) && !TIME_AFTER.test(textAfter);
+/** "on the 3rd floor", "take the 2nd" */
+function isOrdinalOfNoun({ text, textBefore, textAfter }: TokenContext): boolean {
+  if (!ORDINAL.test(text) || TIME_AFTER.test(textAfter)) return false;
+  const isDatePosition =
+    DAY_PREPOSITION.test(textBefore) || DAY_BEFORE.test(textBefore) || /^ of /i.test(textAfter);
+  return !isDatePosition || !TOKEN_END.test(textAfter);
 }
 
 /** "10 students", "11.45": a number is an hour only beside a preposition, a day or a day part. */
@@ -101,6 +104,7 @@ function isBareNumber({ components, text, textBefore, textAfter }: TokenContext)
   if (components.time?.notation !== 'number') return false;
   if (/^\d{3}|^0$/.test(text)) return true;
   if (HOUR_PREFIX.test(textBefore) || DAY_PART_AFTER.test(textAfter)) return false;
+  if (/\b(?:is|about|say) $/i.test(textBefore) && DAY_AFTER.test(textAfter)) return false;
   return /^\d+$/.test(text) || !(DAY_BEFORE.test(textBefore) || DAY_AFTER.test(textAfter));
 }
 
@@ -158,6 +162,7 @@ const REJECTION_RULES = [
   isLabelledNumber,
   isVerse,
   isQuantityOfNoun,
+  isOrdinalOfNoun,
   isBareNumber,
   isFraction,
   isWeekdayHomonym,

@@ -7,7 +7,7 @@ import type { Timestamp } from '../../domain/note/noteSnapshot';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/tokens';
 
-const CIRCLE_SIZE = 36;
+const CIRCLE_SIZE = 44;
 const DOT_SIZE = 5;
 /** Seven columns leave no room for larger digits. */
 export const MAX_GRID_FONT_SCALE = 1.4;
@@ -56,17 +56,21 @@ export const CalendarDayCell = memo(function CalendarDayCell({
         >
           {new Date(day).getDate()}
         </AppText>
-      </View>
-      <View style={styles.dots}>
-        {hasNotes && <View style={[styles.dot, styles.noteDot]} />}
-        {hasReminders && <View style={[styles.dot, styles.reminderDot]} />}
+        <View style={styles.dots}>
+          {hasNotes && (
+            <View style={[styles.dot, styles.noteDot, isSelected && styles.selectedDot]} />
+          )}
+          {hasReminders && (
+            <View style={[styles.dot, styles.reminderDot, isSelected && styles.selectedDot]} />
+          )}
+        </View>
       </View>
     </AppPressable>
   );
 });
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  cell: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 3, paddingBottom: 4 },
+  cell: { flex: 1, alignItems: 'center', paddingVertical: 2 },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,
@@ -77,8 +81,9 @@ const useStyles = createThemedStyles(({ colours }) => ({
   },
   todayCircle: { backgroundColor: colours.accentTint },
   selectedCircle: { backgroundColor: colours.accent },
-  dots: { flexDirection: 'row', gap: 3, height: DOT_SIZE },
+  dots: { position: 'absolute', bottom: 5, flexDirection: 'row', gap: 3, height: DOT_SIZE },
   dot: { width: DOT_SIZE, borderRadius: radii.pill },
   noteDot: { backgroundColor: colours.accent },
+  selectedDot: { backgroundColor: colours.onAccent },
   reminderDot: { backgroundColor: colours.reminder },
 }));

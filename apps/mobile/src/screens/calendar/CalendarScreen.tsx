@@ -4,7 +4,7 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { ErrorView } from '../../components/ErrorView';
+import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
 import { ChevronLeftIcon, ChevronRightIcon } from '../../components/icons';
 import { LoadingView } from '../../components/LoadingView';
@@ -57,7 +57,13 @@ export function CalendarScreen(): ReactElement {
 
   function renderPlaceholder(): ReactElement {
     if (hasFailed)
-      return <ErrorView message="Your calendar couldn’t be loaded." onRetry={reloadData} />;
+      return (
+        <Banner
+          tone="error"
+          message="Your calendar couldn’t be loaded."
+          action={{ label: 'Retry', onPress: reloadData }}
+        />
+      );
     return items ? <EmptyDayView day={selectedDay} today={today} /> : <LoadingView />;
   }
 

@@ -35,7 +35,7 @@ export function ReminderBanner({ note, onOpenSheet }: ReminderBannerProps): Reac
         <SuggestionRow
           noteId={note.id}
           timing={newestSuggestion}
-          detailLineCount={1}
+          detailLineCount={isKeyboardVisible ? 1 : 2}
           onPress={onOpenSheet}
         />
         {suggestions.length > 1 && !isKeyboardVisible && (

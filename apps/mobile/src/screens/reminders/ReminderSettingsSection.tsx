@@ -39,7 +39,7 @@ export function ReminderSettingsSection(): ReactElement {
     <View style={styles.section}>
       <GroupedSection
         heading="Auto-reminders"
-        footer="Dates and times are found on this device as you write."
+        footer="Dates in your notes are found on this device."
       >
         {MODE_ROWS.map(({ mode, ...rowProps }) => (
           <SettingsRow

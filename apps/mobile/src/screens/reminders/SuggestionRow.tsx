@@ -13,7 +13,7 @@ import { ReminderSummary } from './ReminderSummary';
 import { useReminderClock } from './useReminderClock';
 
 /** With less room, at the user's text size, the buttons move to their own line. */
-const MIN_SUMMARY_WIDTH = 140;
+const MIN_SUMMARY_WIDTH = 130;
 
 interface SuggestionRowProps {
   noteId: string;
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: spacing.xs,
+    columnGap: spacing.sm,
     paddingLeft: spacing.lg,
   },
   summary: { flexGrow: 1, flexShrink: 1 },

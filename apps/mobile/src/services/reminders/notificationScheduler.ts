@@ -1,15 +1,18 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createCoalescedTask } from '../../domain/coalescedTask';
 import { deriveId } from '../../domain/deriveId';
 import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
 import type { NoteChange } from '../../domain/note/noteChange';
-import { getPreviewHeading } from '../../domain/note/notePreview';
+import { buildNotePreview, getPreviewHeading } from '../../domain/note/notePreview';
+import type { NoteSnapshot, Reminder } from '../../domain/note/noteSnapshot';
 import { getActiveReminders } from '../../domain/reminder/activeReminders';
 import type { ReminderOccurrence, TimeRange } from '../../domain/reminder/occurrences';
 import { describeOccurrence } from '../../domain/reminder/reminderDisplay';
 import type {
+  NotificationContent,
   NotificationPermission,
   ReminderNotification,
 } from '../../platform/reminders/notifier';
@@ -17,7 +20,7 @@ import type { CoreServices } from '../coreServices';
 import type { ReminderQueries } from './reminderQueries';
 
 /** iOS keeps at most 64 pending notifications. */
-export const MAX_SCHEDULED_NOTIFICATION_COUNT = 60;
+const MAX_SCHEDULED_NOTIFICATION_COUNT = 60;
 /** Android can deliver an inexact alarm this late, so a notification stays pending past its time. */
 const MAX_DELIVERY_DELAY_MS = millisecondsInHour;
 /** Refills the queue and follows a time-zone change while the app stays open. */
@@ -117,14 +120,27 @@ export function createNotificationScheduler(
 }
 
 function affectsNotifications({ previous, next }: NoteChange): boolean {
-  return getActiveReminders(previous).length > 0 || getActiveReminders(next).length > 0;
+  return !isEqual(getNotificationInputs(previous), getNotificationInputs(next));
+}
+
+/** Everything that the notifications of `note` derive from. Most autosaves change none of it. */
+function getNotificationInputs(note: NoteSnapshot | null): [Reminder, NotificationContent][] {
+  if (!note || getActiveReminders(note).length === 0) return [];
+  const preview = buildNotePreview(note);
+  return preview.reminders.map((reminder) => [
+    reminder,
+    buildContent({ note: preview, reminder, time: reminder.fireAt }),
+  ]);
+}
+
+function buildContent(occurrence: ReminderOccurrence): NotificationContent {
+  return { title: getPreviewHeading(occurrence.note), body: describeOccurrence(occurrence) };
 }
 
 /** The id covers the text, so renaming a note or making it private replaces its notifications. */
 function buildNotification(occurrence: ReminderOccurrence): ReminderNotification {
   const { note, reminder, time } = occurrence;
-  const title = getPreviewHeading(note);
-  const body = describeOccurrence(occurrence);
+  const { title, body } = buildContent(occurrence);
   const id = deriveId(note.id, reminder.id, time, title, body);
   return { id, noteId: note.id, reminderId: reminder.id, fireAt: time, title, body };
 }

@@ -40,12 +40,15 @@ export function createReminderDetector({
   }
 
   async function detectInEdit({ noteId, previous, next, origin }: NoteChange): Promise<void> {
-    if (origin !== 'editor' || !next) return;
+    if (!next || (origin !== 'editor' && (origin !== 'user' || !previous))) return;
     const options = getDetectionOptions();
     const changes = findPhraseChanges(
       previous ? getDetectionText(previous) : '',
       getDetectionText(next),
       options,
+    ).map((change) =>
+      // Restored or inserted text was written at another time, so it adds no reminder.
+      origin === 'user' && change.needsResolution ? { ...change, next: null } : change,
     );
     if (changes.length === 0) return;
     const status =

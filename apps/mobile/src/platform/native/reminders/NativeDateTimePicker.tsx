@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { AppButton } from '../../../components/AppButton';
-import { formatTime } from '../../../domain/dateFormat';
-import { applyPickedValue } from '../../../domain/reminder/pickedTime';
+import { applyPickedValue, formatPickerValue } from '../../../domain/reminder/pickedTime';
 import { useAppTheme } from '../../../theme/useAppTheme';
 import type { DateTimePickerProps } from '../../nativeViews';
 import { expoDeviceInfo } from '../expoDeviceInfo';
@@ -42,14 +41,7 @@ function AndroidDialogPicker({
   onChange,
 }: DateTimePickerProps): ReactElement {
   const locale = expoDeviceInfo.getLocaleSettings();
-  const valueLabel =
-    mode === 'date'
-      ? value.toLocaleDateString(locale.languageTag, {
-          day: 'numeric',
-          month: 'short',
-          year: 'numeric',
-        })
-      : formatTime(value.getTime(), locale);
+  const valueLabel = formatPickerValue(value, mode, locale);
 
   function openDialog(): void {
     DateTimePickerAndroid.open({

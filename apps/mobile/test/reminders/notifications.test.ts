@@ -1,0 +1,287 @@
+import { buildReminder } from '../support/builders';
+import { addPrivateNoteWithConflictCopy, PRIVATE_TEXT } from '../support/privateNotes';
+import { createTestDevice } from '../support/testDevice';
+import {
+  deliverNotifications,
+  flushBackgroundWork,
+  getNotifier,
+  listScheduledTimes,
+  parseTime,
+} from './reminderSupport';
+
+let device;
+let notifier;
+
+beforeEach(async () => {
+  device = (await createTestDevice()).start();
+  notifier = getNotifier(device);
+});
+
+async function addNoteWithReminder(time, reminderFields = {}) {
+  const note = await device.addNote({
+    title: 'Vet',
+    reminders: [buildReminder({ fireAt: parseTime(time), ...reminderFields })],
+  });
+  await flushBackgroundWork();
+  return note;
+}
+
+describe('scheduling', () => {
+  test('a notification shows the note’s title and the source phrase', async () => {
+    await addNoteWithReminder('01-13 10:00', { sourceText: 'Booster tomorrow at 10' });
+
+    expect(notifier.scheduled).toMatchObject([{ title: 'Vet', body: 'Booster tomorrow at 10' }]);
+  });
+
+  test.each([
+    ['start', '03-12 12:00', ['03-13 08:00', '03-14 08:00', '03-15 08:00']],
+    ['end', '11-05 12:00', ['11-06 08:00', '11-07 08:00', '11-08 08:00']],
+  ])(
+    'daily 08:00 holds across the %s of daylight saving time',
+    async (_change, now, expectedTimes) => {
+      device.adapters.clock.setTime(parseTime(now));
+
+      await addNoteWithReminder('01-13 08:00', { repeat: 'daily' });
+
+      expect((await listScheduledTimes(device)).slice(0, 3)).toEqual(expectedTimes);
+    },
+  );
+
+  test('monthly on the 31st uses a short month’s last day and returns to the 31st', async () => {
+    await addNoteWithReminder('01-31 09:00', { repeat: 'monthly' });
+
+    expect((await listScheduledTimes(device)).slice(0, 5)).toEqual([
+      '01-31 09:00',
+      '02-28 09:00',
+      '03-31 09:00',
+      '04-30 09:00',
+      '05-31 09:00',
+    ]);
+  });
+
+  test('five reminders at 09:00 give five notifications', async () => {
+    const reminders = Array.from({ length: 5 }, () =>
+      buildReminder({ fireAt: parseTime('01-13 09:00') }),
+    );
+    await device.addNotes([
+      { reminders: reminders.slice(0, 3) },
+      { reminders: reminders.slice(3) },
+    ]);
+
+    expect(await deliverNotifications(device, '01-13 09:00')).toHaveLength(5);
+  });
+
+  test.each([
+    [
+      'the app returns to the foreground',
+      () => device.adapters.appLifecycle.setState('foreground'),
+    ],
+    [
+      'the background task runs',
+      async () => (await device.restart()).reminders.runBackgroundTask(),
+    ],
+  ])(
+    'of 100 reminders the soonest 60 are scheduled, and the rest when %s',
+    async (_trigger, triggerRefill) => {
+      const times = Array.from(
+        { length: 100 },
+        (_, index) => parseTime('01-13 10:00') + index * 60_000,
+      );
+      await device.addNotes(times.map((fireAt) => ({ reminders: [buildReminder({ fireAt })] })));
+      await flushBackgroundWork();
+      expect(notifier.scheduled.map(({ fireAt }) => fireAt)).toEqual(times.slice(0, 60));
+
+      await deliverNotifications(device, '01-13 10:49');
+      await triggerRefill();
+      await flushBackgroundWork();
+
+      expect(notifier.scheduled.map(({ fireAt }) => fireAt)).toEqual(times.slice(50));
+    },
+  );
+
+  test('trashing a note cancels its notifications', async () => {
+    const note = await addNoteWithReminder('01-13 10:00');
+
+    await device.noteActions.moveNotes([note.id], 'trashed');
+
+    expect(await listScheduledTimes(device)).toEqual([]);
+  });
+
+  test('deleting a note forever cancels its notifications', async () => {
+    const note = await addNoteWithReminder('01-13 10:00');
+
+    await device.noteActions.deleteForever([note.id]);
+
+    expect(await listScheduledTimes(device)).toEqual([]);
+  });
+
+  test('archiving a note keeps its notifications', async () => {
+    const note = await addNoteWithReminder('01-13 10:00');
+
+    await device.noteActions.moveNotes([note.id], 'archived');
+
+    expect(await listScheduledTimes(device)).toEqual(['01-13 10:00']);
+  });
+
+  test('restoring a note reschedules only its future reminders', async () => {
+    const reminders = ['01-13 10:00', '01-20 10:00'].map((time) =>
+      buildReminder({ fireAt: parseTime(time) }),
+    );
+    const note = await device.addNote({ reminders, state: 'trashed' });
+    device.adapters.clock.setTime(parseTime('01-13 10:05'));
+
+    await device.noteActions.moveNotes([note.id], 'active');
+
+    expect(await listScheduledTimes(device)).toEqual(['01-20 10:00']);
+  });
+
+  test('a notification that the system delivers late is not cancelled', async () => {
+    await addNoteWithReminder('01-13 10:00');
+    device.adapters.clock.setTime(parseTime('01-13 10:05'));
+
+    await device.reminders.reconcileNotifications();
+
+    expect(await listScheduledTimes(device)).toEqual(['01-13 10:00']);
+  });
+
+  test('a refused notification blocks no other and is tried again', async () => {
+    jest.spyOn(notifier, 'scheduleNotification').mockRejectedValueOnce(new Error('refused'));
+    await addNoteWithReminder('01-13 10:00', { repeat: 'daily' });
+    expect(notifier.scheduled).toHaveLength(59);
+
+    await device.reminders.reconcileNotifications();
+
+    expect(notifier.scheduled).toHaveLength(60);
+  });
+
+  test('a reminder in the past is refused', async () => {
+    const note = await device.addNote();
+
+    await expect(
+      device.reminders.saveReminder(note.id, { fireAt: parseTime('01-12 08:59'), repeat: 'none' }),
+    ).rejects.toThrow('That time has passed');
+  });
+
+  test('Undo restores a deleted reminder', async () => {
+    const note = await addNoteWithReminder('01-13 10:00');
+    const undoDeletion = await device.reminders.dismissReminder(note.id, note.reminders[0]);
+
+    await undoDeletion();
+
+    expect(await listScheduledTimes(device)).toEqual(['01-13 10:00']);
+  });
+});
+
+describe('permission', () => {
+  test('is asked once, at the first reminder', async () => {
+    await device.addNote({ title: 'No reminder' });
+    await flushBackgroundWork();
+    expect(notifier.promptCount).toBe(0);
+
+    await addNoteWithReminder('01-13 10:00');
+    await addNoteWithReminder('01-14 10:00');
+
+    expect(notifier.promptCount).toBe(1);
+  });
+
+  test('a reminder that was kept after a denial is scheduled once settings allow it', async () => {
+    notifier.promptResult = 'denied';
+    await addNoteWithReminder('01-13 10:00');
+    expect(device.reminders.permissionStore.getState().permission).toBe('denied');
+
+    notifier.permission = 'granted';
+    device.adapters.appLifecycle.setState('foreground');
+
+    expect(await listScheduledTimes(device)).toEqual(['01-13 10:00']);
+  });
+});
+
+describe('responses', () => {
+  async function respondAt(time, action) {
+    const [notification] = await deliverNotifications(device, time);
+    notifier.sendResponse({ ...notification, action });
+    await flushBackgroundWork();
+  }
+
+  test('a tap opens the note', async () => {
+    const note = await addNoteWithReminder('01-13 10:00');
+
+    await respondAt('01-13 10:00', 'open');
+
+    expect(device.noteOpener.store.getState().requestedNoteId).toBe(note.id);
+  });
+
+  test('a tap opens the note from a cold start', async () => {
+    const note = await addNoteWithReminder('01-13 10:00');
+    device.stop();
+    await respondAt('01-13 10:00', 'open');
+
+    const launchedDevice = (await device.restart()).start();
+    await flushBackgroundWork();
+
+    expect(launchedDevice.noteOpener.store.getState().requestedNoteId).toBe(note.id);
+  });
+
+  test('a tap on the notification of a deleted note explains it', async () => {
+    notifier.sendResponse({ noteId: 'deleted', reminderId: 'deleted', action: 'open' });
+    await flushBackgroundWork();
+
+    expect(device.toasts.store.getState().toast.message).toBe('This note has been deleted.');
+  });
+
+  test('Snooze fires again in ten minutes', async () => {
+    await addNoteWithReminder('01-13 10:00');
+
+    await respondAt('01-13 12:30', 'snooze');
+
+    expect(await listScheduledTimes(device)).toEqual(['01-13 12:40']);
+  });
+
+  test('Snooze does not shift later repeats', async () => {
+    await addNoteWithReminder('01-13 10:00', { repeat: 'daily' });
+
+    await respondAt('01-13 10:00', 'snooze');
+
+    expect((await listScheduledTimes(device)).slice(0, 2)).toEqual(['01-13 10:10', '01-14 10:00']);
+  });
+
+  test('Done removes a single reminder from its card', async () => {
+    const note = await addNoteWithReminder('01-13 10:00');
+
+    await respondAt('01-13 10:00', 'done');
+
+    expect(await device.notes.getPreviews([note.id])).toMatchObject([{ reminders: [] }]);
+  });
+
+  test('Done keeps the next occurrence of a repeating reminder', async () => {
+    await addNoteWithReminder('01-13 10:00', { repeat: 'weekly' });
+
+    await respondAt('01-13 10:00', 'done');
+
+    expect((await listScheduledTimes(device))[0]).toBe('01-20 10:00');
+  });
+});
+
+describe('private notes', () => {
+  test('no text of a private note or its conflict copy reaches a notification', async () => {
+    const { conflictCopy } = await addPrivateNoteWithConflictCopy(device, {
+      reminders: [buildReminder({ sourceText: `Sell the ${PRIVATE_TEXT} tomorrow` })],
+    });
+    await device.reminders.saveReminder(conflictCopy.id, {
+      fireAt: parseTime('01-14 10:00'),
+      repeat: 'none',
+    });
+
+    expect(await listScheduledTimes(device)).toHaveLength(2);
+    expect(JSON.stringify(notifier.scheduled)).not.toContain(PRIVATE_TEXT);
+  });
+
+  test('making a note private replaces its pending notification', async () => {
+    const note = await addNoteWithReminder('01-13 10:00', { sourceText: 'Booster tomorrow at 10' });
+
+    await device.notes.editNote(note.id, (storedNote) => ({ ...storedNote, isPrivate: true }));
+    await flushBackgroundWork();
+
+    expect(notifier.scheduled).toMatchObject([{ title: 'Private note', body: 'Reminder' }]);
+  });
+});

@@ -1,0 +1,33 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { lightFormat } from 'date-fns/lightFormat';
+
+/** Reads "MM-dd HH:mm" as a local time in 2027. */
+export function parseTime(text) {
+  return new Date(`2027-${text.replace(' ', 'T')}`).getTime();
+}
+
+export function formatTime(time) {
+  return lightFormat(time, 'MM-dd HH:mm');
+}
+
+/** The fake database and notifier use only microtasks, which all run before the next macrotask. */
+export function flushBackgroundWork() {
+  return setImmediate();
+}
+
+export function getNotifier(device) {
+  return device.adapters.reminders.notifier;
+}
+
+export async function listScheduledTimes(device) {
+  await flushBackgroundWork();
+  return getNotifier(device).scheduled.map(({ fireAt }) => formatTime(fireAt));
+}
+
+/** Advances the clock to `time`, and returns the notifications that the user sees on the way. */
+export async function deliverNotifications(device, time) {
+  await flushBackgroundWork();
+  device.adapters.clock.setTime(parseTime(time));
+  return getNotifier(device).deliverDueNotifications(parseTime(time));
+}
