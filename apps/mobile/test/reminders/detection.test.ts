@@ -224,6 +224,14 @@ describe('in automatic mode', () => {
     expect(await listScheduledTimes(device)).toEqual(['01-13 09:00', '01-13 09:00']);
   });
 
+  test('a monthly phrase typed late on the 31st returns to the 31st', async () => {
+    device.adapters.clock.setTime(parseTime('01-31 20:00'));
+
+    await saveTexts('Pay rent on the 31st of every month');
+
+    expect((await listScheduledTimes(device)).slice(0, 2)).toEqual(['02-28 09:00', '03-31 09:00']);
+  });
+
   test('a pasted timetable adds at most 50 reminders', async () => {
     await saveTexts(
       Array.from({ length: 70 }, (_, index) => `Call team${index} Friday 3pm`).join('\n'),

@@ -1,5 +1,6 @@
 import { parseDate } from 'chrono-node/en';
 import { addDays } from 'date-fns/addDays';
+import { getDate } from 'date-fns/getDate';
 import { isSameDay } from 'date-fns/isSameDay';
 import { startOfMinute } from 'date-fns/startOfMinute';
 
@@ -27,10 +28,19 @@ export function resolveSchedule(
       getTimeOnDay(date, hour, time),
     );
   });
-  const fireAt =
-    candidateTimes.find((candidateTime) => candidateTime > now) ??
-    getNextScheduledTime({ fireAt: Math.min(...candidateTimes), repeat }, now);
-  return fireAt === null ? null : { fireAt, repeat };
+  const fireAt = candidateTimes.find((candidateTime) => candidateTime > now);
+  return fireAt === undefined
+    ? advanceSchedule({ fireAt: Math.min(...candidateTimes), repeat }, now)
+    : { fireAt, repeat };
+}
+
+function advanceSchedule(schedule: ReminderSchedule, now: Timestamp): ReminderSchedule | null {
+  const fireAt = getNextScheduledTime(schedule, now);
+  if (fireAt === null) return null;
+  // A monthly repeat that started on 28 February would never return to the 31st.
+  const isShortMonth =
+    schedule.repeat === 'monthly' && getDate(fireAt) !== getDate(schedule.fireAt);
+  return isShortMonth ? schedule : { ...schedule, fireAt };
 }
 
 /** Reads the part of the day from words such as "dinner", for an hour without am or pm. */

@@ -3,17 +3,17 @@ import type { NoteChange } from '../../domain/note/noteChange';
 import type { Reminder } from '../../domain/note/noteSnapshot';
 import { getConfirmationMessage } from '../../domain/reminder/reminderDisplay';
 import { markDismissed } from '../../domain/reminder/reminderEdits';
-import { findPhraseChanges } from '../../domain/reminderDetection/phraseChanges';
-import {
-  getDetectionText,
-  reconcileReminders,
-  addSuggestions,
-} from '../../domain/reminderDetection/reconcileReminders';
 import {
   detectPhrases,
   hasTimeHint,
   type TimePhrase,
 } from '../../domain/reminderDetection/detectPhrases';
+import { findPhraseChanges } from '../../domain/reminderDetection/phraseChanges';
+import {
+  addSuggestions,
+  getDetectionText,
+  reconcileReminders,
+} from '../../domain/reminderDetection/reconcileReminders';
 import { findChangedSentences } from '../../domain/reminderDetection/sentences';
 import type { DetectionOptions } from '../../domain/reminderDetection/timeExpression';
 import type { CoreServices } from '../coreServices';

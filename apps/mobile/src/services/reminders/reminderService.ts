@@ -1,7 +1,7 @@
 import { combineSubscriptions } from '../../domain/eventEmitter';
 import type { CoreServices } from '../coreServices';
-import { createNotificationScheduler, type NotificationScheduler } from './notificationScheduler';
 import { startResponseHandling } from './notificationResponses';
+import { createNotificationScheduler, type NotificationScheduler } from './notificationScheduler';
 import { createReminderActions, type ReminderActions } from './reminderActions';
 import { createReminderDetector, type ReminderDetector } from './reminderDetector';
 import { createReminderQueries, type ReminderQueries } from './reminderQueries';
