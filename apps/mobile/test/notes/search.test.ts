@@ -77,6 +77,10 @@ describe('matching', () => {
     expect(await searchNotes([{ text }], { text })).toHaveLength(1);
   });
 
+  it('does not match a term whose parts occur only separately', async () => {
+    expect(await searchNotes([{ text: 'carton stone' }], { text: 'artone' })).toEqual([]);
+  });
+
   it('accepts a NUL character in the query', async () => {
     expect(await searchNotes([{ text: 'oat milk' }], { text: 'oat\0' })).toEqual([]);
   });

@@ -52,8 +52,13 @@ CREATE VIRTUAL TABLE search_index USING fts5 (
   normalized_text,
   content = 'search_texts',
   content_rowid = 'note_row_id',
-  tokenize = 'trigram case_sensitive 1'
+  tokenize = 'trigram case_sensitive 1',
+  -- Without positions the index is a fifth of the size.
+  detail = none,
+  columnsize = 0
 );
+-- Merging segments less often speeds up a first sync, an import and a restore.
+INSERT INTO search_index (search_index, rank) VALUES ('automerge', 16);
 CREATE TRIGGER search_texts_inserted AFTER INSERT ON search_texts BEGIN
   INSERT INTO search_index (rowid, normalized_text) VALUES (new.note_row_id, new.normalized_text);
 END;

@@ -25,6 +25,7 @@ export interface SearchResult extends NotePreview {
 
 /** The trigram index cannot match a shorter term. */
 const MIN_INDEXED_TERM_LENGTH = 3;
+const MAX_INDEXED_TERM_LENGTH = 16;
 /** Keeps a pasted page of text within SQLite's limit on expression depth. */
 const MAX_TERM_COUNT = 64;
 const MAX_SORTED_MATCH_COUNT = 400;
@@ -54,7 +55,8 @@ export async function selectSearchResults(
         sql`notes.state != 'trashed'`,
         query.hasReminder ? sql`notes.has_reminder` : undefined,
         query.tagName ? hasTag(query.tagName) : undefined,
-        ...(await buildTermConditions(connection, terms)),
+        await narrowByIndex(connection, terms),
+        ...terms.map(containsTerm),
       ),
     )
     .orderBy(...orderBy)
@@ -70,9 +72,17 @@ export async function selectSearchResults(
   return rows.map(({ preview, snippet }) => ({ ...preview, snippet: formatSnippet(snippet) }));
 }
 
-/** Quotes `term` as an FTS5 string, in which no character is an operator. */
+/**
+ * Quotes each trigram of `term` as an FTS5 string, in which no character is an operator. The index
+ * stores no positions, so a match must be confirmed with `containsTerm`.
+ */
 export function quoteSearchTerm(term: string): string {
-  return `"${term.replace(/"/g, '""')}"`;
+  const characters = Array.from(term).slice(0, MAX_INDEXED_TERM_LENGTH);
+  return characters
+    .slice(MIN_INDEXED_TERM_LENGTH - 1)
+    .map((_, index) => characters.slice(index, index + MIN_INDEXED_TERM_LENGTH).join(''))
+    .map((trigram) => `"${trigram.replace(/"/g, '""')}"`)
+    .join(' ');
 }
 
 export function isIndexedTerm(term: string): boolean {
@@ -83,22 +93,21 @@ export function isIndexedTerm(term: string): boolean {
  * Few index matches are sorted directly. With many, reading notes in sort order fills a page
  * sooner than the index can list them all.
  */
-async function buildTermConditions(connection: Connection, terms: string[]): Promise<SQL[]> {
+async function narrowByIndex(connection: Connection, terms: string[]): Promise<SQL | undefined> {
   const matchExpression = terms.filter(isIndexedTerm).map(quoteSearchTerm).join(' ');
-  if (matchExpression === '') return terms.map(containsTerm);
+  if (matchExpression === '') return undefined;
 
   const [rowIdsJson] = await connection.get<[string]>(sql`
     SELECT json_group_array(rowid) FROM (
       SELECT rowid FROM search_index WHERE search_index MATCH ${matchExpression}
       LIMIT ${MAX_SORTED_MATCH_COUNT + 1})`);
   const rowIds = JSON.parse(rowIdsJson) as number[];
-  if (rowIds.length > MAX_SORTED_MATCH_COUNT) return terms.map(containsTerm);
-
-  const shortTerms = terms.filter((term) => !isIndexedTerm(term));
-  return [isOneOf(notesTable.rowId, rowIds), ...shortTerms.map(containsTerm)];
+  const isSelective = rowIds.length <= MAX_SORTED_MATCH_COUNT;
+  return isSelective ? isOneOf(notesTable.rowId, rowIds) : undefined;
 }
 
-function containsTerm(term: string): SQL {
+/** A condition on `notesTable`. */
+export function containsTerm(term: string): SQL {
   return sql`(SELECT instr(normalized_text, ${term}) FROM search_texts WHERE note_row_id = notes.row_id)`;
 }
 
