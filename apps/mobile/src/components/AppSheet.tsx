@@ -95,15 +95,14 @@ function SheetScrim({ style, ...backdropProps }: BottomSheetBackdropProps): Reac
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   const styles = useStyles();
-  const { height: windowHeight } = useWindowDimensions();
-  // The overhang fills the gap below a sheet that is sliding down to fit shorter content.
-  return <View style={[style, styles.background, { bottom: -windowHeight }]} />;
+  return <View style={[style, styles.background]} />;
 }
 
 const useStyles = createThemedStyles(({ scheme, colours }) => ({
   container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
-    borderRadius: radii.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
     // In the dark scheme the scrim alone does not separate the sheet from the screen.
     borderWidth: scheme === 'dark' ? 1 : 0,
     borderColor: colours.separator,

@@ -44,9 +44,7 @@ export function AppearanceSection(): ReactElement {
       <SettingsSwitchRow
         icon={PaletteIcon}
         title="Dynamic colour"
-        subtitle={
-          hasWallpaperPalette ? 'Match your wallpaper' : 'Tint Inkfold with a colour you pick'
-        }
+        subtitle={hasWallpaperPalette ? 'Match your wallpaper' : 'Pick your own colour'}
         value={isDynamicColourEnabled}
         onValueChange={(value) => updateSettings({ isDynamicColourEnabled: value })}
       />
