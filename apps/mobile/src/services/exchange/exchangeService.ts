@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { hasPrivateNotes } from '../../database/exchange/hasPrivateNotes';
 import type { Unsubscribe } from '../../domain/eventEmitter';
-import { createTaskContext, type TaskContext } from '../../domain/backup/taskContext';
+import { createTaskContext, type TaskContext } from '../../domain/taskContext';
 import { UserFacingError } from '../../domain/userFacingError';
 import type { PickedFile } from '../../platform/documentPicker';
 import type { ExchangeDependencies, ExchangeResult, ExchangeState } from './exchangeState';

@@ -15,10 +15,10 @@ import {
   createSubtask,
   type TaskContext,
   waitUnlessAborted,
-} from '../../../domain/backup/taskContext';
+} from '../../../domain/taskContext';
 import { getUserMessage } from '../../../domain/userFacingError';
 import { TEMPORARY_DIRECTORY } from '../../../platform/fileStore';
-import { getFileRange, readChunks } from '../../backup/fileChunks';
+import { getFileRange, readChunks } from '../../fileChunks';
 import type { ExchangeDependencies } from '../exchangeState';
 import { createZipWriter } from './zipWriter';
 

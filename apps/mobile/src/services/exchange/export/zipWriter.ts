@@ -2,7 +2,7 @@ import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import type { Timestamp } from '../../../domain/note/noteSnapshot';
 import type { FileStore } from '../../../platform/fileStore';
-import { createBufferedWriter } from '../../backup/fileChunks';
+import { createBufferedWriter } from '../../fileChunks';
 
 /** fflate rejects times outside the years 1980 to 2099. */
 const MIN_ZIP_TIME = Date.UTC(1980, 0, 2);

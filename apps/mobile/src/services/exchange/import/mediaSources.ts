@@ -3,9 +3,9 @@ import type {
   ParsedAttachment,
   ParsedNote,
 } from '../../../domain/exchange/parsedNote';
-import type { TaskContext } from '../../../domain/backup/taskContext';
+import type { TaskContext } from '../../../domain/taskContext';
 import type { FileStore } from '../../../platform/fileStore';
-import { createBufferedWriter } from '../../backup/fileChunks';
+import { createBufferedWriter } from '../../fileChunks';
 import { IMPORT_DIRECTORY, type SourceFile } from './sourceFiles';
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from '../../../domain/note/noteLimits';
 import { type ImportReport, recordSkip } from './importReport';

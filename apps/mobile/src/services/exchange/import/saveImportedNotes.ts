@@ -11,7 +11,7 @@ import { isNoteEmpty } from '../../../domain/note/note';
 import type { Attachment, NoteSnapshot } from '../../../domain/note/noteSnapshot';
 import { assertNoteWithinLimits, serializeNote } from '../../../domain/note/noteValidation';
 import { runParser, SourceFileError } from '../../../domain/exchange/skipReasons';
-import type { TaskContext } from '../../../domain/backup/taskContext';
+import type { TaskContext } from '../../../domain/taskContext';
 import type { Adapters } from '../../../platform/adapters';
 import type { CoreServices } from '../../coreServices';
 import { type ImportReport, recordSourceError } from './importReport';

@@ -2,7 +2,7 @@
 // an import check the limits first, and then read single entries of a large archive in any order.
 import { Inflate, ZipPassThrough } from 'fflate';
 
-import { createDataView } from '../../../domain/backup/bytes';
+import { createDataView } from '../../../domain/bytes';
 import { MAX_UNPACKED_BYTES, MAX_ZIP_ENTRY_COUNT } from '../../../domain/exchange/importLimits';
 import { runParser, SourceFileError } from '../../../domain/exchange/skipReasons';
 import {
@@ -13,9 +13,9 @@ import {
   parseEndRecord,
   type ZipEntry,
 } from '../../../domain/exchange/zipFormat';
-import type { TaskContext } from '../../../domain/backup/taskContext';
+import type { TaskContext } from '../../../domain/taskContext';
 import type { FileStore } from '../../../platform/fileStore';
-import { type FileRange, readChunks } from '../../backup/fileChunks';
+import { type FileRange, readChunks } from '../../fileChunks';
 
 /** Deflate expands by a factor of up to 1,032, so this bounds one output chunk to about 16 MB. */
 const COMPRESSED_CHUNK_BYTES = 16 * 1024;
