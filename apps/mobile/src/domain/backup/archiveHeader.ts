@@ -1,7 +1,7 @@
 import { SHA256, WordArray } from 'crypto-es';
 
-import { BackupError } from './backupErrors';
 import { areBytesEqual, convertWordsToBytes, createDataView } from '../bytes';
+import { BackupError } from './backupErrors';
 import type { KeyParameters } from './keyDerivation';
 
 export const HEADER_BYTES = 97;

@@ -1,7 +1,7 @@
 import { pbkdf2Sync, randomBytes } from 'node:crypto';
 
-import { deriveMasterKey, PBKDF2_ITERATION_COUNT } from './keyDerivation';
 import { createTaskContext } from '../taskContext';
+import { deriveMasterKey, PBKDF2_ITERATION_COUNT } from './keyDerivation';
 
 const salt = randomBytes(16);
 

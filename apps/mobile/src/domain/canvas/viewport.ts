@@ -10,6 +10,7 @@ export interface Zoom extends Position {
 export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 
 const MAX_ZOOM_SCALE = 5;
+const PAGE_MARGIN = 12 * UNITS_PER_POINT;
 const IMAGE_MARGIN = 24 * UNITS_PER_POINT;
 const MIN_IMAGE_SIDE = 200 * UNITS_PER_POINT;
 
@@ -21,6 +22,12 @@ export function growExtent(extent: Size, shapes: StrokeShape[]): Size {
     ...extent,
   });
   return { width, height };
+}
+
+/** Leaves a margin, so that a drawing that must shrink does not touch the page's edge. */
+export function getInitialExtent(shapes: StrokeShape[]): Size {
+  const { width, height } = growExtent({ width: 0, height: 0 }, shapes);
+  return { width: width + PAGE_MARGIN, height: height + PAGE_MARGIN };
 }
 
 /** Drawing units per screen point. A drawing keeps its size, and shrinks only to fit `frame`. */

@@ -1,5 +1,5 @@
-import type { TaskContext } from '../../domain/taskContext';
 import type { Timestamp } from '../../domain/note/noteSnapshot';
+import type { TaskContext } from '../../domain/taskContext';
 
 export type DriveFileKind = 'archive' | 'media';
 

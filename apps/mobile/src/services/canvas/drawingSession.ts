@@ -17,7 +17,7 @@ import {
   type EraserMode,
   type ToolSetting,
 } from '../../domain/canvas/toolSettings';
-import { growExtent } from '../../domain/canvas/viewport';
+import { getInitialExtent, growExtent } from '../../domain/canvas/viewport';
 
 export interface DrawingState {
   shapes: StrokeShape[];
@@ -61,7 +61,7 @@ export function createDrawingSession(strokes: Stroke[]): DrawingSession {
     activeStroke: null,
     undoStack: [],
     redoStack: [],
-    extent: growExtent({ width: 0, height: 0 }, initialShapes),
+    extent: getInitialExtent(initialShapes),
     tool: 'pen',
     toolSettings: DEFAULT_TOOL_SETTINGS,
     eraserMode: 'area',

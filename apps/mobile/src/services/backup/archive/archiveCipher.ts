@@ -9,8 +9,8 @@ import {
   MAC_BYTES,
 } from '../../../domain/backup/archiveHeader';
 import { BackupError } from '../../../domain/backup/backupErrors';
-import { areBytesEqual, convertWordsToBytes } from '../../../domain/bytes';
 import type { ArchiveKeys } from '../../../domain/backup/keyDerivation';
+import { areBytesEqual, convertWordsToBytes } from '../../../domain/bytes';
 import { createSubtask, type TaskContext } from '../../../domain/taskContext';
 import type { FileStore } from '../../../platform/fileStore';
 import { createBufferedWriter, type FileRange, getFileRange, readChunks } from '../../fileChunks';

@@ -6,8 +6,8 @@ import {
   parseManifest,
 } from '../../../domain/backup/archiveRecords';
 import { createDataView, splitBytes } from '../../../domain/bytes';
-import type { TaskContext } from '../../../domain/taskContext';
 import type { NoteSnapshot } from '../../../domain/note/noteSnapshot';
+import type { TaskContext } from '../../../domain/taskContext';
 import type { FileStore } from '../../../platform/fileStore';
 import { createBufferedWriter, type FileRange, getFileRange, readChunks } from '../../fileChunks';
 

@@ -1,17 +1,19 @@
+import { selectSnapshotsById } from '../../../database/notes/noteQueries';
+import { splitIntoBatches } from '../../../database/sqlExpressions';
 import { IV_BYTES } from '../../../domain/backup/archiveHeader';
 import type { MediaEntry } from '../../../domain/backup/archiveRecords';
 import type { BackupSummary } from '../../../domain/backup/backupConfig';
+import { getAttachmentFiles } from '../../../domain/media/mediaFile';
+import type { Attachment } from '../../../domain/note/noteSnapshot';
 import {
   createSubtask,
   splitTaskBySize,
   type TaskContext,
   waitUnlessAborted,
 } from '../../../domain/taskContext';
-import { getAttachmentFiles } from '../../../domain/media/mediaFile';
-import type { Attachment } from '../../../domain/note/noteSnapshot';
+import { getFileRange } from '../../fileChunks';
 import type { BackupDependencies } from '../backupContext';
 import type { BackupKeys } from '../backupKeys';
-import { getFileRange } from '../../fileChunks';
 import { WORK_DIRECTORY } from '../operationRunner';
 import { createArchiveCipher, getCiphertextLength } from './archiveCipher';
 import { createPayloadWriter, type PayloadWriter } from './archivePayload';
@@ -30,6 +32,8 @@ export interface WrittenArchive {
 }
 
 const PAYLOAD_PATH = `${WORK_DIRECTORY}/payload`;
+/** A batch is parsed synchronously, and its notes can be long. */
+const READ_BATCH_SIZE = 20;
 
 /** Writes the encrypted archive of every note, and returns the media files that it refers to. */
 export async function writeArchive(
@@ -81,17 +85,18 @@ export async function writeArchive(
 }
 
 async function writeNotes(
-  { notes }: BackupDependencies,
+  { database, notes }: BackupDependencies,
   writer: PayloadWriter,
   task: TaskContext,
 ): Promise<{ noteCount: number; attachments: Attachment[] }> {
-  const expectedCount = await notes.countNotes({});
+  const noteIds = await notes.listNoteIds({});
   const attachmentsById = new Map<string, Attachment>();
   let noteCount = 0;
-  for await (const batch of notes.iterateNotes()) {
-    for (const note of batch) {
+  for (const batchIds of splitIntoBatches(noteIds, READ_BATCH_SIZE)) {
+    const batch = await database.read((connection) => selectSnapshotsById(connection, batchIds));
+    for (const note of batch.values()) {
       noteCount += 1;
-      const progress = Math.min(1, noteCount / expectedCount);
+      const progress = noteCount / noteIds.length;
       await writer.writeNote(note, createSubtask(task, progress, progress));
       for (const attachment of note.attachments) attachmentsById.set(attachment.id, attachment);
     }

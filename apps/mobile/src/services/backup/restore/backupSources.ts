@@ -3,10 +3,10 @@ import type { MediaEntry } from '../../../domain/backup/archiveRecords';
 import type { TaskContext } from '../../../domain/taskContext';
 import type { DriveClient } from '../../../platform/backup/driveClient';
 import { type FileStore, TEMPORARY_DIRECTORY } from '../../../platform/fileStore';
+import { type FileRange, getFileRange } from '../../fileChunks';
 import { type ArchiveFile, openArchiveFile } from '../archive/archiveCipher';
 import { getEncryptedSize } from '../archive/mediaCipher';
 import { type DriveBackup, listDriveMedia } from '../driveCatalog';
-import { type FileRange, getFileRange } from '../../fileChunks';
 import { WORK_DIRECTORY } from '../operationRunner';
 
 /** A backup whose archive is on this device and has a valid header. */

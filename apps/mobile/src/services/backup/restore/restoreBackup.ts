@@ -1,7 +1,7 @@
 import type { ArchiveManifest } from '../../../domain/backup/archiveRecords';
 import { deriveArchiveKeys, deriveMasterKey } from '../../../domain/backup/keyDerivation';
-import { createSubtask, splitTaskBySize, type TaskContext } from '../../../domain/taskContext';
 import { getNoteFiles } from '../../../domain/media/mediaFile';
+import { createSubtask, splitTaskBySize, type TaskContext } from '../../../domain/taskContext';
 import type { Adapters } from '../../../platform/adapters';
 import type { CoreServices } from '../../coreServices';
 import { createArchiveCipher } from '../archive/archiveCipher';
