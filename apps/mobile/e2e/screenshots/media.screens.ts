@@ -84,6 +84,7 @@ test('recorder', async ({ app, page, captureScreen }) => {
   await app.setSwitch('notificationsDenied');
   await startVoiceMemo(app);
   await advanceRecording(app, 56 * 60_000);
+  await captureScreen('media-recorder-near-limit');
   await app.pressButton('Pause');
   await captureScreen('media-recorder-paused');
   await app.pressButton('Discard');

@@ -116,6 +116,17 @@ describe('attaching', () => {
     expect(attachments[0].fileName).toBe('Photo 2027-01-12 09.00.jpeg');
     expect(device.adapters.media.deletedPickerUris).toEqual([files[0].uri]);
   });
+
+  it('keeps a camera video that is too large, so that the user can save it elsewhere', async () => {
+    const note = await device.addNote();
+    const file = await createPickedFile(device, { sizeBytes: MAX_ATTACHMENT_BYTES + 1 });
+    device.adapters.media.picker.nextFiles = [file];
+
+    const { skippedCapture } = await device.media.attachFromSource(note.id, 'cameraVideo');
+
+    expect(skippedCapture.uri).toBe(file.uri);
+    expect(device.adapters.media.deletedPickerUris).toEqual([]);
+  });
 });
 
 describe('drawings', () => {

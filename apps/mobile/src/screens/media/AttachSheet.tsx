@@ -1,11 +1,18 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { AppButton } from '../../components/AppButton';
 import { AppPressable } from '../../components/AppPressable';
 import { AppSheet } from '../../components/AppSheet';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { CameraIcon, FolderOpenIcon, ImagesIcon, VideoIcon } from '../../components/icons';
+import {
+  CameraIcon,
+  FolderOpenIcon,
+  ImagesIcon,
+  ShareIcon,
+  VideoIcon,
+} from '../../components/icons';
 import {
   ATTACHMENT_COUNT_LIMIT_TEXT,
   ATTACHMENT_SIZE_LIMIT_TEXT,
@@ -13,7 +20,9 @@ import {
 } from '../../domain/media/attachment';
 import { MAX_ATTACHMENT_COUNT } from '../../domain/note/noteLimits';
 import { getUserMessage, UserFacingError } from '../../domain/userFacingError';
+import { useActionRunner } from '../../hooks/useActionRunner';
 import { useServices } from '../../hooks/useServices';
+import type { PickedFile } from '../../platform/documentPicker';
 import { PermissionDeniedError } from '../../services/media/mediaPermissions';
 import type { AttachmentSource } from '../../services/media/pickFiles';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -37,9 +46,11 @@ function OpenAttachSheet({ note, onClose }: NoteSheetProps): ReactElement {
   const { media, toasts, adapters } = useServices();
   const { notePalettes } = useAppTheme();
   const styles = useStyles();
+  const runAction = useActionRunner();
   const [activeSource, setActiveSource] = useState<AttachmentSource | null>(null);
   const [failureMessages, setFailureMessages] = useState<string[]>([]);
   const [permissionError, setPermissionError] = useState<PermissionDeniedError | null>(null);
+  const [skippedCapture, setSkippedCapture] = useState<PickedFile | null>(null);
   const isMounted = useRef(false);
   const isFull = hasMaxAttachments(note);
 
@@ -60,9 +71,10 @@ function OpenAttachSheet({ note, onClose }: NoteSheetProps): ReactElement {
     setActiveSource(source);
     setFailureMessages([]);
     try {
-      const { attachments, skippedMessages } = await media.attachFromSource(note.id, source);
-      if (skippedMessages.length > 0) showFailures(skippedMessages);
-      else if (attachments.length > 0 && isMounted.current) onClose();
+      const result = await media.attachFromSource(note.id, source);
+      setSkippedCapture(result.skippedCapture);
+      if (result.skippedMessages.length > 0) showFailures(result.skippedMessages);
+      else if (result.attachments.length > 0 && isMounted.current) onClose();
     } catch (error) {
       if (!(error instanceof UserFacingError)) adapters.reportError(error);
       if (error instanceof PermissionDeniedError) setPermissionError(error);
@@ -94,6 +106,16 @@ function OpenAttachSheet({ note, onClose }: NoteSheetProps): ReactElement {
       {failureMessages.map((message) => (
         <Banner key={message} tone="error" message={message} />
       ))}
+      {skippedCapture && (
+        <AppButton
+          variant="secondary"
+          icon={ShareIcon}
+          label="Save it somewhere else"
+          onPress={() =>
+            runAction(() => adapters.shareSheet.shareFile(skippedCapture.uri, skippedCapture.mime))
+          }
+        />
+      )}
       {isFull && failureMessages.length === 0 && (
         <Banner
           tone="warning"

@@ -32,6 +32,7 @@ export function RecordingBar({
     <View role="toolbar" aria-label="Recording in progress" style={styles.bar}>
       <AppPressable
         aria-label="Show recorder"
+        disabled={isSaving}
         onPress={() => onExpand(recording.noteId)}
         style={styles.status}
       >

@@ -3,6 +3,7 @@ import { sanitizeFileName } from '../../domain/media/fileTypes';
 import { getAttachmentPath } from '../../domain/note/mediaPaths';
 import type { Attachment } from '../../domain/note/noteSnapshot';
 import { UserFacingError } from '../../domain/userFacingError';
+import type { PickedFile } from '../../platform/documentPicker';
 import { TEMPORARY_DIRECTORY } from '../../platform/fileStore';
 import type { AccountService } from '../account/accountService';
 import type { CoreServices } from '../coreServices';
@@ -18,13 +19,18 @@ import { createPlaybackService, type PlaybackService } from './playbackService';
 import { createRecorderService, type RecorderService } from './recorderService';
 import { createTransferService, type TransferService } from './transferService';
 
+export interface PickResult extends AttachResult {
+  /** A photo or video from the camera that was skipped. It exists nowhere else. */
+  skippedCapture: PickedFile | null;
+}
+
 /** A call that needs the server rejects with a `UserFacingError` if it is offline or signed out. */
 export interface MediaService extends AttachmentActions {
   transfers: TransferService;
   recorder: RecorderService;
   playback: PlaybackService;
   /** Opens the picker of `source`. Rejects with `PermissionDeniedError` if access is denied. */
-  attachFromSource(noteId: string, source: AttachmentSource): Promise<AttachResult>;
+  attachFromSource(noteId: string, source: AttachmentSource): Promise<PickResult>;
   ensureDownloaded(attachment: Attachment): Promise<void>;
   ensureUploaded(attachment: Attachment): Promise<void>;
   openAttachment(attachment: Attachment): Promise<void>;
@@ -67,9 +73,12 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
       }
       const files = await pickFiles(adapters, source);
       const result = await attachmentActions.attachFiles(noteId, files);
-      for (const { uri } of files)
+      const [capture] = source === 'cameraPhoto' || source === 'cameraVideo' ? files : [];
+      if (capture && result.attachments.length === 0) return { ...result, skippedCapture: capture };
+      for (const { uri } of files) {
         await adapters.media.deletePickerCopy(uri).catch(adapters.reportError);
-      return result;
+      }
+      return { ...result, skippedCapture: null };
     },
     ensureDownloaded,
     ensureUploaded: transfers.transferAttachment,

@@ -155,18 +155,18 @@ export function createRecorderService(
     toasts.showToast({
       message: 'Your recording is safe. Free some space on this device to add it to the note.',
       tone: 'error',
-      action: { label: 'Retry', run: () => recoverRecordings().catch(showSaveFailure) },
+      action: { label: 'Retry', run: () => recoverRecordings(showSaveFailure) },
     });
   }
 
   /** Saves the recordings that a crash or a full disk left pending. */
-  function recoverRecordings(): Promise<void> {
-    return enqueueTask(async () => {
+  function recoverRecordings(onFailure = adapters.reportError): void {
+    enqueueTask(async () => {
       for (const pending of await database.read(selectPendingRecordings)) {
         if (pending.attachmentId === active?.pending.attachmentId) continue;
-        await saveRecording(pending, 'An interrupted recording was saved.');
+        await saveRecording(pending, 'An interrupted recording was saved.').catch(onFailure);
       }
-    });
+    }).catch(onFailure);
   }
 
   return {
@@ -183,9 +183,9 @@ export function createRecorderService(
     discardRecording: () => closeRecording((pending) => discardPendingRecording(services, pending)),
     start() {
       pollStatus();
-      recoverRecordings().catch(adapters.reportError);
+      recoverRecordings();
       const unsubscribe = adapters.appLifecycle.subscribe((state) => {
-        if (state === 'foreground') recoverRecordings().catch(adapters.reportError);
+        if (state === 'foreground') recoverRecordings();
       });
       return () => {
         unsubscribe();

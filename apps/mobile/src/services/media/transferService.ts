@@ -5,11 +5,11 @@ import {
 } from '../../database/media/mediaQueries';
 import { markMissingOnServer, resetUploadStates } from '../../database/media/mediaWrites';
 import { selectSnapshotsById } from '../../database/notes/noteQueries';
+import { createAttachment } from '../../domain/media/attachment';
 import { getAttachmentFiles } from '../../domain/media/mediaFile';
 import type { AttachmentTransfer } from '../../domain/media/transferDescription';
 import { buildNotePreview, getPreviewHeading } from '../../domain/note/notePreview';
 import type { Attachment, NoteSnapshot } from '../../domain/note/noteSnapshot';
-import { createAttachment } from '../../domain/media/attachment';
 import type { SyncService } from '../sync/syncService';
 import type { TransferDependencies } from './transferFile';
 import { createTransferQueue, type TransferQueue } from './transferQueue';

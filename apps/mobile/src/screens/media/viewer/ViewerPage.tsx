@@ -50,7 +50,9 @@ export function ViewerPage({
     );
   }
   if (!isVideo) {
-    return <ZoomableImage attachment={attachment} uri={uri} onError={handleError} {...zoomProps} />;
+    return (
+      <ZoomableImage label={attachment.fileName} uri={uri} onError={handleError} {...zoomProps} />
+    );
   }
   // On iOS, a video player switches the audio session to playback, which ends a recording.
   if (isRecording) {
@@ -65,7 +67,7 @@ function DownloadNotice({ transfer }: { transfer: AttachmentTransfer }): ReactEl
   const { media } = useServices();
   const runAction = useActionRunner();
   const { attachment } = transfer;
-  const { text, progress } = useTransferDescription(transfer);
+  const { text, progress } = useTransferDescription({ ...transfer, status: 'remote' });
   if (progress !== null) return <LoadingView message={`${text} ${toPercentage(progress)}%`} />;
   return (
     <EmptyListView

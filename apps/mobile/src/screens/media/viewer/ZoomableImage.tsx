@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import type { Attachment } from '../../../domain/note/noteSnapshot';
-import { DEFAULT_COLOURS } from '../../../theme/themeColours';
 import { type Size, useZoomGesture } from './useZoomGesture';
 
 export interface ZoomProps {
@@ -15,16 +13,17 @@ export interface ZoomProps {
 }
 
 interface ZoomableImageProps extends ZoomProps {
-  attachment: Attachment;
+  /** The accessible name. */
+  label: string;
   uri: string;
   onError(): void;
 }
 
 /** The image is decoded at this multiple of its fitted size, which keeps it sharp when zoomed. */
-const DECODE_SCALE = 2.5;
+const DECODE_SCALE = 2;
 
 export function ZoomableImage({
-  attachment,
+  label,
   uri,
   pageSize,
   isZoomed,
@@ -36,11 +35,8 @@ export function ZoomableImage({
   const { gesture, zoomStyle } = useZoomGesture({ pageSize, imageSize, isZoomed, onZoomChange });
   return (
     <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-x'}>
-      <View accessible role="img" aria-label={attachment.fileName} style={[styles.clip, pageSize]}>
+      <View accessible role="img" aria-label={label} style={[styles.clip, pageSize]}>
         <Animated.View aria-hidden style={[styles.layers, pageSize, zoomStyle]}>
-          {attachment.kind === 'drawing' && aspectRatio !== null && (
-            <View style={[styles.paper, imageSize]} />
-          )}
           <Image
             source={{ uri }}
             cachePolicy="none"
@@ -66,6 +62,5 @@ function fitSize(aspectRatio: number, bounds: Size): Size {
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
   layers: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  paper: { backgroundColor: DEFAULT_COLOURS.light.surface },
   image: { position: 'absolute', transform: [{ scale: 1 / DECODE_SCALE }] },
 });
