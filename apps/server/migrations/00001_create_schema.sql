@@ -34,6 +34,8 @@ CREATE TABLE password_resets (
     expires_at timestamptz NOT NULL
 );
 
+-- toast_tuple_target leaves a row that fits a page uncompressed. By default a usual note would be
+-- compressed on every push and decompressed on every pull.
 CREATE TABLE notes (
     user_id             uuid    NOT NULL REFERENCES users ON DELETE CASCADE,
     id                  uuid    NOT NULL,
@@ -53,7 +55,7 @@ CREATE TABLE notes (
     accepted_operations jsonb   NOT NULL,
     PRIMARY KEY (user_id, id),
     UNIQUE (user_id, sequence_number)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX notes_trash_received_at_index ON notes (trash_received_at)
     WHERE trash_received_at IS NOT NULL;
 

@@ -1,6 +1,7 @@
 package account
 
 import (
+	"errors"
 	"fmt"
 
 	"github.com/golang-jwt/jwt/v5"
@@ -11,6 +12,9 @@ const (
 	accessAudience  = "inkfold:access"
 	refreshAudience = "inkfold:refresh"
 )
+
+// ErrTokenExpired is the ErrInvalidToken of an access token that has a valid signature.
+var ErrTokenExpired = fmt.Errorf("%w: %w", ErrInvalidToken, jwt.ErrTokenExpired)
 
 // Principal identifies the user and the session of a request.
 type Principal struct {
@@ -57,6 +61,9 @@ func (s *Service) parseToken(token, audience string) (Principal, error) {
 		jwt.WithAudience(audience),
 		jwt.WithTimeFunc(s.db.NowFunc),
 	)
+	if errors.Is(err, jwt.ErrTokenExpired) {
+		return Principal{}, ErrTokenExpired
+	}
 	if err != nil {
 		return Principal{}, ErrInvalidToken
 	}

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 	"errors"
+	"io"
 	"log/slog"
 	"net/http"
 	"strings"
@@ -35,6 +36,11 @@ func (h *handlers) newAuthenticator(contract *openapi3.T) gin.HandlerFunc {
 		}
 		accessToken := strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer ")
 		principal, err := h.Accounts.Authenticate(c.Request.Context(), accessToken)
+		if errors.Is(err, account.ErrTokenExpired) {
+			// Leaving a large body unread resets the connection. A client that reads only after sending
+			// would see a network error instead of the 401, and never refresh its token.
+			_, _ = io.Copy(io.Discard, c.Request.Body)
+		}
 		if err != nil {
 			respondError(c, err)
 			return
@@ -88,14 +94,14 @@ func limitRequest(c *gin.Context) {
 		respondError(c, &http.MaxBytesError{Limit: maxBodyBytes})
 		return
 	}
-	deadline := time.Now().Add(timeout)
+	// The connection outlasts the context, which leaves time to report the timeout.
+	deadline := time.Now().Add(timeout + time.Second)
 	controller := http.NewResponseController(c.Writer)
-	// The later write deadline leaves time to report the timeout.
-	if err := errors.Join(controller.SetReadDeadline(deadline), controller.SetWriteDeadline(deadline.Add(time.Second))); err != nil {
+	if err := errors.Join(controller.SetReadDeadline(deadline), controller.SetWriteDeadline(deadline)); err != nil {
 		respondError(c, err)
 		return
 	}
-	ctx, cancel := context.WithDeadline(c.Request.Context(), deadline)
+	ctx, cancel := context.WithTimeout(c.Request.Context(), timeout)
 	defer cancel()
 	c.Request = c.Request.WithContext(ctx)
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBodyBytes)

@@ -1,8 +1,12 @@
 package httpapi_test
 
 import (
+	"bufio"
+	"io"
+	"net"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -23,6 +27,23 @@ func TestPreflightAllowsOnlyAConfiguredOrigin(t *testing.T) {
 
 		assert.Equal(t, expectedOrigin, client.SendRequest(request).Header.Get("Access-Control-Allow-Origin"))
 	}
+}
+
+func TestExpiredTokenIsReportedToAClientThatSendsALargeBodyBeforeReading(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	request := server.RegisterUser().NewRequest(http.MethodPost, "/sync/push", io.LimitReader(zeroReader{}, 8<<20))
+	connection, err := new(net.Dialer).DialContext(t.Context(), "tcp", server.Addr().String())
+	require.NoError(t, err)
+	defer connection.Close()
+	server.AdvanceClock(time.Hour)
+
+	require.NoError(t, request.Write(connection))
+
+	response, err := http.ReadResponse(bufio.NewReader(connection), request)
+	require.NoError(t, err)
+	defer response.Body.Close()
+	assert.Equal(t, http.StatusUnauthorized, response.StatusCode)
 }
 
 func TestLogHoldsNoNoteTextOrCredentialEvenWhenAQueryFails(t *testing.T) {
