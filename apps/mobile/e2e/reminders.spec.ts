@@ -60,7 +60,7 @@ test('a suggestion is scheduled from the banner', async ({ app, page }) => {
 
   await app.pressButton('Remind me: Friday, 15:00');
 
-  await expect(app.getButton('Friday 15:00')).toBeVisible();
+  await expect(app.getButton('Fri 15:00')).toBeVisible();
   await expect.poll(() => listNotificationTimes(page)).toEqual(['2027-01-15T15:00']);
 });
 
@@ -98,6 +98,25 @@ test('a reminder is kept under a banner when notifications are denied', async ({
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(app.getText('Notifications off – enable in settings.')).toBeVisible();
   await expect(app.getButton('Tomorrow 09:00')).toBeVisible();
+});
+
+test('an empty day adds a note with a reminder, and its notification opens the note', async ({
+  app,
+  page,
+}) => {
+  await app.openTab('Calendar');
+  await app.pressButton(/ 20 January/);
+  await app.pressButton('Add a reminder');
+  await app.titleInput.fill('Passport photos');
+  await app.closeEditor();
+  await expect(app.getButton(/^Reminder at 09:00, Passport photos/)).toBeVisible();
+
+  await page.evaluate(() => {
+    const { notifier } = window.inkfold.services.adapters.reminders;
+    notifier.sendResponse({ ...notifier.scheduled[0], action: 'open' });
+  });
+
+  await expect(app.titleInput).toHaveValue('Passport photos');
 });
 
 test('a swipe changes the month and Today returns', async ({ app, page }) => {

@@ -11,6 +11,8 @@ export interface LocaleSettings {
   firstWeekday: 0 | 1 | 2 | 3 | 4 | 5 | 6;
 }
 
+type WeekdayFormat = 'long' | 'short';
+
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** "15:00" or "3:00 PM". */
@@ -23,11 +25,16 @@ export function formatTime(time: Timestamp, locale: LocaleSettings): string {
 }
 
 /** "Today", "Tomorrow", a weekday within the next week, otherwise "15 Jan" or "15 Jan 2025". */
-export function formatRelativeDay(time: Timestamp, now: Timestamp, locale: LocaleSettings): string {
+export function formatRelativeDay(
+  time: Timestamp,
+  now: Timestamp,
+  locale: LocaleSettings,
+  weekday: WeekdayFormat = 'long',
+): string {
   const dayOffset = differenceInCalendarDays(time, now);
   const options: Intl.DateTimeFormatOptions =
     dayOffset > 0 && dayOffset < 7
-      ? { weekday: 'long' }
+      ? { weekday }
       : { day: 'numeric', month: 'short', year: isSameYear(time, now) ? undefined : 'numeric' };
   return (
     RELATIVE_DAY_NAMES[dayOffset] ?? new Date(time).toLocaleDateString(locale.languageTag, options)
@@ -39,6 +46,7 @@ export function formatRelativeDateTime(
   time: Timestamp,
   now: Timestamp,
   locale: LocaleSettings,
+  weekday?: WeekdayFormat,
 ): string {
-  return `${formatRelativeDay(time, now, locale)} ${formatTime(time, locale)}`;
+  return `${formatRelativeDay(time, now, locale, weekday)} ${formatTime(time, locale)}`;
 }

@@ -10,7 +10,7 @@ import {
 import { buildPattern, joinAlternatives, MONTH } from './timeVocabulary';
 
 const MEASURED_QUANTITY = joinAlternatives(String.raw`
-  pric\w+, valu\w+, cost\w*, sells?, shares, trad\w+, rates?, scores?, level, volume, ph, temp,
+  pric\w+, valu\w+, cost\w*, sells?, shares, trad\w+, rate[sd]?, scores?, level, volume, ph, temp,
   temperature, thermostat, (?:set|preheat|keep) (?:the )?(?:oven|heating|dial), capped, limit, aged?,
   stands?, stuck, peaks?, index, counts?, numbers?, export, crop, mix, dilute, marathon, \d+k, mile,
   best, ranges?, scale, increased?, reduced?, multipl\w+, divided?, followed`);

@@ -2,6 +2,7 @@ import { deriveId } from '../deriveId';
 import { getContentText } from '../note/note';
 import type { NoteSnapshot, NoteText, Reminder } from '../note/noteSnapshot';
 import { getNextOccurrence, type ReminderSchedule } from '../reminder/occurrences';
+import { createUserReminder } from '../reminder/reminderEdits';
 import { detectPhrasesInText, type TimePhrase } from './detectPhrases';
 import type { PhraseChange } from './phraseChanges';
 import type { DetectionOptions } from './timeExpression';
@@ -27,17 +28,16 @@ export function reconcileReminders(
   const noteText = getDetectionText(note);
   let { reminders } = note;
 
-  function replaceReminders(replacedReminders: Reminder[], replacements: Reminder[]): void {
-    reminders = [
-      ...reminders.filter((reminder) => !replacedReminders.includes(reminder)),
-      ...replacements,
-    ];
+  function updateReminders(targets: Reminder[], fields: Partial<Reminder>): void {
+    reminders = reminders.map((reminder) =>
+      targets.includes(reminder) ? { ...reminder, ...fields } : reminder,
+    );
   }
 
   function findReminders(phrase: TimePhrase | null): Reminder[] {
-    return reminders.filter(
-      ({ sourceText }) => sourceText?.toLowerCase() === (phrase?.sourceText.toLowerCase() ?? ''),
-    );
+    if (!phrase) return [];
+    const phraseText = phrase.sourceText.toLowerCase();
+    return reminders.filter(({ sourceText }) => sourceText?.toLowerCase() === phraseText);
   }
 
   /** Finds an accepted reminder whose time words were deleted in one save and retyped in a later one. */
@@ -63,21 +63,13 @@ export function reconcileReminders(
     let id = deriveId(note.id, sourceText);
     // A reminder keeps its id when its text is edited, and one phrase can make several reminders.
     while (reminders.some((reminder) => reminder.id === id)) id = deriveId(id);
-    const { status } = options;
-    replaceReminders(
-      [],
-      [
-        {
-          id,
-          ...schedule,
-          source: 'ai',
-          status,
-          sourceText,
-          isUserEdited: false,
-          snoozedUntil: null,
-        },
-      ],
-    );
+    const detectedFields = {
+      source: 'ai',
+      status: options.status,
+      sourceText,
+      isUserEdited: false,
+    } as const;
+    reminders = [...reminders, { ...createUserReminder(id, schedule), ...detectedFields }];
   }
 
   function resolvePhrase({ sourceText, schedules }: TimePhrase, ownReminders: Reminder[]): void {
@@ -87,20 +79,16 @@ export function reconcileReminders(
         ({ status, fireAt }) => status === 'dismissed' && fireAt === schedule.fireAt,
       );
       const reminder = dismissedReminder ?? movableReminders.shift();
-      if (reminder)
-        replaceReminders(
-          [reminder],
-          [{ ...reminder, ...schedule, sourceText, snoozedUntil: null }],
-        );
+      if (reminder) updateReminders([reminder], { ...schedule, sourceText, snoozedUntil: null });
       else addReminder(sourceText, schedule);
     }
     removeUnconfirmedReminders(movableReminders);
   }
 
   function removeUnconfirmedReminders(candidates: Reminder[]): void {
-    replaceReminders(
-      candidates.filter(({ isUserEdited, status }) => !isUserEdited && status !== 'dismissed'),
-      [],
+    reminders = reminders.filter(
+      (reminder) =>
+        !candidates.includes(reminder) || reminder.isUserEdited || reminder.status === 'dismissed',
     );
   }
 
@@ -110,9 +98,7 @@ export function reconcileReminders(
     if (!next || isDuplicate) {
       removeUnconfirmedReminders(ownReminders);
     } else if (!needsResolution) {
-      reminders = reminders.map((reminder) =>
-        ownReminders.includes(reminder) ? { ...reminder, sourceText: next.sourceText } : reminder,
-      );
+      updateReminders(ownReminders, { sourceText: next.sourceText });
     } else if (ownReminders.length > 0) {
       resolvePhrase(next, ownReminders);
     } else if (next.schedules.length > 0 && !isAtLimit()) {

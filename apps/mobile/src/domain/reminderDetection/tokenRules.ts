@@ -7,6 +7,7 @@ import {
   MEASUREMENT_UNIT,
   MONTH,
   ORDINAL_SUFFIX,
+  RESCHEDULING_VERB,
   TIME_PREPOSITION,
 } from './timeVocabulary';
 
@@ -37,9 +38,9 @@ const NUMBER_LABEL = joinAlternatives(`
 const TOKEN_END = buildPattern`^(?:$| ?[^\w\s']| ${FUNCTION_WORD}\b| ${MONTH} \d)`;
 const ORDINAL = buildPattern`^(?:the )?\d+${ORDINAL_SUFFIX}$`;
 const UNIT_AFTER = buildPattern`^ ?(?:[%°"$€£]|${MEASUREMENT_UNIT}\b)`;
-const LABEL_BEFORE = buildPattern`\b${NUMBER_LABEL}[.:]? (?:of |is |at )?$`;
+const LABEL_BEFORE = buildPattern`\b${NUMBER_LABEL}[.:]? (?:of |is )?$`;
 const SCRIPTURE_BEFORE = buildPattern`(?:\b${SCRIPTURE_BOOK}|(?:^|[(:;,-] ?|\b(?:[123]|read|reading|study|memori[sz]e|see|on|from|in|\d+ and) )${SCRIPTURE_AUTHOR})\.? $`;
-const HOUR_PREFIX = buildPattern`(?:\b${TIME_PREPOSITION}|\b(?:alarm|reminder|booked|scheduled|${DAY_NAME}) for|\b(?:mov|push|reschedul|chang)\w+ (?:\w+ )?to|\b(?:tonight|tomorrow|${DAY_PART}),?) $`;
+const HOUR_PREFIX = buildPattern`(?:\b${TIME_PREPOSITION}|\b(?:alarm|reminder|booked|scheduled|${DAY_NAME}) for|\b${RESCHEDULING_VERB} (?:\w+ )?to|\b(?:tonight|tomorrow|${DAY_PART}),?) $`;
 const DAY_BEFORE = buildPattern`(?:\b${DAY_NAME}|\d${ORDINAL_SUFFIX}|\d/\d+),? $`;
 const DAY_AFTER = buildPattern`^,? (?:(?:on )?${DAY_NAME}\b|on (?:the \d|${MONTH} \d))`;
 const DAY_PART_AFTER = buildPattern`^,? (?:tonight|lunchtime|(?:in the|this|at|${DAY_NAME}) ${DAY_PART})\b`;
@@ -68,7 +69,8 @@ function isLabelledNumber({ text, textBefore }: TokenContext): boolean {
   return (
     /^[\d:./ -]+$/.test(text) &&
     LABEL_BEFORE.test(textBefore) &&
-    !/(?:room|release) at $/i.test(textBefore)
+    !DAY_AFTER.test(textAfter) &&
+    !TIME_AFTER.test(textAfter)
   );
 }
 

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
+import type { ButtonAction } from '../../components/AppButton';
+import { Banner } from '../../components/Banner';
 import { EmptyListView } from '../../components/EmptyListView';
 import { CalendarDaysIcon } from '../../components/icons';
 import type { Timestamp } from '../../domain/note/noteSnapshot';
@@ -8,10 +11,15 @@ import { useActionRunner } from '../../hooks/useActionRunner';
 import { useEditorNavigation } from '../../hooks/useEditorNavigation';
 import { useServices } from '../../hooks/useServices';
 
+const EMPTY_DAY_MESSAGE = 'Nothing on this day';
+/** In a shorter window, the illustration would push the message and its action off the screen. */
+const ILLUSTRATION_MIN_WINDOW_HEIGHT = 830;
+
 export function EmptyDayView({ day, today }: { day: Timestamp; today: Timestamp }): ReactElement {
   const { reminders, adapters } = useServices();
   const { openNote, openNewNote } = useEditorNavigation();
   const runAction = useActionRunner();
+  const { height, fontScale } = useWindowDimensions();
 
   async function createNoteWithReminder(): Promise<void> {
     const noteId = adapters.generateId();
@@ -22,15 +30,15 @@ export function EmptyDayView({ day, today }: { day: Timestamp; today: Timestamp 
     openNote(noteId);
   }
 
-  const action =
-    day > today
-      ? { label: 'Add a reminder', onPress: () => runAction(createNoteWithReminder) }
-      : { label: 'Write a note', onPress: openNewNote };
-  return (
-    <EmptyListView
-      icon={CalendarDaysIcon}
-      title="Nothing on this day"
-      action={day >= today ? action : undefined}
-    />
+  function getAction(): ButtonAction | undefined {
+    if (day < today) return undefined;
+    if (day === today) return { label: 'Write a note', onPress: openNewNote };
+    return { label: 'Add a reminder', onPress: () => runAction(createNoteWithReminder) };
+  }
+
+  return height >= ILLUSTRATION_MIN_WINDOW_HEIGHT * fontScale ? (
+    <EmptyListView icon={CalendarDaysIcon} title={EMPTY_DAY_MESSAGE} action={getAction()} />
+  ) : (
+    <Banner icon={CalendarDaysIcon} message={EMPTY_DAY_MESSAGE} action={getAction()} />
   );
 }

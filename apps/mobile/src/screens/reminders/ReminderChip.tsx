@@ -22,7 +22,7 @@ function NextReminderChip({ reminders, palette }: ReminderChipProps): ReactEleme
   const { now, locale } = useReminderClock();
   const [timing, ...otherTimings] = listReminderTimings(reminders, 'scheduled', now);
   if (!timing) return null;
-  const timeLabel = formatRelativeDateTime(timing.time, now, locale);
+  const timeLabel = formatRelativeDateTime(timing.time, now, locale, 'short');
   const otherCount = otherTimings.filter(({ hasFired }) => !hasFired).length;
   return (
     <TagChip

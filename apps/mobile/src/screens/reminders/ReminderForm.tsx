@@ -7,13 +7,12 @@ import { Banner } from '../../components/Banner';
 import { GroupedSection } from '../../components/GroupedSection';
 import { CalendarIcon, ClockIcon } from '../../components/icons';
 import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
-import { SettingsRow } from '../../components/SettingsRow';
 import type { ReminderRepeat } from '../../domain/note/noteSnapshot';
 import type { ReminderSchedule } from '../../domain/reminder/occurrences';
 import { describeSchedule } from '../../domain/reminder/reminderDisplay';
 import { getScheduleError } from '../../domain/reminder/reminderEdits';
-import { useNativeViews } from '../../hooks/useNativeViews';
 import { spacing } from '../../theme/tokens';
+import { PickerRow } from './PickerRow';
 import { useReminderClock } from './useReminderClock';
 
 const REPEAT_OPTIONS: SegmentOption<ReminderRepeat>[] = [
@@ -34,7 +33,6 @@ export function ReminderForm({
   onSave,
   onCancel,
 }: ReminderFormProps): ReactElement {
-  const { DateTimePicker } = useNativeViews();
   const { now, locale } = useReminderClock();
   const [date, setDate] = useState(() => new Date(initialSchedule.fireAt));
   const [repeat, setRepeat] = useState(initialSchedule.repeat);
@@ -45,24 +43,15 @@ export function ReminderForm({
   return (
     <>
       <GroupedSection>
-        <SettingsRow
+        <PickerRow
           icon={CalendarIcon}
-          title={repeat === 'none' ? 'Date' : 'Starts'}
-          accessory={
-            <DateTimePicker
-              label="Date"
-              mode="date"
-              value={date}
-              minimumDate={minimumDate}
-              onChange={setDate}
-            />
-          }
+          label={repeat === 'none' ? 'Date' : 'Starts'}
+          mode="date"
+          value={date}
+          minimumDate={minimumDate}
+          onChange={setDate}
         />
-        <SettingsRow
-          icon={ClockIcon}
-          title="Time"
-          accessory={<DateTimePicker label="Time" mode="time" value={date} onChange={setDate} />}
-        />
+        <PickerRow icon={ClockIcon} label="Time" mode="time" value={date} onChange={setDate} />
       </GroupedSection>
       {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
       <GroupedSection heading="Repeat" footer={describeSchedule(schedule, locale)}>

@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
   },
   summary: { flexGrow: 1, flexShrink: 1 },
-  buttons: { flexDirection: 'row', alignItems: 'center' },
+  buttons: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
 });

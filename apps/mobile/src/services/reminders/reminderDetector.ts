@@ -40,7 +40,8 @@ export function createReminderDetector({
   }
 
   async function detectInEdit({ noteId, previous, next, origin }: NoteChange): Promise<void> {
-    if (!next || (origin !== 'editor' && (origin !== 'user' || !previous))) return;
+    const isLocalEdit = origin === 'editor' || (origin === 'user' && previous !== null);
+    if (!next || !isLocalEdit) return;
     const options = getDetectionOptions();
     const changes = findPhraseChanges(
       previous ? getDetectionText(previous) : '',
