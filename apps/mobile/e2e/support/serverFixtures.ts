@@ -10,10 +10,16 @@ import { expect, test as appTest } from './fixtures';
 export { expect };
 
 export const test = appTest.extend({
+  /** The server's environment variables, which a file can set with `test.use`. */
+  serverSettings: [{}, { option: true, scope: 'worker' }],
+
   /** The real server, shared by the tests of one worker. */
   server: [
-    async ({}, provideFixture, workerInfo) => {
-      const server = await startTestServer({ CORS_ORIGINS: workerInfo.project.use.baseURL });
+    async ({ serverSettings }, provideFixture, workerInfo) => {
+      const server = await startTestServer({
+        CORS_ORIGINS: workerInfo.project.use.baseURL,
+        ...serverSettings,
+      });
       await provideFixture(server);
       await server.stop();
     },

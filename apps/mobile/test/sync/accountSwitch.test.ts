@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { attachFile, readAttachment } from '../media/mediaBuilders';
 import {
   registerDevice,
   setUpTestServer,
@@ -12,6 +13,7 @@ import {
   countRequests,
   createSharedNote,
   describeNotes,
+  getAllNotes,
   interceptNextRequest,
   PULL_PATH,
   PUSH_PATH,
@@ -70,6 +72,26 @@ test('resets and uploads every note once the switch is confirmed', async () => {
     expect(await describeNotes(syncedDevice)).toEqual(['Other account: ', 'Plan: ']);
   }
   expect(hooks.onReset).toHaveBeenCalledTimes(1);
+});
+
+test('uploads a synced file again to the new account, without raising the version', async () => {
+  const [device, otherDevice] = [await createTestDevice(), await createTestDevice()];
+  await registerDevice(device, server);
+  const content = Buffer.from('file content');
+  const { attachment } = await attachFile(device, { content });
+  await syncDevices(device);
+  await device.media.ensureUploaded(attachment);
+  const notes = await getAllNotes(device);
+  await device.account.signOut();
+  await signInDevice(device, server, await registerDevice(otherDevice, server));
+
+  await device.account.confirmAccountSwitch();
+  await syncDevices(device, otherDevice);
+  await device.media.ensureUploaded(attachment);
+
+  await otherDevice.media.ensureDownloaded(attachment);
+  expect(content.equals(await readAttachment(otherDevice, attachment))).toBe(true);
+  expect(await getAllNotes(device)).toEqual(notes);
 });
 
 test('can resume the first account after the switch is cancelled', async () => {

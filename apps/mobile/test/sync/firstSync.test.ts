@@ -1,3 +1,4 @@
+import { restoreBytes, saveBackupBytes } from '../backup/backupTestSupport';
 import {
   createSignedInDevices,
   registerDevice,
@@ -8,6 +9,7 @@ import {
 import { createTestDevice } from '../support/testDevice';
 import {
   addNumberedNotes,
+  describeNotes,
   dropRequest,
   getSyncState,
   getText,
@@ -28,6 +30,21 @@ test('gives 150 notes from 100 local and 50 remote ones', async () => {
   await syncDevices(deviceA, deviceB, deviceA);
 
   for (const device of [deviceA, deviceB]) expect(await device.notes.countNotes({})).toBe(150);
+});
+
+test('starts from no sync state after a backup is restored, and duplicates nothing', async () => {
+  const [oldDevice, newDevice] = await createSignedInDevices(server);
+  await oldDevice.addNote({ title: 'Backed up', items: ['Milk'] });
+  await syncDevices(oldDevice);
+  const backupBytes = await saveBackupBytes(oldDevice);
+  await oldDevice.addNote({ title: 'Later' });
+  const pushes = recordPushes(newDevice);
+
+  await restoreBytes(newDevice, backupBytes);
+  await syncDevices(oldDevice, newDevice);
+
+  expect(pushes).toMatchObject([[{ baseSequenceNumber: 0, deviceId: newDevice.deviceId }]]);
+  expect(await describeNotes(newDevice)).toEqual(['Backed up: Milk', 'Later: ']);
 });
 
 test('resumes an interrupted upload after the last accepted batch', async () => {

@@ -1,3 +1,4 @@
+import { runBackgroundTasks } from '../../src/services/startServices';
 import { buildAttachment, buildReminder } from '../support/builders';
 import { createSignedInDevices, setUpTestServer, syncDevices } from '../support/signedInDevices';
 import {
@@ -104,6 +105,19 @@ describe('operations', () => {
     for (const device of devices) expect(await describeNotes(device)).toEqual(['From A: from B']);
   });
 
+  test('queues nothing when a background task runs after a reminder has fired', async () => {
+    const reminder = buildReminder({ repeat: 'daily' });
+    const { devices } = await createSharedNote(server, { reminders: [reminder] }, 1);
+    const [device] = devices;
+    const pushes = recordPushes(device);
+    device.adapters.clock.setTime(reminder.fireAt + 1);
+
+    await runBackgroundTasks(device);
+    await syncDevices(device);
+
+    expect(pushes).toEqual([]);
+  });
+
   test('does not download its own writes', async () => {
     const [device] = await createSignedInDevices(server, 1);
     await addNumberedNotes(device, 3);
@@ -180,6 +194,16 @@ describe('rejected notes', () => {
     devices[0].start();
 
     await waitForSyncState(devices[0], { status: 'upToDate', rejectedNoteIds: [], pendingOps: 0 });
+  });
+
+  test('is not sent again by an automatic sync', async () => {
+    const { devices } = await createRejectedNote();
+    const restartedDevice = await devices[0].restart();
+    const pushes = recordPushes(restartedDevice);
+
+    await waitForSyncState(restartedDevice.start(), { status: 'upToDate' });
+
+    expect(pushes).toEqual([]);
   });
 
   test('is sent again by Sync now', async () => {

@@ -7,8 +7,8 @@ import {
 } from '../../src/domain/checklist/checklistConversion';
 import { getContentText } from '../../src/domain/note/note';
 import { createParagraph } from '../../src/domain/richText/richText';
-import { createSharedNote, dropRequest, dropResponse, getAllNotes } from './syncTestHelpers';
 import { syncDevices } from '../support/signedInDevices';
+import { createSharedNote, dropRequest, dropResponse, getAllNotes } from './syncTestHelpers';
 
 const TOKEN_PATTERN = /<\d+>/g;
 

@@ -1,5 +1,6 @@
 import { count, eq, sql } from 'drizzle-orm';
 
+import type { PushOperation } from '../../api/syncRequests';
 import type { Connection } from '../database';
 import { noteContentsTable, notesTable } from '../notes/noteSchema';
 import { isOneOf } from '../sqlExpressions';
@@ -64,9 +65,23 @@ export async function selectOutboxEntries(
   connection: Connection,
   noteIds: string[],
 ): Promise<Map<string, OutboxEntry>> {
+  const { noteId, hasUnsentChanges, isRejected, baseSnapshot } = outboxTable;
   const entries = await connection
-    .select()
+    .select({ noteId, hasUnsentChanges, isRejected, baseSnapshot })
     .from(outboxTable)
     .where(isOneOf(outboxTable.noteId, noteIds));
   return new Map(entries.map((entry) => [entry.noteId, entry]));
+}
+
+/** Returns the operations that were sent and not answered, by note id. */
+export async function selectSentOperations(
+  connection: Connection,
+  noteIds: string[],
+): Promise<Map<string, PushOperation>> {
+  const rows = await connection
+    .select({ operation: outboxTable.operation })
+    .from(outboxTable)
+    .where(isOneOf(outboxTable.noteId, noteIds));
+  const operations = rows.flatMap(({ operation }) => operation ?? []);
+  return new Map(operations.map((operation) => [operation.noteId, operation]));
 }

@@ -15,7 +15,7 @@ export const UNSENT_STATE = { hasUnsentChanges: true, isRejected: false };
 
 export async function insertOutboxEntries(
   connection: Connection,
-  entries: Omit<OutboxEntry, 'operation'>[],
+  entries: OutboxEntry[],
 ): Promise<void> {
   for (const batch of splitIntoBatches(entries)) await connection.insert(outboxTable).values(batch);
 }

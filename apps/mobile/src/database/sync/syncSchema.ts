@@ -15,7 +15,7 @@ export const outboxTable = sqliteTable('outbox', {
   baseSnapshot: text('base_snapshot', { mode: 'json' }).$type<NoteSnapshot>(),
 });
 
-export type OutboxEntry = typeof outboxTable.$inferSelect;
+export type OutboxEntry = Omit<typeof outboxTable.$inferSelect, 'operation'>;
 
 /** The sequence number of each note's base. Tombstones keep their row. */
 export const baseSequenceNumbersTable = sqliteTable('base_sequence_numbers', {

@@ -1,4 +1,5 @@
 import { type FieldValues, type Path, type UseFormReturn, useFormState } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { FormFieldError } from '../../domain/account/formFieldError';
 import { getUserMessage, UserFacingError } from '../../domain/userFacingError';
@@ -25,6 +26,8 @@ export function useFormSubmission<Values extends FieldValues, Output>(
     if (error instanceof FormFieldError && error.field in form.getValues()) {
       form.setError(error.field as Path<Values>, { message }, { shouldFocus: true });
     } else {
+      // The message appears under the fields, where the keyboard would cover it.
+      Keyboard.dismiss();
       form.setError('root', { message });
     }
   }

@@ -38,13 +38,12 @@ export async function createAccountService(core: CoreServices): Promise<AccountS
       const { session } = store.getState();
       if (session) await saveSession({ ...session, accessToken });
     },
-    async onRefreshTokenRefused() {
-      await saveSession(null);
-      store.setState({ isSessionRevoked: true });
+    onRefreshTokenRefused() {
       core.toasts.showToast({
         message: 'You’ve been signed out. Your notes are still on this device.',
         tone: 'info',
       });
+      return saveSession(null, { isSessionRevoked: true });
     },
   });
 

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { SessionGrant } from '../../api/authRequests';
 import type { SessionCredentials } from '../../api/authorizedClient';
+import type { SessionGrant } from '../../api/authRequests';
 import { createTaskQueue } from '../../domain/taskQueue';
 import type { CoreServices } from '../coreServices';
 
@@ -26,7 +26,10 @@ export interface AccountState {
 export interface AccountStore {
   store: StoreApi<AccountState>;
   /** Takes effect at once, even if the secure store then fails. */
-  saveSession(session: AccountSession | null): Promise<void>;
+  saveSession(
+    session: AccountSession | null,
+    options?: { isSessionRevoked: boolean },
+  ): Promise<void>;
   saveServerUrl(serverUrl: string): Promise<void>;
 }
 
@@ -73,8 +76,8 @@ export async function loadAccountStore({
 
   return {
     store,
-    async saveSession(session) {
-      store.setState({ session, pendingSwitch: null, isSessionRevoked: false });
+    async saveSession(session, { isSessionRevoked } = { isSessionRevoked: false }) {
+      store.setState({ session, pendingSwitch: null, isSessionRevoked });
       await enqueueWrite(() => writeSession(session)).catch(reportError);
     },
     async saveServerUrl(serverUrl) {

@@ -1,5 +1,5 @@
 import type { ApiSchemas } from '../../api/apiTypes';
-import { pullPage } from '../../api/syncRequests';
+import { type PullPage, pullPage } from '../../api/syncRequests';
 import { selectQueuedNoteIds } from '../../database/sync/outboxQueries';
 import { saveBaseSequenceNumbers } from '../../database/sync/outboxWrites';
 import { saveCheckpoint, type SyncCheckpoint } from '../../database/sync/syncCheckpoint';
@@ -13,29 +13,33 @@ export type ServerNote = ApiSchemas['StoredNote'];
  * operation's note, and the retry's `accepted` result would never bring that change back.
  */
 export async function pullChanges(context: SyncContext, checkpoint: SyncCheckpoint): Promise<void> {
-  const { notes, adapters } = context;
-  const { databaseGeneration } = checkpoint;
-  let { cursor } = checkpoint;
-  for (;;) {
-    const page = await pullPage({ ...context, databaseGeneration }, cursor);
-    await notes.runTransaction(async (transaction) => {
-      const { connection } = transaction;
-      // The push of a note with local changes comes back `stale`, and is merged then.
-      const queuedIds = await selectQueuedNoteIds(
-        connection,
-        page.notes.map(({ noteId }) => noteId),
-      );
-      await storeServerNotes(
-        transaction,
-        page.notes.filter(({ noteId }) => !queuedIds.has(noteId)),
-      );
-      const lastPulledAt = page.hasMore ? checkpoint.lastPulledAt : adapters.clock.now();
-      await saveCheckpoint(connection, { ...checkpoint, cursor: page.cursor, lastPulledAt });
-    });
-    if (!page.hasMore) return;
-    cursor = page.cursor;
+  const requestContext = { ...context, databaseGeneration: checkpoint.databaseGeneration };
+  let page = await pullPage(requestContext, checkpoint.cursor);
+  while (page.hasMore) {
+    // The next page downloads while SQLite stores this one.
+    [page] = await Promise.all([
+      pullPage(requestContext, page.cursor),
+      commitPage(context, page, checkpoint),
+    ]);
     await context.onProgress();
   }
+  await commitPage(context, page, { ...checkpoint, lastPulledAt: context.adapters.clock.now() });
+}
+
+function commitPage(
+  { notes }: SyncContext,
+  page: PullPage,
+  checkpoint: SyncCheckpoint,
+): Promise<void> {
+  return notes.runTransaction(async (transaction) => {
+    const { connection } = transaction;
+    const noteIds = page.notes.map(({ noteId }) => noteId);
+    // The push of a note with local changes comes back `stale`, and is merged then.
+    const queuedIds = await selectQueuedNoteIds(connection, noteIds);
+    const serverNotes = page.notes.filter(({ noteId }) => !queuedIds.has(noteId));
+    await storeServerNotes(transaction, serverNotes);
+    await saveCheckpoint(connection, { ...checkpoint, cursor: page.cursor });
+  });
 }
 
 /** Replaces local notes with the server's, and makes those their bases. */

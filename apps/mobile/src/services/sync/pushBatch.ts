@@ -5,6 +5,7 @@ import {
   type PendingNote,
   selectOutboxEntries,
   selectPendingNotes,
+  selectSentOperations,
 } from '../../database/sync/outboxQueries';
 import { saveOperations } from '../../database/sync/outboxWrites';
 import type { CoreServices } from '../coreServices';
@@ -30,6 +31,7 @@ export async function preparePushBatch(
   const batch = takeBatch(pendingNotes);
   const noteIds = batch.map(({ noteId }) => noteId);
   const entries = await selectOutboxEntries(connection, noteIds);
+  const sentOperations = await selectSentOperations(connection, noteIds);
   const snapshots = await selectSnapshotsById(connection, noteIds);
 
   function createOperation({ noteId, baseSequenceNumber }: PendingNote): PushOperation {
@@ -45,12 +47,10 @@ export async function preparePushBatch(
     };
   }
 
-  const operations = batch.map(
-    (note) => entries.get(note.noteId)?.operation ?? createOperation(note),
-  );
+  const operations = batch.map((note) => sentOperations.get(note.noteId) ?? createOperation(note));
   await saveOperations(
     connection,
-    operations.filter(({ noteId }) => !entries.get(noteId)?.operation),
+    operations.filter(({ noteId }) => !sentOperations.has(noteId)),
   );
   return { operations, hasMore: batch.length < pendingNotes.length };
 }

@@ -17,12 +17,10 @@ export interface AnsweredOperation {
   result: PushResult;
 }
 
-type AnsweredEntry = Omit<OutboxEntry, 'operation'>;
-
 /** The writes that one result requires. */
 interface ResultEffects {
   /** Absent if the note has nothing left to push. */
-  nextEntry?: AnsweredEntry;
+  nextEntry?: OutboxEntry;
   baseSequenceNumber?: number;
   serverNote?: ServerNote;
   mergedNote?: NoteSnapshot | null;
@@ -45,8 +43,7 @@ export async function applyPushResults(
     const noteId = getNoteId(answer);
     const entry = entries.get(noteId);
     if (!entry) throw new Error(`The outbox has no entry for pushed note ${noteId}`);
-    const { operation, ...answeredEntry } = entry;
-    return { noteId, ...getResultEffects(answer, answeredEntry, staleNotes.get(noteId) ?? null) };
+    return { noteId, ...getResultEffects(answer, entry, staleNotes.get(noteId) ?? null) };
   });
 
   await deleteOutboxEntries(connection, noteIds);
@@ -75,11 +72,11 @@ export async function applyPushResults(
 
 function getResultEffects(
   { operation, result }: AnsweredOperation,
-  entry: AnsweredEntry,
+  entry: OutboxEntry,
   localNote: NoteSnapshot | null,
 ): ResultEffects {
   /** A note that outlives a tombstone keeps its base, to merge with a third device's edit. */
-  function requeueOnBase(baseSnapshot: NoteSnapshot | null): AnsweredEntry {
+  function requeueOnBase(baseSnapshot: NoteSnapshot | null): OutboxEntry {
     return { ...entry, ...UNSENT_STATE, baseSnapshot: baseSnapshot ?? entry.baseSnapshot };
   }
 
