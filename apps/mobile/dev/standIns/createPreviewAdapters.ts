@@ -19,8 +19,8 @@ export async function createPreviewAdapters(): Promise<Adapters> {
     reminders: createReminderStandIns(core),
     ai: createAiStandIns(core),
     backup: createBackupStandIns(core),
-    exchange: createExchangeStandIns(core),
-    widgets: createWidgetStandIns(core),
+    exchange: createExchangeStandIns(),
+    widgets: createWidgetStandIns(),
     privacy: createPrivacyStandIns(),
     theme: createThemeStandIns(),
   };

@@ -18,8 +18,8 @@ export async function createFakeAdapters(options = {}) {
     reminders: createReminderFakes(core),
     ai: createAiFakes(core),
     backup: createBackupFakes(core),
-    exchange: createExchangeFakes(core),
-    widgets: createWidgetFakes(core),
+    exchange: createExchangeFakes(),
+    widgets: createWidgetFakes(),
     privacy: createPrivacyFakes(),
     theme: createThemeFakes(),
   };
