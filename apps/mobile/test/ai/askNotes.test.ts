@@ -1,5 +1,6 @@
 import { MAX_PROMPT_BYTES } from '../../src/domain/ai/chunking';
 import { getPassageExcerpt, listCitations } from '../../src/domain/retrieval/citations';
+import { runImport } from '../exchange/exchangeSupport';
 import { buildAttachment } from '../support/builders';
 import { addPrivateNoteWithConflictCopy, PRIVATE_TEXT } from '../support/privateNotes';
 import { askNotes, createModelDevice, RECORDING_FIELDS } from './aiDevices';
@@ -25,6 +26,8 @@ const LIBRARY = [
   },
   { title: '项目', text: '预算会议在星期三下午。' },
   { title: 'Отпуск', text: 'Гостиница забронирована на май.' },
+  { title: 'To do', items: ['Ring the bank'] },
+  { title: 'Stuff', text: 'Odds and ends' },
   { title: 'Old', text: 'Kayak rental', state: 'trashed' },
 ];
 
@@ -43,6 +46,8 @@ async function retrieveTitles(question) {
 
 it.each([
   ['When does the ferry leave?', 'Skye'],
+  ['What is on my to do list?', 'To do'],
+  ['What’s in “Stuff”?', 'Stuff'],
   ['whats the wifi password', 'Flat'],
   ['What’s the plumber’s phone number?', 'Boiler'],
   ['What does my car need?', 'Garage'],
@@ -104,6 +109,11 @@ it('keeps the prompt within the model’s context', async () => {
   expect(Buffer.byteLength(device.adapters.ai.prompts[0].input)).toBeLessThanOrEqual(
     MAX_PROMPT_BYTES,
   );
+});
+
+it('answers from an imported note', async () => {
+  await runImport({ 'Allotment.md': 'Plant the garlic in **October**.' }, device);
+  expect(await retrieveTitles('When do I plant garlic?')).toEqual(['Allotment']);
 });
 
 it('keeps the passages when there is no engine', async () => {

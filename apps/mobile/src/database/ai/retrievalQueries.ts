@@ -3,7 +3,7 @@ import { and, desc, eq, ne, type SQL, sql } from 'drizzle-orm';
 import type { IndexedNote } from '../../domain/retrieval/passageRanking';
 import type { Connection } from '../database';
 import { noteContentsTable, notesTable, searchTextsTable } from '../notes/noteSchema';
-import { isIndexedTerm, quoteSearchTerm } from '../notes/searchQueries';
+import { containsTerm, isIndexedTerm, quoteSearchTerm } from '../notes/searchQueries';
 import { isOneOf } from '../sqlExpressions';
 
 export type PrefixMatch = [rowId: number, titleMatchCount: 0 | 1];
@@ -31,7 +31,7 @@ export async function selectPrefixMatches(
       and(
         sql`notes.row_id IN (${matchingRowIds})`,
         ne(notesTable.state, 'trashed'),
-        SHORT_ASCII_PREFIX.test(prefix) ? startsWord : undefined,
+        SHORT_ASCII_PREFIX.test(prefix) ? startsWord : containsTerm(prefix),
       ),
     );
   return JSON.parse(row?.json ?? '[]') as PrefixMatch[];

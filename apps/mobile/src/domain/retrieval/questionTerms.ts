@@ -1,6 +1,7 @@
 import { stemmer } from 'stemmer';
 
 import { extractContentWords, extractWords, isUnspacedScript } from '../ai/words';
+import { normalizeSearchText } from '../search/searchText';
 import { CALENDAR_WORDS, GENERIC_WORDS, REQUEST_WORDS, SYNONYM_GROUPS } from './questionVocabulary';
 
 export interface WordForm {
@@ -30,6 +31,8 @@ const BACK_REFERENCE = /^(?:and|also)\b|\b(?:it|its|that|they|them|their|he|him|
 const ELLIPTICAL_QUESTION = /^(?:what|when|where|which|who|why|how)(?: \w+)?\W*$/i;
 const RECENCY_PHRASE =
   /\b(?:recent|recently|lately|latest|last notes?|(?:write|wrote) (?:today|yesterday|this week))\b/i;
+const SPLIT_WORD = /\b(wi(?=.fi)|e(?=.mail)|to(?=.do))[- ](fi|mail|do)\b/gi;
+const QUOTED_PHRASE = /"([^"]+)"/;
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 const WORD_REMAINDER = /^[\p{L}\p{N}\p{M}]*/u;
 const MAX_SUFFIX_LENGTH = 12;
@@ -38,9 +41,12 @@ const MAX_SUFFIX_LENGTH = 12;
 export function parseQuestionTerms(question: string): QuestionTerm[] {
   const properNouns = extractWords(question.match(CAPITALIZED_WORD_IN_SENTENCE)?.join(' ') ?? '');
   const genericStems = new Set(GENERIC_WORDS.map((word) => stemmer(word)));
-  const words = extractContentWords(
-    question.replace(/\b(wi|e|to)-(fi|mail|do)\b/gi, '$1$2'),
-  ).filter((word) => !REQUEST_WORDS.has(word));
+  const words = extractContentWords(question.replace(SPLIT_WORD, '$1$2')).filter(
+    (word) => !REQUEST_WORDS.has(word),
+  );
+  // A quoted title, such as "Notes", can consist of words that are otherwise ignored.
+  const quotedPhrase = QUOTED_PHRASE.exec(normalizeSearchText(question))?.[1];
+  if (words.length === 0 && quotedPhrase) words.push(quotedPhrase);
   return [...new Map(words.map((word) => [stemmer(word), word]))]
     .map(([stem, word]) => {
       const isGeneric = genericStems.has(stem);

@@ -23,7 +23,7 @@ export const CALENDAR_WORDS = new Set(
   april may june july august september october november december`),
 );
 
-/** Each line holds words that people use for one thing. A hyphenated entry matches as it is. */
+/** Each line holds words that people use for one thing. An underscore stands for a space. */
 export const SYNONYM_GROUPS = `
   buy bought purchase shopping groceries supermarket
   cost price quote fee charge paid pay
@@ -74,7 +74,7 @@ export const SYNONYM_GROUPS = `
   expire expiry renew
   meeting standup sync
   boss manager
-  task todo to-do
+  task todo to-do to_do
   exam test midterm quiz
   homework assignment coursework essay
   lecture class lesson
@@ -83,4 +83,4 @@ export const SYNONYM_GROUPS = `
   maths math mathematics`
   .trim()
   .split('\n')
-  .map(parseWordList);
+  .map((line) => parseWordList(line).map((word) => word.replace('_', ' ')));

@@ -92,7 +92,7 @@ export function AskNotesScreen({ navigation }: RootScreenProps<'AskNotes'>): Rea
           </AppText>
         </View>
         <QuestionComposer
-          placeholder={hasTurns ? 'Ask another question' : 'Ask a question'}
+          placeholder="Ask a question"
           isAnswering={latestTurn?.status === 'running'}
           onSubmit={askQuestion}
           onStop={() => latestTurn && askNotes.stopRun(latestTurn.id)}

@@ -60,7 +60,7 @@ export function MagicActionGrid({
             ]}
           >
             <Icon size={18} color={colours.accent} />
-            <AppText variant="callout" colour={isSelected ? 'accent' : 'text'} style={styles.label}>
+            <AppText variant="label" colour={isSelected ? 'accent' : 'text'} style={styles.label}>
               {label}
             </AppText>
           </AppPressable>
@@ -87,5 +87,5 @@ const useStyles = createThemedStyles(({ colours }) => ({
   },
   wideTile: { flexBasis: '100%' },
   selectedTile: { borderColor: colours.accent, backgroundColor: colours.accentTint },
-  label: { flex: 1, fontWeight: '500', letterSpacing: -0.2 },
+  label: { flex: 1, paddingRight: spacing.xs },
 }));

@@ -38,7 +38,7 @@ export function MagicFooter({ note, controller, onClose }: MagicPanelProps): Rea
   if (action === 'summary' && run?.failure) {
     return (
       <AppButton
-        label="Show key sentences instead"
+        label="Show key sentences"
         icon={TextQuoteIcon}
         variant="secondary"
         onPress={() => controller.selectAction('keySentences')}

@@ -1,6 +1,6 @@
 /**
  * Each list holds lower-case English terms, separated by white space. An underscore joins the two
- * words of a phrase. Plurals and other inflected forms match without being listed.
+ * words of a phrase. Plurals and regular verb forms match without being listed.
  */
 export interface TopicVocabulary {
   /** Names that a user's own tag for this topic may have. */
