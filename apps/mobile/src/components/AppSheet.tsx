@@ -58,6 +58,8 @@ function PresentedSheet(layoutProps: SheetLayoutProps): ReactElement {
       topInset={insets.top}
       keyboardBlurBehavior="restore"
       activeOffsetY={[-8, 8]}
+      // Over-dragging pads the sheet past the screen's edge, into which focus could scroll it.
+      overDragResistanceFactor={0}
       handleComponent={null}
       backgroundComponent={SheetBackground}
       backdropComponent={SheetScrim}

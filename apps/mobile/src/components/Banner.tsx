@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { applyOpacity } from '../theme/colourMath';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../theme/tokens';
@@ -14,6 +14,9 @@ import {
   InfoIcon,
   TriangleAlertIcon,
 } from './icons';
+
+/** The action wraps below the text rather than leave it less than this. */
+const MIN_TEXT_WIDTH = 200;
 
 const TONES = {
   info: { icon: InfoIcon, foreground: 'accent', background: 'accentTint' },
@@ -32,6 +35,7 @@ interface BannerProps {
 
 export function Banner({ message, title, tone = 'info', icon, action }: BannerProps): ReactElement {
   const { colours } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const { foreground, background } = TONES[tone];
   const Icon = icon ?? TONES[tone].icon;
   return (
@@ -50,7 +54,7 @@ export function Banner({ message, title, tone = 'info', icon, action }: BannerPr
         <Icon size={20} color={colours[foreground]} />
       </View>
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {title ? <AppText variant="calloutStrong">{title}</AppText> : null}
           <AppText variant="callout">{message}</AppText>
         </View>
@@ -84,7 +88,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
   action: {
     minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,

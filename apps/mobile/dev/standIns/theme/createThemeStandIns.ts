@@ -8,7 +8,9 @@ import { emulateFontScale } from './emulateFontScale';
 const WALLPAPER_COLOUR = '#B5651D';
 
 export function createThemeStandIns(): ThemeAdapters {
-  const fontScale = Number(new URLSearchParams(location.search).get('fontScale'));
+  const requestedScale = new URLSearchParams(location.search).get('fontScale');
+  if (requestedScale) sessionStorage.setItem('fontScale', requestedScale);
+  const fontScale = Number(sessionStorage.getItem('fontScale'));
   if (fontScale > 0) emulateFontScale(fontScale);
   return {
     getWallpaperPalettes: () =>
