@@ -47,12 +47,12 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Princip
 	if err != nil {
 		return Principal{}, err
 	}
-	var sessionCount int64
-	err = s.db.WithContext(ctx).Model(&Session{}).Where("id = ?", principal.SessionID).Count(&sessionCount).Error
-	if err != nil {
-		return Principal{}, fmt.Errorf("find session %s: %w", principal.SessionID, err)
+	// Counting the rows with Exec avoids building a result set on every request.
+	result := s.db.WithContext(ctx).Exec("SELECT FROM sessions WHERE id = ?", principal.SessionID)
+	if result.Error != nil {
+		return Principal{}, fmt.Errorf("find session %s: %w", principal.SessionID, result.Error)
 	}
-	if sessionCount == 0 {
+	if result.RowsAffected == 0 {
 		return Principal{}, ErrInvalidToken
 	}
 	return principal, nil

@@ -34,6 +34,7 @@ func (s *Service) PullNotes(ctx context.Context, userID, generation string, sinc
 	if since == state.UserSequenceNumber {
 		return page, nil
 	}
+	page.Notes = make([]Note, 0, min(int64(limit), state.UserSequenceNumber-since))
 	err = db.Raw(`
 		SELECT id, sequence_number, version, updated_at, device_id, snapshot
 		FROM (
