@@ -65,7 +65,7 @@ function isMeasurement({ text, textAfter }: TokenContext): boolean {
 }
 
 /** "version 2.10", "score 10/12" */
-function isLabelledNumber({ text, textBefore }: TokenContext): boolean {
+function isLabelledNumber({ text, textBefore, textAfter }: TokenContext): boolean {
   return (
     /^[\d:./ -]+$/.test(text) &&
     LABEL_BEFORE.test(textBefore) &&
