@@ -4,7 +4,13 @@ import {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, type ReactElement, useLayoutEffect, useRef } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useContext,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +19,11 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { MAX_SHEET_WIDTH, radii } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
 import { SheetLayout, type SheetLayoutProps } from './SheetLayout';
+import { SheetRegistryContext } from './sheetRegistryContext';
 import { useHardwareBack } from './useHardwareBack';
+
+/** Exceeds a scroll view's touch slop (iOS 10, Android 8), so scrollable content gets the gesture. */
+const DRAG_THRESHOLD = 20;
 
 interface AppSheetProps extends SheetLayoutProps {
   isOpen: boolean;
@@ -30,8 +40,10 @@ function PresentedSheet(layoutProps: SheetLayoutProps): ReactElement {
   const { width: windowWidth } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const registerSheet = useContext(SheetRegistryContext);
 
   useHardwareBack(true, onClose);
+  useLayoutEffect(() => registerSheet?.(), [registerSheet]);
 
   useLayoutEffect(() => {
     const modal = modalRef.current;
@@ -57,7 +69,8 @@ function PresentedSheet(layoutProps: SheetLayoutProps): ReactElement {
       stackBehavior="push"
       topInset={insets.top}
       keyboardBlurBehavior="restore"
-      activeOffsetY={[-8, 8]}
+      enableBlurKeyboardOnGesture
+      activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
       // Over-dragging pads the sheet past the screen's edge, into which focus could scroll it.
       overDragResistanceFactor={0}
       handleComponent={null}

@@ -1,8 +1,7 @@
 import { BottomSheetView } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useNativeViews } from '../hooks/useNativeViews';
@@ -13,6 +12,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { XIcon } from './icons';
 import { TextInputContext } from './textInputContext';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 export interface SheetLayoutProps {
   title: string;
@@ -41,10 +41,9 @@ export function SheetLayout({
   const textInput = useMemo(() => ({ Input: SheetTextInput }), [SheetTextInput]);
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const maxHeight = windowHeight - insets.top - keyboardHeight - spacing.sm;
-  // On Android the sheet rises by the keyboard's height less the navigation bar's, so the inset stays.
-  const bottomInset = keyboardHeight > 0 && Platform.OS === 'ios' ? 0 : insets.bottom;
+  const bottomInset = keyboardHeight > 0 ? 0 : insets.bottom;
   const bottomPadding = { paddingBottom: bottomInset + spacing.lg };
   return (
     <BottomSheetView>

@@ -1,12 +1,12 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { CircleAlertIcon, CircleCheckIcon, InfoIcon } from '../../components/icons';
 import { ToastView } from '../../components/ToastView';
+import { useKeyboardHeight } from '../../components/useKeyboardHeight';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useServices } from '../../hooks/useServices';
 import { spacing, TAB_BAR_HEIGHT } from '../../theme/tokens';
@@ -20,7 +20,7 @@ export function ToastHost(): ReactElement | null {
   const runAction = useActionRunner();
   const toast = useStore(toasts.store, (state) => state.toast);
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     if (!toast) return undefined;
