@@ -87,3 +87,19 @@ test('unsaved strokes survive a failed save, and leaving asks first', async ({ a
   await expect(getDrawingPage(app)).toBeHidden();
   expect((await app.getStoredNote(note.id)).attachments).toEqual([]);
 });
+
+test('closing a covered private note does not reveal its unsaved drawing', async ({
+  app,
+  page,
+}) => {
+  const note = await openNewDrawing(app);
+  await drawStroke(app, sampleLine([40, 100], [200, 160]));
+  await page.evaluate((noteId) => {
+    window.inkfold.services.privacy.store.setState({ unlockedNoteIds: [noteId], suspendedAt: 1 });
+  }, note.id);
+
+  await app.pressButton('Close note');
+
+  await expect(page.getByRole('tab', { name: 'Notes' })).toBeVisible();
+  await expect(getDrawingPage(app)).toBeHidden();
+});

@@ -88,7 +88,7 @@ test('a new stroke empties the redo stack', () => {
 
 test('clearing the page can be undone', () => {
   drawStroke(HORIZONTAL_LINE);
-  session.clearPage();
+  session.replaceStrokes([]);
   expect(getStrokes()).toEqual([]);
   session.undoEdit();
   expect(getStrokes()).toHaveLength(1);

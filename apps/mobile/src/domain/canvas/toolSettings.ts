@@ -15,7 +15,7 @@ export type EraserMode = 'area' | 'stroke';
 
 /** Ink is part of the drawing, so it does not follow the theme. */
 const INK = {
-  Black: '#1C1C1E',
+  Black: '#000000',
   Blue: '#0060CA',
   Red: '#D92D20',
   Green: '#15873B',

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -8,6 +9,8 @@ import { useServices } from '../../hooks/useServices';
 export function BackupProgress(): ReactElement | null {
   const { backup } = useServices();
   const { operation } = useStore(backup.operationStore);
+  // The system pauses the app when the screen locks.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   if (!operation) return null;
   return (
     <ProgressRow

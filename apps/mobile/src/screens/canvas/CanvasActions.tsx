@@ -34,7 +34,7 @@ export function CanvasActions({
         icon={Trash2Icon}
         label="Clear page"
         disabled={!hasInk}
-        onPress={session.clearPage}
+        onPress={() => session.replaceStrokes([])}
       />
       <AppButton
         label="Save"

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +18,10 @@ export function CanvasScreen({ route }: RootScreenProps<'Canvas'>): ReactElement
   const insets = useSafeAreaInsets();
   const [session, setSession] = useState(() => (attachmentId ? null : createDrawingSession([])));
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const target = useMemo(
+    () => ({ noteId, replacedAttachmentId: attachmentId }),
+    [noteId, attachmentId],
+  );
   const isLoading = session === null && errorMessage === null;
 
   useEffect(() => Keyboard.dismiss(), []);
@@ -37,11 +41,7 @@ export function CanvasScreen({ route }: RootScreenProps<'Canvas'>): ReactElement
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {session ? (
-        <DrawingEditor session={session} noteId={noteId} replacedAttachmentId={attachmentId} />
-      ) : (
-        <CanvasHeader />
-      )}
+      {session ? <DrawingEditor session={session} target={target} /> : <CanvasHeader />}
       {isLoading && <LoadingView message="Opening drawing…" />}
       {errorMessage !== null && (
         <ErrorView

@@ -8,6 +8,12 @@ import { ConfirmationDialog } from '../../components/ConfirmationDialog';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import { MAX_STROKE_COUNT, PAGE_COLOUR } from '../../domain/canvas/stroke';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
+import { useServices } from '../../hooks/useServices';
+import {
+  type DrawingTarget,
+  recoverDraft,
+  startDraftSaving,
+} from '../../services/canvas/drawingDraft';
 import type { DrawingSession } from '../../services/canvas/drawingSession';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
@@ -16,21 +22,30 @@ import { CanvasHeader } from './CanvasHeader';
 import { CanvasToolbar } from './CanvasToolbar';
 import { DrawingCapture } from './DrawingCapture';
 import { DrawingSurface } from './DrawingSurface';
-import { type DrawingTarget, useDrawingSave } from './useDrawingSave';
+import { useDrawingSave } from './useDrawingSave';
 
-interface DrawingEditorProps extends DrawingTarget {
+interface DrawingEditorProps {
+  target: DrawingTarget;
   session: DrawingSession;
 }
 
-export function DrawingEditor({ session, ...target }: DrawingEditorProps): ReactElement {
+export function DrawingEditor({ session, target }: DrawingEditorProps): ReactElement {
+  const services = useServices();
   const navigation = useNavigation();
   const styles = useStyles();
   const { size: frame, onLayout } = useLayoutSize();
   const hasChanges = useStore(session.store, ({ shapes }) => shapes !== session.initialShapes);
   const isPageFull = useStore(session.store, ({ shapes }) => shapes.length >= MAX_STROKE_COUNT);
   const { captureRequest, isSaved, saveDrawing } = useDrawingSave(session, target);
-  const leaveConfirmation = useLeaveConfirmation(hasChanges && !isSaved);
+  // Staying open when a covered private note is closed would reveal the drawing without an unlock.
+  const isCovered = useStore(services.privacy.store, ({ suspendedAt }) => suspendedAt !== null);
+  const leaveConfirmation = useLeaveConfirmation(hasChanges && !isSaved && !isCovered);
   const isSaving = captureRequest !== null || isSaved;
+
+  useEffect(() => {
+    recoverDraft(services, target, session).catch(services.adapters.reportError);
+    return startDraftSaving(services, target, session);
+  }, [services, target, session]);
 
   // Leaving waits for the render that switches the confirmation off.
   useEffect(() => {

@@ -45,7 +45,7 @@ export function InkColourPicker({
   );
 }
 
-const useStyles = createThemedStyles(({ colours }) => ({
+const useStyles = createThemedStyles(({ colours, scheme }) => ({
   row: {
     flexGrow: 1,
     alignItems: 'center',
@@ -68,7 +68,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
     width: 28,
     height: 28,
     borderWidth: 1,
-    borderColor: applyOpacity(colours.text, 0.25),
+    borderColor: applyOpacity(colours.text, scheme === 'dark' ? 0.45 : 0.2),
     borderRadius: radii.pill,
   },
 }));

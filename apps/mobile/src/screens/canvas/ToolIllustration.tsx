@@ -48,13 +48,13 @@ const TOOL_PATHS: Record<DrawingTool, ToolPaths> = {
 };
 
 /** A tool is light in both themes, so that dark ink shows on it. */
-const { surface, separator, secondaryText, text } = DEFAULT_COLOURS.light;
+const { surface, separator, text } = DEFAULT_COLOURS.light;
 const ERASER_COLOUR = NOTE_PALETTES.dark.red.foreground;
 
 export function ToolIllustration({ tool, inkColour }: ToolIllustrationProps): ReactElement {
   const { tip, barrel, band, shade } = TOOL_PATHS[tool];
   const isEraser = tool === 'eraser';
-  const outline = { stroke: secondaryText, strokeOpacity: 0.6, strokeWidth: 0.75 };
+  const outline = { stroke: DEFAULT_COLOURS.dark.secondaryText, strokeWidth: 0.75 };
   return (
     <Svg width={ILLUSTRATION_WIDTH} height={TOOL_ILLUSTRATION_HEIGHT}>
       <Path d={tip} fill={isEraser ? ERASER_COLOUR : inkColour} {...outline} />

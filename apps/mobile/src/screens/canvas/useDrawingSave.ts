@@ -5,14 +5,9 @@ import { serializeDrawing } from '../../domain/canvas/drawingFormat';
 import { getImageBounds } from '../../domain/canvas/viewport';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useServices } from '../../hooks/useServices';
+import type { DrawingTarget } from '../../services/canvas/drawingDraft';
 import type { DrawingSession } from '../../services/canvas/drawingSession';
 import type { CaptureRequest } from './DrawingCapture';
-
-export interface DrawingTarget {
-  noteId: string;
-  /** Null for a new drawing. */
-  replacedAttachmentId: string | null;
-}
 
 interface DrawingSave {
   /** Set during a save. The caller renders a `DrawingCapture` for it. */

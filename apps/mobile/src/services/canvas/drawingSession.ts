@@ -44,7 +44,7 @@ export interface DrawingSession {
   interruptStroke(): void;
   undoEdit(): void;
   redoEdit(): void;
-  clearPage(): void;
+  replaceStrokes(strokes: Stroke[]): void;
   selectTool(tool: DrawingTool): void;
   updateToolSetting(changes: Partial<ToolSetting>): void;
   setEraserMode(eraserMode: EraserMode): void;
@@ -55,7 +55,8 @@ const DEFAULT_PRESSURE = 0.5;
 const MAX_PINCH_START_POINT_COUNT = 12;
 
 export function createDrawingSession(strokes: Stroke[]): DrawingSession {
-  const initialShapes = strokes.map(createStrokeShape);
+  let lastShapeId = 0;
+  const initialShapes = strokes.map(createShape);
   const store = createStore<DrawingState>(() => ({
     shapes: initialShapes,
     activeStroke: null,
@@ -68,7 +69,11 @@ export function createDrawingSession(strokes: Stroke[]): DrawingSession {
   }));
   const { getState, setState } = store;
   let shapesBeforeStroke = initialShapes;
-  let nextShapeId = initialShapes.length;
+
+  function createShape(stroke: Stroke): StrokeShape {
+    lastShapeId += 1;
+    return createStrokeShape(stroke, lastShapeId);
+  }
 
   function isErasingStrokes(stroke: Stroke): boolean {
     return stroke.tool === 'eraser' && getState().eraserMode === 'stroke';
@@ -91,8 +96,7 @@ export function createDrawingSession(strokes: Stroke[]): DrawingSession {
       shapes.length < MAX_STROKE_COUNT &&
       (stroke.tool !== 'eraser' || shapes.length > 0)
     ) {
-      const shape = createStrokeShape(stroke, nextShapeId);
-      nextShapeId += 1;
+      const shape = createShape(stroke);
       setState({ shapes: shapes.concat(shape), extent: growExtent(extent, [shape]) });
     }
   }
@@ -159,10 +163,11 @@ export function createDrawingSession(strokes: Stroke[]): DrawingSession {
         redoStack: redoStack.slice(0, -1),
       });
     },
-    clearPage() {
+    replaceStrokes(newStrokes) {
       endStroke();
-      const { shapes } = getState();
-      setState({ shapes: [] });
+      const { shapes, extent } = getState();
+      const newShapes = newStrokes.map(createShape);
+      setState({ shapes: newShapes, extent: growExtent(extent, newShapes) });
       recordEdit(shapes);
     },
     selectTool: (tool) => setState({ tool }),
