@@ -4,15 +4,16 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { addDays } from 'date-fns/addDays';
 
+import { findChromium } from '../e2e/support/findChromium';
 import extensionPlugins from '../extensions.config.json';
 
-const PREVIEW_URL = process.env.PREVIEW_URL ?? 'http://localhost:8082';
+const PREVIEW_URL = 'http://localhost:8082';
 /** The sample reminders start on the day after this one, which the images show. */
 const SAMPLE_TIME = new Date(2027, 0, 11, 8);
 const TRANSPARENT_PAGE_CSS = ':has(main), main { background: none !important; }';
 
 async function renderPreviews(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: String(findChromium()) });
   const page = await browser.newPage({ deviceScaleFactor: 2, locale: 'en-GB' });
   await page.clock.install({ time: SAMPLE_TIME });
   await page.goto(`${PREVIEW_URL}/?gallery&samples`);

@@ -4,7 +4,7 @@ import { unzipSync } from 'fflate';
 
 import { convertMarkdownToBlocks } from '../../src/domain/markdown/parseMarkdown';
 import { getAttachmentFiles } from '../../src/domain/media/mediaFile';
-import { getPlainText, createDocument } from '../../src/domain/richText/richText';
+import { createDocument, getPlainText } from '../../src/domain/richText/richText';
 import { EXPORT_DIRECTORY } from '../../src/services/exchange/export/writeExportFile';
 import { buildAttachment, buildReminder } from '../support/builders';
 import { addPrivateNoteWithConflictCopy, PRIVATE_TEXT } from '../support/privateNotes';

@@ -130,6 +130,17 @@ test.each([
   },
 );
 
+test('reports a resource with damaged data', async () => {
+  const elements = buildEnexResource('abc', 'image/png', 'shed.png').replace('YWJj', 'YW?j');
+
+  const { note, skippedItems } = await importEnexNote({ elements });
+
+  expect(note.attachments).toEqual([]);
+  expect(skippedItems).toEqual([
+    { name: 'shed.png in “Allotment”', reason: SKIP_REASONS.damagedAttachment },
+  ]);
+});
+
 test('reports encrypted text', async () => {
   const { text, skippedItems } = await importEnexNote({
     content: '<div>Gate</div><en-crypt>RU5DMA==</en-crypt>',

@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { MAX_IMPORT_FILE_BYTES, MAX_ZIP_ENTRY_COUNT } from '../../src/domain/exchange/importLimits';
 import { SKIP_REASONS } from '../../src/domain/exchange/skipReasons';
 import { createTestDevice } from '../support/testDevice';
@@ -61,6 +63,7 @@ function convertToZip64(zip, entryCount) {
 test.each([
   ['unchanged', (name, text) => [name, text]],
   ['with a byte-order mark', (name, text) => [name, `\ufeff${text}`]],
+  ['with trailing spaces', (name, text) => [name, text.replace(/\n?$/, ' $&')]],
   ['with CRLF line ends', (name, text) => [name, text.replaceAll('\n', '\r\n')]],
   [
     'with upper-case extensions',
@@ -128,6 +131,16 @@ test.each([
   });
 
   expect(skippedItems).toEqual([{ name: 'a.md', reason: SKIP_REASONS[reason] }]);
+});
+
+test('unpacks an attachment that spans many chunks', async () => {
+  const content = randomBytes(300_000).toString('hex');
+
+  const { device, note } = await runImport({
+    'a.zip': buildZip({ 'a.md': '![](scan.png)', 'scan.png': content }),
+  });
+
+  expect(String(await readAttachment(device, note.attachments[0]))).toBe(content);
 });
 
 test('refuses a file over the size limit without reading it', async () => {

@@ -1,12 +1,11 @@
 import { createEventEmitter } from '../../../src/domain/eventEmitter';
-import type { CoreAdapters } from '../../../src/platform/coreAdapters';
 import type {
   ExchangeAdapters,
   IncomingShare,
 } from '../../../src/platform/exchange/exchangeAdapters';
 
 /** `/?share=TEXT` is a share that starts the app. Dropping text or files on the page is a later one. */
-export function createExchangeStandIns(_core: CoreAdapters): ExchangeAdapters {
+export function createExchangeStandIns(): ExchangeAdapters {
   const arrivals = createEventEmitter<void>();
   const sharedTexts = new URLSearchParams(location.search).getAll('share');
   let share: IncomingShare | null = null;

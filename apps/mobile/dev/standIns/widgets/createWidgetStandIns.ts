@@ -1,8 +1,7 @@
-import type { CoreAdapters } from '../../../src/platform/coreAdapters';
 import type { WidgetAdapters } from '../../../src/platform/widgets/widgetAdapters';
 import { homeScreenStore, updateHomeScreen } from './previewHomeScreen';
 
-export function createWidgetStandIns(_core: CoreAdapters): WidgetAdapters {
+export function createWidgetStandIns(): WidgetAdapters {
   return {
     host: {
       futureDayCount: 0,

@@ -30,7 +30,7 @@ export function deriveContentId({
     createdAt ?? updatedAt ?? 0,
     lines
       .filter(hasText)
-      .map((line) => `${line.isChecked ?? ''}${getLineText(line)}`)
+      .map((line) => `${line.isChecked ?? ''}${getLineText(line).trimEnd()}`)
       .join('\n'),
     attachments.map(({ fields }) => `${fields.fileName} ${fields.sizeBytes}`).join('\n'),
   );
@@ -88,7 +88,7 @@ export function buildImportedNote(
 function buildNoteText(parsedNote: ParsedNote, noteId: string): Omit<NoteText, 'conversionId'> {
   const contentLines = parsedNote.details
     ? parsedNote.lines
-    : trimBlankLines(parsedNote.lines).map(linkWebAddresses);
+    : trimBlankLines(parsedNote.lines).map(trimLineEnd).map(linkWebAddresses);
   const textLines = contentLines.filter(hasText);
   const isChecklist =
     textLines.length > 0
@@ -123,6 +123,17 @@ function buildNoteText(parsedNote: ParsedNote, noteId: string): Omit<NoteText, '
 
 function hasText(line: TextLine): boolean {
   return getLineText(line).trim() !== '';
+}
+
+function trimLineEnd(line: TextLine): TextLine {
+  const lastNode = line.inlineNodes.at(-1);
+  if (lastNode?.text === undefined) return line;
+  const inlineNodes = line.inlineNodes.slice(0, -1);
+  const text = lastNode.text.trimEnd();
+  return {
+    ...line,
+    inlineNodes: text === '' ? inlineNodes : [...inlineNodes, { ...lastNode, text }],
+  };
 }
 
 function trimBlankLines(lines: TextLine[]): TextLine[] {

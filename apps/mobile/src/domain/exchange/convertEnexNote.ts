@@ -2,10 +2,10 @@ import { parseHtmlLines } from '../html/parseHtmlLines';
 import { createTextLine } from '../html/textLines';
 import type { Timestamp } from '../note/noteSnapshot';
 import { isOpenableUrl } from '../richText/links';
-import { type EnexFields, type EnexNote, escapeHtml } from './enexParser';
+import { type EnexFields, type EnexNote, type EnexResource, escapeHtml } from './enexParser';
 import { MAX_NOTE_SOURCE_BYTES } from './importLimits';
 import type { ParsedAttachment, ParsedNote } from './parsedNote';
-import { SKIP_REASONS, SourceFileError } from './skipReasons';
+import { getAttachmentName, SKIP_REASONS, type SkippedItem, SourceFileError } from './skipReasons';
 import { getDefaultFileName, parseEmbeddedImage, parseTimestamp } from './sourceValues';
 
 const TASK_GROUP_TAG = /<div[^<>]*--en-task-group:[^<>]*>/g;
@@ -22,7 +22,7 @@ export function convertEnexNote(note: EnexNote): ParsedNote {
   const content = fields.get('content') ?? '';
   if (content.length > MAX_NOTE_SOURCE_BYTES) throw new SourceFileError('noteTooLarge');
 
-  const attachments = note.resources.map(convertResource);
+  const attachments = note.resources.filter(({ isDamaged }) => !isDamaged).map(convertResource);
   const html = insertTasks(content, note.tasks).replace(NON_BREAKING_SPACE, ' ');
   const lines = parseHtmlLines(html, (reference) => {
     const image = parseEmbeddedImage(reference);
@@ -41,16 +41,23 @@ export function convertEnexNote(note: EnexNote): ParsedNote {
     updatedAt: parseTimestamp(fields.get('updated')),
     attachments,
     reminderTimes: getOpenReminderTimes(note),
-    skippedItems: content.includes('<en-crypt')
-      ? [{ name: title, reason: SKIP_REASONS.encryptedText }]
-      : [],
+    skippedItems: listSkippedItems(note, title, content),
   };
 }
 
-function convertResource({
-  resourceIndex,
-  fields,
-}: EnexNote['resources'][number]): ParsedAttachment {
+function listSkippedItems({ resources }: EnexNote, title: string, content: string): SkippedItem[] {
+  const items = resources
+    .filter(({ isDamaged }) => isDamaged)
+    .map((resource) => ({
+      name: getAttachmentName(convertResource(resource).fields, title),
+      reason: SKIP_REASONS.damagedAttachment,
+    }));
+  return content.includes('<en-crypt')
+    ? [...items, { name: title, reason: SKIP_REASONS.encryptedText }]
+    : items;
+}
+
+function convertResource({ resourceIndex, fields }: EnexResource): ParsedAttachment {
   const mime = getEnexField(fields, 'mime');
   const fileName = getEnexField(fields, 'file-name') || getDefaultFileName(mime);
   return { fields: { fileName, mime }, location: { resourceIndex } };

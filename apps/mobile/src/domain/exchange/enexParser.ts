@@ -7,11 +7,18 @@ import { decodeBase64, removeBase64Formatting } from './sourceValues';
 /** The text of each descendant element, by element name. */
 export type EnexFields = Map<string, string>;
 
+export interface EnexResource {
+  resourceIndex: number;
+  fields: EnexFields;
+  /** Whether its data has characters outside the Base64 alphabet. */
+  isDamaged?: boolean;
+}
+
 export interface EnexNote {
   fields: EnexFields;
   tags: EnexFields[];
   tasks: EnexFields[];
-  resources: { resourceIndex: number; fields: EnexFields }[];
+  resources: EnexResource[];
 }
 
 /** The bytes of a note's resources come before the note. */
@@ -80,6 +87,8 @@ export function createEnexParser(): EnexParser {
   }
 
   function decodeResourceData(text: string, isFinal: boolean): void {
+    const resource = note.resources.at(-1);
+    if (resource && /[^A-Za-z0-9+/=\s]/.test(text)) resource.isDamaged = true;
     const digits = pendingDigits + removeBase64Formatting(text);
     const length = isFinal ? digits.length : digits.length - (digits.length % 4);
     pendingDigits = digits.slice(length);

@@ -24,12 +24,14 @@ export const SKIP_REASONS = {
   notKeepNote: 'This JSON is not a Google Keep note.',
   notEnex: 'Not an Evernote export.',
   truncatedEnex: 'The Evernote export ends early, so later notes are missing. Export it again.',
-  unreadableNote: 'The note’s formatting couldn’t be read.',
+  unreadableNote:
+    'Its formatting couldn’t be read. Rename the file to .txt to import it as plain text.',
   noteTooLarge: `A note can hold up to ${formatByteCount(MAX_NOTE_BYTES)} of text and formatting.`,
   emptyNote: 'The note is empty.',
   encryptedText: 'Encrypted text was left out. Decrypt it in Evernote, then export again.',
   unusedProperties: 'Front matter that Inkfold can’t use was left out.',
   missingAttachment: 'The attachment is not among the chosen files.',
+  damagedAttachment: 'The attachment’s data is damaged. Export the note again.',
   attachmentTooLarge: ATTACHMENT_SIZE_LIMIT_TEXT,
   tooManyAttachments: ATTACHMENT_COUNT_LIMIT_TEXT,
 };
@@ -52,6 +54,10 @@ export function runParser<Result>(reason: SkipReason, parse: () => Result): Resu
   } catch (cause) {
     throw cause instanceof SourceFileError ? cause : new SourceFileError(reason, { cause });
   }
+}
+
+export function getAttachmentName({ fileName }: { fileName: string }, noteName: string): string {
+  return `${fileName} in “${noteName}”`;
 }
 
 export function groupNamesByReason(items: SkippedItem[]): [reason: string, names: string[]][] {

@@ -45,6 +45,6 @@ export function parseEmbeddedImage(url: string): ParsedAttachment | null {
 }
 
 export function parseColour(name: string): NoteColour | undefined {
-  const key = name.toLowerCase();
+  const key = name.trim().toLowerCase();
   return NOTE_COLOURS.find((colour) => colour === key) ?? NEAREST_COLOURS.get(key);
 }

@@ -66,3 +66,9 @@ test('drops the address of a script link', () => {
 test('returns no blocks for blank input', () => {
   expect(convertMarkdownToBlocks(' \n')).toEqual([]);
 });
+
+test('keeps the text of a paragraph with thousands of unclosed delimiters', () => {
+  const markdown = '_a *b ~c '.repeat(5000).trim();
+
+  expect(getText(markdown)).toBe(markdown);
+});

@@ -3,6 +3,7 @@ import { Marked, type TokenizerExtension } from 'marked';
 import { type FileReferenceHandler, parseHtmlLines } from '../html/parseHtmlLines';
 import { convertLinesToBlocks, type TextLine } from '../html/textLines';
 import type { RichTextNode } from '../richText/richText';
+import { BoundedTokenizer } from './boundedTokenizer';
 
 const FORMATTING_TAG_NAMES = `a aside b blockquote br center code del details div em figcaption
   figure font h[1-6] hr i img input ins kbd li mark ol p pre s small span strike strong sub summary
@@ -37,7 +38,10 @@ export function parseMarkdownLines(
   markdown: string,
   attachFile?: FileReferenceHandler,
 ): TextLine[] {
-  return parseHtmlLines(markdownParser.parse(markdown, { async: false }), attachFile);
+  return parseHtmlLines(
+    markdownParser.parse(markdown, { async: false, tokenizer: new BoundedTokenizer() }),
+    attachFile,
+  );
 }
 
 /** Returns only nodes and marks that the editor supports. Anything else keeps its text. */

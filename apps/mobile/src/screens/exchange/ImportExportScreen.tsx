@@ -1,4 +1,5 @@
 import { type ReactElement, useCallback, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppButton } from '../../components/AppButton';
@@ -23,7 +24,6 @@ import { useNoteQuery } from '../../hooks/useNoteQuery';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/tokens';
 import { ExchangeResultView } from './ExchangeResultView';
-import { StyleSheet } from 'react-native';
 
 const IMPORT_SOURCES = [
   {

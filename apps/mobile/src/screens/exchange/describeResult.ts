@@ -28,7 +28,8 @@ export function describeResult(result: ExchangeResult): ResultDescription {
 function describeImport({ outcome, report }: ImportResult): ResultDescription {
   const { noteCounts, attachmentCount, duplicateCount, skippedItems } = report;
   const noteCount = noteCounts.active + noteCounts.archived + noteCounts.trashed;
-  const importedText = `Imported ${formatCount(noteCount, 'note')}`;
+  const importedText =
+    noteCount === 0 ? 'No notes imported' : `Imported ${formatCount(noteCount, 'note')}`;
   if (outcome === 'cancelled') {
     return {
       tone: 'info',
@@ -37,7 +38,7 @@ function describeImport({ outcome, report }: ImportResult): ResultDescription {
     };
   }
   if (outcome === 'failed') {
-    const message = `${importedText}. Check that this device has free space, then import the same files again to add the rest.`;
+    const message = `${importedText}. Check that this device has free space, then import the same files again.`;
     return { tone: 'error', title: 'Import stopped', message };
   }
 
@@ -53,7 +54,7 @@ function describeImport({ outcome, report }: ImportResult): ResultDescription {
   if (duplicateCount > 0) return { tone: 'info', title: 'No new notes', message };
   return {
     tone: 'warning',
-    title: 'No notes imported',
+    title: importedText,
     message: message || 'These files hold no notes.',
   };
 }
@@ -71,7 +72,7 @@ function describeExport({
       attachmentCount > 0 && `With ${formatCount(attachmentCount, 'attachment')}.`,
       omittedPrivateCount > 0 &&
         `${formatCount(omittedPrivateCount, 'private note was', 'private notes were')} left out.`,
-      'Inkfold keeps no copy of the ZIP, so export again if you didn’t save it.',
+      'Export again if you didn’t save the ZIP.',
     ]),
   };
 }

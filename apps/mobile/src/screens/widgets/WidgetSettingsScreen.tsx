@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { GroupedSection } from '../../components/GroupedSection';
+import { IconButton } from '../../components/IconButton';
 import {
   BellIcon,
   CalendarClockIcon,
@@ -12,7 +13,6 @@ import {
   PinIcon,
   PlusIcon,
 } from '../../components/icons';
-import { IconButton } from '../../components/IconButton';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SettingsRow } from '../../components/SettingsRow';
 import { getPreviewHeading } from '../../domain/note/notePreview';

@@ -1,6 +1,6 @@
 import { createEventEmitter } from '../../../src/domain/eventEmitter';
 
-export function createExchangeFakes(_core) {
+export function createExchangeFakes() {
   const arrivals = createEventEmitter();
   let share = null;
   return {

@@ -1,4 +1,4 @@
-export function createWidgetFakes(_core) {
+export function createWidgetFakes() {
   const host = {
     futureDayCount: 0,
     maxRowCount: 30,

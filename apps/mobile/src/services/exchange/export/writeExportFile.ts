@@ -6,7 +6,7 @@ import {
   getExportedAttachmentPath,
   getExportedStrokesPath,
 } from '../../../domain/exchange/noteFileFormat';
-import type { SkippedItem } from '../../../domain/exchange/skipReasons';
+import { getAttachmentName, type SkippedItem } from '../../../domain/exchange/skipReasons';
 import { getAttachmentPath, getStrokesPath } from '../../../domain/note/mediaPaths';
 import { buildNotePreview, getPreviewHeading } from '../../../domain/note/notePreview';
 import type { Attachment, NoteSnapshot } from '../../../domain/note/noteSnapshot';
@@ -63,7 +63,10 @@ export async function writeExportFile(
       return true;
     } catch (error) {
       report.skippedItems.push({
-        name: `${note.isPrivate ? 'An attachment' : attachment.fileName} in “${getPreviewHeading(buildNotePreview(note))}”`,
+        name: getAttachmentName(
+          note.isPrivate ? { fileName: 'An attachment' } : attachment,
+          getPreviewHeading(buildNotePreview(note)),
+        ),
         reason: getUserMessage(error, 'The file is not on this device and couldn’t be downloaded.'),
       });
       return false;

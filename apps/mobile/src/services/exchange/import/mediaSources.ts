@@ -3,12 +3,13 @@ import type {
   ParsedAttachment,
   ParsedNote,
 } from '../../../domain/exchange/parsedNote';
+import { getAttachmentName } from '../../../domain/exchange/skipReasons';
+import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from '../../../domain/note/noteLimits';
 import type { TaskContext } from '../../../domain/taskContext';
 import type { FileStore } from '../../../platform/fileStore';
 import { createBufferedWriter } from '../../fileChunks';
-import { IMPORT_DIRECTORY, type SourceFile } from './sourceFiles';
-import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from '../../../domain/note/noteLimits';
 import { type ImportReport, recordSkip } from './importReport';
+import { IMPORT_DIRECTORY, type SourceFile } from './sourceFiles';
 
 const PARTIAL_FILE_PATH = `${IMPORT_DIRECTORY}/partial`;
 
@@ -64,7 +65,7 @@ export function resolveAttachments(
   for (const attachment of note.attachments) {
     const { fields, location, strokesLocation } = attachment;
     const source = findSource(location);
-    const attachmentName = getAttachmentName(attachment, name);
+    const attachmentName = getAttachmentName(fields, name);
     if (!source) recordSkip(report, attachmentName, 'missingAttachment');
     else if (source.sizeBytes > MAX_ATTACHMENT_BYTES)
       recordSkip(report, attachmentName, 'attachmentTooLarge');
@@ -81,8 +82,4 @@ export function resolveAttachments(
     }
   }
   return { ...note, name, fileModifiedAt: file.modifiedAt, attachments };
-}
-
-export function getAttachmentName({ fields }: ParsedAttachment, noteName: string): string {
-  return `${fields.fileName} in “${noteName}”`;
 }

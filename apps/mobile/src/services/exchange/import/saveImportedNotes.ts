@@ -5,22 +5,21 @@ import {
   deriveContentId,
   hasNewerText,
 } from '../../../domain/exchange/buildImportedNote';
+import {
+  getAttachmentName,
+  runParser,
+  SourceFileError,
+} from '../../../domain/exchange/skipReasons';
 import { createAttachment } from '../../../domain/media/attachment';
 import { getAttachmentPath, getStrokesPath } from '../../../domain/note/mediaPaths';
 import { isNoteEmpty } from '../../../domain/note/note';
 import type { Attachment, NoteSnapshot } from '../../../domain/note/noteSnapshot';
 import { assertNoteWithinLimits, serializeNote } from '../../../domain/note/noteValidation';
-import { runParser, SourceFileError } from '../../../domain/exchange/skipReasons';
 import type { TaskContext } from '../../../domain/taskContext';
 import type { Adapters } from '../../../platform/adapters';
 import type { CoreServices } from '../../coreServices';
 import { type ImportReport, recordSourceError } from './importReport';
-import {
-  getAttachmentName,
-  type MediaSource,
-  type ResolvedAttachment,
-  type ResolvedNote,
-} from './mediaSources';
+import type { MediaSource, ResolvedAttachment, ResolvedNote } from './mediaSources';
 
 /** Saves the notes that the device lacks in one transaction, after their media files. */
 export async function saveImportedNotes(
@@ -107,7 +106,11 @@ async function completeNote(
       const defaults = { id: deriveId(note.id, 'attachment', index), createdAt: note.createdAt };
       attachments.push(await saveAttachment(attachment, defaults, context));
     } catch (error) {
-      recordSourceError(context.report, getAttachmentName(attachment, sourceNote.name), error);
+      recordSourceError(
+        context.report,
+        getAttachmentName(attachment.fields, sourceNote.name),
+        error,
+      );
     }
   }
   const completedNote = { ...note, attachments };

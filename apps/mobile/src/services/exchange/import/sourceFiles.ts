@@ -6,7 +6,7 @@ import type { TaskContext } from '../../../domain/taskContext';
 import type { PickedFile } from '../../../platform/documentPicker';
 import { type FileStore, TEMPORARY_DIRECTORY } from '../../../platform/fileStore';
 import { getFileRange, readChunks } from '../../fileChunks';
-import { listZipEntries, readZipEntry } from './zipReader';
+import { listZipEntries, openZipArchive, readZipEntry } from './zipReader';
 
 export const IMPORT_DIRECTORY = `${TEMPORARY_DIRECTORY}/import`;
 const CHUNK_BYTES = 64 * 1024;
@@ -41,11 +41,12 @@ export async function openPickedFile(
       },
     ];
   }
-  return (await listZipEntries(fileStore, range))
+  const archive = openZipArchive(fileStore, range);
+  return (await listZipEntries(archive))
     .filter(({ path }) => !isSystemFile(path))
     .map((entry) => ({
       ...entry,
-      readChunks: (task) => readZipEntry(fileStore, range, entry, task),
+      readChunks: (task) => readZipEntry(archive, entry, task),
     }));
 }
 
