@@ -41,6 +41,46 @@ test('applies headings, lists and links from the format bar', async ({ app, page
   await expect(app.bodyEditor.locator('ol a')).toHaveAttribute('href', 'https://example.com');
 });
 
+test('turns a typed address into a link that ends at the space', async ({ app }) => {
+  await app.addAndOpenNote({ title: 'Slides' });
+
+  await app.typeBody('https://example.com/7 today');
+
+  await expect(app.bodyEditor.locator('a')).toHaveText('https://example.com/7');
+});
+
+test('does not change a note that was only opened', async ({ app }) => {
+  // The editor adds default attributes to this link when it loads it.
+  const link = { type: 'text', text: 'Map', marks: [{ type: 'link', attrs: { href: 'tel:1' } }] };
+  const body = { type: 'doc', content: [{ type: 'paragraph', content: [link] }] };
+  const note = await app.addAndOpenNote({ title: 'Imported', body });
+  await expect(app.bodyEditor).toHaveText('Map');
+
+  await app.closeEditor();
+
+  expect(await app.getStoredNote(note.id)).toEqual(note);
+});
+
+test('continues in the body after Enter in the title', async ({ app }) => {
+  await app.addAndOpenNote({ title: 'Plan' });
+  await expect(app.bodyEditor).toBeVisible();
+
+  await app.titleInput.press('Enter');
+
+  await expect(app.bodyEditor).toBeFocused();
+  await expect(app.titleInput).toHaveValue('Plan');
+});
+
+test('saves the last keystrokes of a long note on Back', async ({ app }) => {
+  const text = `${'A long line of a lecture. '.repeat(40)}\n`.repeat(400);
+  const note = await app.addAndOpenNote({ title: 'Long', text });
+
+  await app.typeBody('XYZ');
+  await app.closeEditor();
+
+  expect(JSON.stringify(await app.getStoredNote(note.id)).includes('XYZ')).toBe(true);
+});
+
 test('undoes and redoes typing', async ({ app }) => {
   await app.addAndOpenNote({ title: 'Undo' });
   await app.typeBody('x');

@@ -1,32 +1,33 @@
-import { type EditorBridge, editorHtml } from '@10play/tentap-editor';
-// tentap's own start-up scripts, so that the preview passes content the way a phone does.
-import {
-  getInjectedJS,
-  getInjectedJSBeforeContentLoad,
-} from '@10play/tentap-editor/lib/module/RichText/utils';
-import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { RichText } from '@10play/tentap-editor';
+import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
 import type { WebView } from 'react-native-webview';
 
 import type { EditorWebViewProps } from '../../src/editor/createRichTextEditor';
 
-type ScriptableWindow = Window & { eval(script: string): void };
+/** The props that tentap passes to its WebView. */
+interface PageProps {
+  source: { html: string };
+  injectedJavaScriptBeforeContentLoaded: string;
+  injectedJavaScript: string;
+  onMessage(event: { nativeEvent: { data: string } }): void;
+}
 
-/** Runs tentap's real page in an iframe. */
+const MESSAGE_BRIDGE_SCRIPT = `window.ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, '*') };`;
+const FONT_STYLESHEET = '<link rel="stylesheet" href="/preview.css">';
+
+/** Runs tentap's real page and start-up scripts in an iframe. */
 export function IframeEditorWebView({ editor, onMessage }: EditorWebViewProps): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
-  const [html] = useState(() => buildPageHtml(editor));
+  const page = usePageProps(editor);
 
   useImperativeHandle(
     editor.webviewRef,
-    () => {
-      const getFrameWindow = (): ScriptableWindow | undefined =>
-        frameRef.current?.contentWindow as ScriptableWindow | undefined;
-      return {
-        postMessage: (message: string) => getFrameWindow()?.postMessage(message, '*'),
-        injectJavaScript: (script: string) => getFrameWindow()?.eval(script),
-        requestFocus: () => getFrameWindow()?.focus(),
-      } as WebView;
-    },
+    () =>
+      ({
+        postMessage: (data: string) => frameRef.current?.contentWindow?.postMessage(data, '*'),
+        injectJavaScript: (script: string) => evaluateScript(frameRef.current, script),
+        requestFocus: () => frameRef.current?.contentWindow?.focus(),
+      }) as WebView,
     [],
   );
 
@@ -34,29 +35,35 @@ export function IframeEditorWebView({ editor, onMessage }: EditorWebViewProps): 
     function forwardMessage({ source, data }: MessageEvent<unknown>): void {
       if (source !== frameRef.current?.contentWindow || typeof data !== 'string') return;
       onMessage(data);
-      const message: unknown = JSON.parse(data);
-      editor.bridgeExtensions?.forEach((extension) => extension.onEditorMessage?.(message, editor));
+      page.onMessage({ nativeEvent: { data } });
     }
     window.addEventListener('message', forwardMessage);
     return () => window.removeEventListener('message', forwardMessage);
-  }, [editor, onMessage]);
+  }, [page, onMessage]);
+
+  const startUpScript =
+    MESSAGE_BRIDGE_SCRIPT + page.injectedJavaScriptBeforeContentLoaded + page.injectedJavaScript;
 
   return (
     <iframe
       ref={frameRef}
       title="Note body"
-      srcDoc={html}
+      srcDoc={page.source.html + FONT_STYLESHEET}
       style={{ flex: 1, minHeight: 0, border: 0 }}
+      // Android can run the start-up scripts as late as this.
+      onLoad={({ currentTarget }) => evaluateScript(currentTarget, startUpScript)}
     />
   );
 }
 
-function buildPageHtml(editor: EditorBridge): string {
-  const script = `
-    window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(message, '*') };
-    ${getInjectedJSBeforeContentLoad(editor)}
-    ${getInjectedJS(editor.bridgeExtensions ?? [])}`;
-  // A WebView evaluates the script outside the page, where "</script>" in a note is plain text.
-  const headElements = `<link rel="stylesheet" href="/preview.css"><script>eval(decodeURIComponent("${encodeURIComponent(script)}"))</script>`;
-  return (editorHtml as string).replace('<head>', () => `<head>${headElements}`);
+/** Calls tentap's view as a function, because a browser cannot mount the WebView that it returns. */
+function usePageProps(editor: EditorWebViewProps['editor']): PageProps {
+  const fragment = RichText({ editor }) as ReactElement<{
+    children: [hiddenInput: unknown, webView: ReactElement<PageProps>];
+  }>;
+  return fragment.props.children[1].props;
+}
+
+function evaluateScript(frame: HTMLIFrameElement | null, script: string): void {
+  (frame?.contentWindow as typeof window | undefined)?.eval(script);
 }

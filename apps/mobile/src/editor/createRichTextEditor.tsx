@@ -1,16 +1,13 @@
-import {
-  CoreBridge,
-  CoreEditorActionType,
-  type EditorBridge,
-  useEditorBridge,
-} from '@10play/tentap-editor';
+import { CoreBridge, type EditorBridge, useEditorBridge } from '@10play/tentap-editor';
 import isEqual from 'fast-deep-equal';
 import {
   type ComponentType,
+  memo,
   type ReactElement,
+  useCallback,
   useEffect,
-  useEffectEvent,
   useImperativeHandle,
+  useLayoutEffect,
   useRef,
   useState,
 } from 'react';
@@ -18,11 +15,13 @@ import {
 import type { RichTextDocument } from '../domain/richText/richText';
 import type { RichTextEditorProps } from '../platform/richTextEditor';
 import { EDITOR_COMMANDS, toFormatState } from './editorCommands';
-import { buildEditorCss, createEditorExtensions } from './editorExtensions';
+import { buildEditorCss, buildEditorHtml, createEditorExtensions } from './editorExtensions';
 import {
   buildInsertLinkScript,
   buildReplaceContentScript,
-  LABEL_EDITOR_SCRIPT,
+  FLUSH_CHANGES_SCRIPT,
+  type PageMessage,
+  SET_UP_PAGE_SCRIPT,
 } from './editorScripts';
 
 /** The view that hosts tentap's page. */
@@ -35,12 +34,16 @@ export interface EditorWebViewProps {
 }
 
 const TRANSPARENT_THEME = { webview: { backgroundColor: 'transparent' } };
-/** `getJSON` never settles if the page has gone, and leaving the editor must not wait for that. */
+/** A page whose process has ended never answers, and leaving the editor must not wait for it. */
 const FLUSH_TIMEOUT_MS = 1000;
 
 export function createRichTextEditor(
-  EditorWebView: ComponentType<EditorWebViewProps>,
+  WebViewComponent: ComponentType<EditorWebViewProps>,
 ): ComponentType<RichTextEditorProps> {
+  // Each render of tentap's view serializes the initial document and, on Android, resets the page's
+  // options, so typing must not render it.
+  const EditorWebView = memo(WebViewComponent);
+
   return function RichTextEditor({
     ref,
     document,
@@ -49,53 +52,54 @@ export function createRichTextEditor(
     onChange,
     onFormatStateChange,
   }): ReactElement {
-    const [initialDocument] = useState(document);
-    const [bridgeExtensions] = useState(() => createEditorExtensions(appearance));
+    const [initialOptions] = useState(() => {
+      const bridgeExtensions = createEditorExtensions(appearance);
+      const customSource = buildEditorHtml(bridgeExtensions);
+      return { bridgeExtensions, customSource, initialContent: document, theme: TRANSPARENT_THEME };
+    });
+    // The hook returns a new object on every render. All of them share their state through refs.
+    const [editor] = useState(useEditorBridge({ ...initialOptions, editable: isEditable }));
     const [webViewKey, setWebViewKey] = useState(0);
     const [pageLoadCount, setPageLoadCount] = useState(0);
-    const displayedDocument = useRef(initialDocument);
-    const pendingRead = useRef<Promise<void>>(undefined);
+    const displayedDocument = useRef(document);
+    const flushResolvers = useRef<(() => void)[]>([]);
 
-    const editor = useEditorBridge({
-      bridgeExtensions,
-      initialContent: initialDocument,
-      editable: isEditable,
-      theme: TRANSPARENT_THEME,
-      onChange() {
-        pendingRead.current = readDocument();
+    const handleMessage = useCallback(
+      (data: string) => {
+        const message = JSON.parse(data) as PageMessage;
+        if (message.type === 'document-changed') {
+          displayedDocument.current = message.payload;
+          onChange(message.payload);
+        }
+        if (message.type === 'changes-flushed') {
+          for (const resolve of flushResolvers.current.splice(0)) resolve();
+        }
+        if (message.type === 'editor-ready') {
+          // Every page load, including the second one on iOS, starts from the initial options.
+          displayedDocument.current = initialOptions.initialContent;
+          editor.injectJS(SET_UP_PAGE_SCRIPT);
+          setPageLoadCount((count) => count + 1);
+        }
       },
-    });
+      [editor, initialOptions, onChange],
+    );
+    const reloadPage = useCallback(() => setWebViewKey((key) => key + 1), []);
 
-    async function readDocument(): Promise<void> {
-      const editedDocument = (await editor.getJSON()) as RichTextDocument;
-      // tentap also reports updates that change nothing, such as `setEditable`.
-      if (isEqual(editedDocument, displayedDocument.current)) return;
-      displayedDocument.current = editedDocument;
-      onChange(editedDocument);
-    }
+    useEffect(() => {
+      if (pageLoadCount > 0) editor.setEditable(isEditable);
+    }, [editor, isEditable, pageLoadCount]);
 
-    function handleMessage(data: string): void {
-      if (data !== JSON.stringify({ type: CoreEditorActionType.EditorReady })) return;
-      // Every page load, including the second one on iOS, starts from the initial document.
-      displayedDocument.current = initialDocument;
-      editor.injectJS(LABEL_EDITOR_SCRIPT);
-      setPageLoadCount((count) => count + 1);
-    }
-
-    const showDocument = useEffectEvent(() => {
-      if (isEqual(document, displayedDocument.current)) return;
+    // A passive effect could run after the next keystroke's message, and replace that keystroke.
+    useLayoutEffect(() => {
+      if (pageLoadCount === 0 || isEqual(document, displayedDocument.current)) return;
       displayedDocument.current = document;
       editor.injectJS(buildReplaceContentScript(document));
-    });
-    useEffect(() => {
-      if (pageLoadCount > 0) showDocument();
-    }, [document, pageLoadCount]);
+    }, [editor, document, pageLoadCount]);
 
     const css = buildEditorCss(appearance);
-    const applyCss = useEffectEvent(() => editor.injectCSS(css, CoreBridge.name));
     useEffect(() => {
-      if (pageLoadCount > 0) applyCss();
-    }, [css, pageLoadCount]);
+      if (pageLoadCount > 0) editor.injectCSS(css, CoreBridge.name);
+    }, [editor, css, pageLoadCount]);
 
     useEffect(
       () =>
@@ -112,12 +116,13 @@ export function createRichTextEditor(
       },
       focus: () => editor.focus('end'),
       blur: () => editor.blur(),
-      async flushChanges() {
-        await Promise.race([
-          pendingRead.current,
-          new Promise((resolve) => setTimeout(resolve, FLUSH_TIMEOUT_MS)),
-        ]);
-      },
+      flushChanges: () =>
+        new Promise((resolve) => {
+          if (pageLoadCount === 0) return resolve();
+          flushResolvers.current.push(resolve);
+          setTimeout(resolve, FLUSH_TIMEOUT_MS);
+          editor.injectJS(FLUSH_CHANGES_SCRIPT);
+        }),
     }));
 
     return (
@@ -125,7 +130,7 @@ export function createRichTextEditor(
         key={webViewKey}
         editor={editor}
         onMessage={handleMessage}
-        onProcessTerminated={() => setWebViewKey((key) => key + 1)}
+        onProcessTerminated={reloadPage}
       />
     );
   };

@@ -4,6 +4,7 @@ import {
   BulletListBridge,
   CodeBridge,
   CoreBridge,
+  editorHtml,
   HardBreakBridge,
   HeadingBridge,
   HistoryBridge,
@@ -40,6 +41,19 @@ export function createEditorExtensions(appearance: EditorAppearance): BridgeExte
   ];
 }
 
+/**
+ * tentap's page reads its list of extensions while it loads, and Android can inject that list
+ * later. The page would then query extensions that it lacks, and never report a format state.
+ */
+export function buildEditorHtml(extensions: BridgeExtension[]): string {
+  const names = JSON.stringify(extensions.map(({ name }) => name));
+  return (editorHtml as string).replace(
+    '</title>',
+    `</title><script>window.whiteListBridgeExtensions = ${names}</script>`,
+  );
+}
+
+/** The padding is `!important`, because tentap sets an inline bottom padding of 0 on Android. */
 export function buildEditorCss({
   textColour,
   secondaryColour,
@@ -51,7 +65,7 @@ export function buildEditorCss({
     html, body { background: transparent; -webkit-text-size-adjust: none; }
     .ProseMirror {
       box-sizing: border-box;
-      padding: 4px ${horizontalPadding}px 32px;
+      padding: 4px ${horizontalPadding}px 32px !important;
       color: ${textColour};
       caret-color: ${accentColour};
       font: ${fontSize}px/1.5 -apple-system, Roboto, sans-serif;

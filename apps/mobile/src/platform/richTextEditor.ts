@@ -39,6 +39,7 @@ export interface RichTextEditorProps {
   document: RichTextDocument;
   isEditable: boolean;
   appearance: EditorAppearance;
+  /** Memoize it: a new function renders the editor's web view again. */
   onChange(document: RichTextDocument): void;
   onFormatStateChange(state: FormatState): void;
 }

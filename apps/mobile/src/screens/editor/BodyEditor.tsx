@@ -1,10 +1,14 @@
-import { type ReactElement, type RefObject, useMemo } from 'react';
+import { type ReactElement, type RefObject, useCallback, useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { createDocumentFromText, getPlainText } from '../../domain/richText/richText';
+import {
+  createDocumentFromText,
+  getPlainText,
+  type RichTextDocument,
+} from '../../domain/richText/richText';
 import { isSupportedDocument } from '../../domain/richText/richTextSchema';
 import { useNativeViews } from '../../hooks/useNativeViews';
 import type { FormatState, RichTextEditorHandle } from '../../platform/richTextEditor';
@@ -33,13 +37,17 @@ export function BodyEditor({
   const { fontScale } = useWindowDimensions();
   const body = useStore(session.store, (state) => state.draft.body);
   const isSupported = useMemo(() => isSupportedDocument(body), [body]);
+  const updateBody = useCallback(
+    (editedBody: RichTextDocument) => session.updateDraft({ body: editedBody }),
+    [session],
+  );
 
   // The editor would load this body as an empty page, and autosave would then erase the note.
   if (!isSupported) {
     const text = getPlainText(body);
     const convertAction = {
       label: 'Edit as plain text',
-      onPress: () => session.updateDraft({ body: createDocumentFromText(text) }),
+      onPress: () => updateBody(createDocumentFromText(text)),
     };
     return (
       <ScrollView contentContainerStyle={styles.fallback}>
@@ -64,7 +72,7 @@ export function BodyEditor({
         fontSize: textVariants.body.fontSize * fontScale,
         horizontalPadding: EDITOR_TEXT_INSET,
       }}
-      onChange={(editedBody) => session.updateDraft({ body: editedBody })}
+      onChange={updateBody}
       onFormatStateChange={onFormatStateChange}
     />
   );
