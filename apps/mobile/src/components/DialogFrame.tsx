@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -6,6 +6,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, shadows, spacing } from '../theme/tokens';
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
+import { DialogCoverContext } from './dialogCoverContext';
 import { DEFAULT_TEXT_INPUT, TextInputContext } from './textInputContext';
 
 export interface DialogProps {
@@ -23,6 +24,7 @@ export function DialogFrame({
   children,
 }: DialogProps & { children: ReactNode }): ReactElement | null {
   const styles = useStyles();
+  const cover = useContext(DialogCoverContext);
   // Unmounting at once avoids a fade-out that shows the caller's already cleared state.
   if (!isOpen) return null;
   return (
@@ -34,7 +36,7 @@ export function DialogFrame({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onCancel}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView aria-hidden={cover !== null} behavior="padding" style={styles.scrim}>
         <View
           role="alertdialog"
           aria-label={title}
@@ -60,6 +62,7 @@ export function DialogFrame({
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      {cover}
     </Modal>
   );
 }
