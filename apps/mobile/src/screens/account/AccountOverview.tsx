@@ -49,7 +49,7 @@ export function AccountOverview({ session }: AccountOverviewProps): ReactElement
         />
         <SettingsRow
           icon={PaperclipIcon}
-          title="Attachments"
+          title="Transfers"
           onPress={() => navigation.navigate('Transfers')}
         />
       </GroupedSection>
