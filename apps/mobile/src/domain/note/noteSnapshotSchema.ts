@@ -6,7 +6,7 @@ import { NOTE_COLOURS, NOTE_PATTERNS, NOTE_SHAPES } from './noteStyle';
 
 // A backup or an export can come from someone else, and ids become file paths and URLs.
 const idSchema = z.guid();
-const timestampSchema = z.number();
+const timestampSchema = z.int();
 const optionalTextSchema = z.string().nullable();
 const sourceSchema = z.enum(['user', 'ai']);
 
@@ -62,7 +62,7 @@ export const noteSnapshotSchema = z.object({
       kind: z.enum(['image', 'video', 'file', 'audio', 'drawing']),
       fileName: z.string(),
       mime: z.string(),
-      sizeBytes: z.number(),
+      sizeBytes: z.int(),
       durationMs: z.number().nullable(),
       transcript: optionalTextSchema,
       recognizedText: optionalTextSchema,

@@ -14,6 +14,11 @@ export function RestoreResult({
   unchangedCount,
 }: RestoreSummary): ReactElement {
   const navigation = useNavigation();
+  const rows = [
+    { icon: PlusIcon, title: 'Notes added', count: addedCount },
+    { icon: CopyPlusIcon, title: 'Notes added as a copy', count: copyCount },
+    { icon: CheckCheckIcon, title: 'Notes already here', count: unchangedCount },
+  ].filter((row) => row.count > 0);
   return (
     <>
       <StatusHeading
@@ -33,9 +38,9 @@ export function RestoreResult({
             : undefined
         }
       >
-        <SettingsRow icon={PlusIcon} title="Added" value={String(addedCount)} />
-        <SettingsRow icon={CopyPlusIcon} title="Added as a copy" value={String(copyCount)} />
-        <SettingsRow icon={CheckCheckIcon} title="Already here" value={String(unchangedCount)} />
+        {rows.map(({ icon, title, count }) => (
+          <SettingsRow key={title} icon={icon} title={title} value={String(count)} />
+        ))}
       </GroupedSection>
       <AppButton
         label="Go to notes"

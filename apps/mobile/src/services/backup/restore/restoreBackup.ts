@@ -1,7 +1,12 @@
 import type { ArchiveManifest } from '../../../domain/backup/archiveRecords';
 import { deriveArchiveKeys, deriveMasterKey } from '../../../domain/backup/keyDerivation';
 import { getNoteFiles } from '../../../domain/media/mediaFile';
-import { createSubtask, splitTaskBySize, type TaskContext } from '../../../domain/taskContext';
+import {
+  createSubtask,
+  splitTaskBySize,
+  type TaskContext,
+  waitUnlessAborted,
+} from '../../../domain/taskContext';
 import type { Adapters } from '../../../platform/adapters';
 import type { CoreServices } from '../../coreServices';
 import { createArchiveCipher } from '../archive/archiveCipher';
@@ -54,7 +59,12 @@ export async function restoreBackup(
     payload.manifest,
     createSubtask(task, 0.56, 0.85),
   );
-  if (damagedCount > 0 && !(await confirmDamagedMedia(damagedCount))) return null;
+  if (damagedCount > 0) {
+    const confirmation = confirmDamagedMedia(damagedCount);
+    // A screen that has closed never answers.
+    await waitUnlessAborted(confirmation, task.signal);
+    if (task.signal.aborted || !(await confirmation)) return null;
+  }
 
   task.setLabel('Restoring notes…');
   return commitNotes(core, payload, stagedPaths, createSubtask(task, 0.85, 1));
