@@ -100,16 +100,20 @@ test('a reminder is kept under a banner when notifications are denied', async ({
   await expect(app.getButton('Tomorrow 09:00')).toBeVisible();
 });
 
-test('an empty day adds a note with a reminder, and its notification opens the note', async ({
+test('a double tap on an empty day adds one reminder, and its notification opens the note', async ({
   app,
   page,
 }) => {
   await app.openTab('Calendar');
   await app.pressButton(/ 20 January/);
-  await app.pressButton('Add a reminder');
+  await app.getButton('Add a reminder').evaluate((button) => {
+    button.click();
+    button.click();
+  });
   await app.titleInput.fill('Passport photos');
   await app.closeEditor();
   await expect(app.getButton(/^Reminder at 09:00, Passport photos/)).toBeVisible();
+  await expect(app.getButton(/^Reminder at/)).toHaveCount(1);
 
   await page.evaluate(() => {
     const { notifier } = window.inkfold.services.adapters.reminders;

@@ -1,4 +1,5 @@
 import { Chrono } from 'chrono-node/en';
+import isEqual from 'fast-deep-equal';
 
 import { deriveId } from '../../src/domain/deriveId';
 import { createDocumentFromText } from '../../src/domain/richText/richText';
@@ -7,6 +8,12 @@ import { flushBackgroundWork, formatTime, listScheduledTimes, parseTime } from '
 
 const NOTE_ID = '0b6f6a3e-3c0b-4f55-9c55-1f2d5d7c9a10';
 const NEXT_WEEK = parseTime('01-19 09:00');
+/** 12,000 characters that the detector must parse to reject. */
+const LONG_DIARY = Array.from(
+  { length: 100 },
+  (_, index) => `We met on Monday at 4pm about item ${index}${' and other things'.repeat(5)}`,
+).join('\n');
+const DICTATION = 'and there is more to say '.repeat(50);
 
 let device;
 let session;
@@ -25,6 +32,21 @@ async function saveTexts(...texts) {
     await session.saveNow();
     await flushBackgroundWork();
   }
+}
+
+/** Resolves when detection stores reminders that satisfy `isExpected`. */
+function waitForDetection(isExpected = (_reminders) => true) {
+  return new Promise((resolve) => {
+    device.notes.subscribe(([{ previous, next }]) => {
+      const hasChanged = !isEqual(previous?.reminders ?? [], next.reminders);
+      if (hasChanged && isExpected(next.reminders)) resolve(undefined);
+    });
+  });
+}
+
+/** A long text is parsed in batches, over several turns of the event loop. */
+async function saveLongText(text) {
+  await Promise.all([waitForDetection(), saveTexts(text)]);
 }
 
 async function getReminders(noteId = NOTE_ID) {
@@ -69,6 +91,18 @@ describe('in ask mode', () => {
     await session.saveNow();
 
     expect(await describeReminders()).toEqual(['suggested 01-13 15:00']);
+  });
+
+  test('a scan suggests each phrase of existing text once', async () => {
+    const note = await device.addNote({ items: ['Vet Friday 9am', 'Essay due Thursday'] });
+
+    await device.reminders.scanNote(note.id);
+    await device.reminders.scanNote(note.id);
+
+    expect(await describeReminders(note.id)).toEqual([
+      'suggested 01-15 09:00',
+      'suggested 01-14 09:00',
+    ]);
   });
 
   test('an accepted reminder stays when its phrase is removed', async () => {
@@ -218,10 +252,96 @@ describe('in automatic mode', () => {
     expect(await describeReminders()).toEqual(['scheduled 01-15 15:00']);
   });
 
-  test('two tasks on one day get a reminder each', async () => {
+  test('time words that already made a reminder make no second one', async () => {
     await saveTexts('Call Sam tomorrow', 'Call Sam tomorrow\nPay rent tomorrow');
 
-    expect(await listScheduledTimes(device)).toEqual(['01-13 09:00', '01-13 09:00']);
+    expect(await describeReminders()).toEqual(['scheduled 01-13 09:00']);
+  });
+
+  test('a new sentence next week does not revive "tomorrow"', async () => {
+    await saveTexts('Call Sam tomorrow');
+    device.adapters.clock.setTime(NEXT_WEEK);
+
+    await saveTexts('Call Sam tomorrow\nPay rent tomorrow');
+
+    expect(await describeReminders()).toEqual(['scheduled 01-13 09:00']);
+  });
+
+  test('a save halfway through a phrase gives no reminder to older text with its first words', async () => {
+    await saveTexts('Cal Sam tomorrow', 'Call Sam tomorrow');
+
+    await saveTexts(
+      'Call Sam tomorrow\nPay rent tomorrow',
+      'Call Sam tomorrow\nPay rent tomorrow 5pm',
+    );
+
+    expect(await describeReminders()).toEqual(['scheduled 01-13 17:00']);
+  });
+
+  test('a scan next week resolves the new sentence alone', async () => {
+    await saveTexts('Call Sam tomorrow');
+    device.adapters.clock.setTime(NEXT_WEEK);
+    await saveTexts('Call Sam tomorrow\nPay rent tomorrow');
+
+    await device.reminders.scanNote(NOTE_ID);
+
+    expect(await describeReminders()).toEqual(['scheduled 01-13 09:00', 'scheduled 01-20 09:00']);
+  });
+
+  test.each([
+    ['part of a longer phrase', 'Vet Friday 3pm', 'Essay due Friday', '01-15 09:00'],
+    ['under another day heading', 'Friday:\n9am standup', '\nMonday:\n9am vet', '01-18 09:00'],
+  ])('time words that are %s make their own reminder', async (_kind, text, addedText, time) => {
+    await saveTexts(text, `${text}\n${addedText}`);
+
+    expect(await describeReminders()).toEqual([expect.any(String), `scheduled ${time}`]);
+  });
+
+  test('a reminder passes to another sentence with its time words', async () => {
+    await saveTexts('Call Sam tomorrow\nPay rent tomorrow', 'Pay rent tomorrow');
+
+    expect(await getReminders()).toMatchObject([{ sourceText: 'Pay rent tomorrow' }]);
+  });
+
+  test('changing one of two sentences with the same time words keeps both times', async () => {
+    await saveTexts('Vet Friday 3pm\nGym Friday 3pm', 'Vet Friday 4pm\nGym Friday 3pm');
+
+    expect(await listScheduledTimes(device)).toEqual(['01-15 15:00', '01-15 16:00']);
+  });
+
+  test('a phrase at the end of a long paste is detected', async () => {
+    await saveLongText(`${LONG_DIARY}\nDentist Friday 3pm`);
+
+    expect(await describeReminders()).toEqual(['scheduled 01-15 15:00']);
+  });
+
+  test('deleting a long text removes the reminder at its end', async () => {
+    await saveLongText(`${LONG_DIARY}\nDentist Friday 3pm`);
+
+    await saveLongText('Nothing planned');
+
+    expect(await describeReminders()).toEqual([]);
+  });
+
+  test('an edit made while a long paste is parsed leaves one reminder', async () => {
+    const reminderMoved = waitForDetection(([{ sourceText }]) => sourceText.endsWith('4pm'));
+
+    await saveTexts(`${LONG_DIARY}\nDentist Friday 3pm`, `${LONG_DIARY}\nDentist Friday 4pm`);
+    await reminderMoved;
+
+    expect(await describeReminders()).toEqual(['scheduled 01-15 16:00']);
+  });
+
+  test('a phrase in long dictation without punctuation is detected', async () => {
+    await saveTexts(`${DICTATION} so call the vet tomorrow at 10am ${DICTATION}`);
+
+    expect(await describeReminders()).toEqual(['scheduled 01-13 10:00']);
+  });
+
+  test('a reminder stays when its sentence becomes long', async () => {
+    await saveTexts('Call the vet tomorrow at 10am', `Call the vet tomorrow at 10am ${DICTATION}`);
+
+    expect(await describeReminders()).toEqual(['scheduled 01-13 10:00']);
   });
 
   test('a monthly phrase typed late on the 31st returns to the 31st', async () => {
@@ -234,7 +354,7 @@ describe('in automatic mode', () => {
 
   test('a pasted timetable adds at most 50 reminders', async () => {
     await saveTexts(
-      Array.from({ length: 70 }, (_, index) => `Call team${index} Friday 3pm`).join('\n'),
+      Array.from({ length: 70 }, (_, index) => `Call the team in ${index + 2} days`).join('\n'),
     );
 
     expect(await getReminders()).toHaveLength(50);
@@ -248,7 +368,7 @@ describe('in automatic mode', () => {
 
     const parsedTexts = parseSpy.mock.calls.map(([text]) => text);
     parseSpy.mockRestore();
-    expect(parsedTexts).toEqual(['Gym Monday 6pm', 'Gym Monday 7pm']);
+    expect(new Set(parsedTexts)).toEqual(new Set(['Gym Monday 6pm', 'Gym Monday 7pm']));
   });
 
   test('text that is replaced outside the editor loses its reminders and gains none', async () => {
@@ -268,15 +388,11 @@ describe('in automatic mode', () => {
     expect(await describeReminders(note.id)).toEqual([]);
   });
 
-  test('a scan suggests each phrase of existing text once', async () => {
-    const note = await device.addNote({ items: ['Vet Friday 9am', 'Essay due Thursday'] });
+  test('a scan schedules the phrases of existing text', async () => {
+    const note = await device.addNote({ text: 'Vet Friday 9am' });
 
     await device.reminders.scanNote(note.id);
-    await device.reminders.scanNote(note.id);
 
-    expect(await describeReminders(note.id)).toEqual([
-      'suggested 01-15 09:00',
-      'suggested 01-14 09:00',
-    ]);
+    expect(await listScheduledTimes(device)).toEqual(['01-15 09:00']);
   });
 });

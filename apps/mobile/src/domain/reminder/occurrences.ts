@@ -53,6 +53,10 @@ export function getNextOccurrence(reminder: Reminder, after: Timestamp): Timesta
   return Math.min(snoozedUntil, scheduledTime ?? Infinity);
 }
 
+export function isUpcoming(reminder: Reminder, now: Timestamp): boolean {
+  return reminder.status !== 'dismissed' && getNextOccurrence(reminder, now) !== null;
+}
+
 export function getOccurrenceTimes(
   reminder: Reminder,
   { start, end }: TimeRange,

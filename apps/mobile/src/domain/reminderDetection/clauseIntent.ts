@@ -46,7 +46,7 @@ const PASSIVE_AUXILIARY = /\b(?:be|being|get|getting|have|is|are)\b/i;
 const PLANNING = buildPattern`^${PLANNING_VERB}$`;
 
 const STATEMENT_WORD =
-  /\b(?:is|are|am|has|have|it|i|he|she|they|there|you|can|of|\w{3,}ed (?:on|by|up|off))\b/i;
+  /\b(?:is|are|am|has|have|it|i|he|she|they|there|you|can|of|\w{3,}ed (?:on|by|up|off))\b|^\W*the \w+ \w+s\b/i;
 const MAX_LABEL_WORD_COUNT = 4;
 
 export function hasObligation(clause: string): boolean {

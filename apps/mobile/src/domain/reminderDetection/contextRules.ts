@@ -7,6 +7,7 @@ import {
   isShortLabel,
   type PhraseContext,
 } from './clauseIntent';
+import { GENERAL_TRUTH_VERB } from './intentVocabulary';
 import { buildPattern, joinAlternatives, MONTH } from './timeVocabulary';
 
 const MEASURED_QUANTITY = joinAlternatives(String.raw`
@@ -26,7 +27,7 @@ const FUTURE_MODIFIER = /\b(?:tomorrow|next|from now|\d{4})\b/i;
 const FREQUENCY_ADVERB =
   /\b(?:usually|normally|typically|always|never|often|sometimes|tends? to)\b/i;
 const OPENING_HOURS =
-  /\b(?:hours:|is served|(?:opening|office|business|store|quiet) (?:hours|times)\b|(?<!doors )open(?: from| until| till?)?\W*$)/i;
+  /\b(?:hours:|is served|(?:opening|office|business|store|shop|working|visiting|quiet) (?:hours|times)\b|(?<!doors )open(?: from| until| till?)?\W*$)/i;
 const TIMETABLE_VERB = /\b(?:opens|closes|closed|runs|operates)\b/i;
 const CANCELLATION =
   /\b(?:cancell?ed|called off|can(?:'?t|not) (?:make|do|come|attend)|(?:un|not )available)\b|^\W*no (?!later)/i;
@@ -34,6 +35,8 @@ const UNRESOLVED_DAY = buildPattern`\b${OTHER_DAY_REFERENCE}\b`;
 const REMARK = buildPattern`^\W*(?:(?:what )?an? |so |very |really )?${OPINION}\b`;
 const CAPABILITY = /\b(?:how to|can(?! you| we)|ready|done|learn|goal|\d+ ?(?:k|km|miles?))\b/i;
 const MEASUREMENT = buildPattern`\b${MEASURED_QUANTITY}\b`;
+const GENERAL_TRUTH = buildPattern`\b${GENERAL_TRUTH_VERB} (?!out |off )(?:\w+ )?(?:at |around )?$`;
+const RECORD_HEADING = /\b(?:notes|minutes|diary|journal|log)\W*$/i;
 const MEDIA_POSITION =
   /\b(?:video(?! call)|clip|podcast|episode|song|track|chorus|intro|outro|recording)\b/i;
 
@@ -49,6 +52,24 @@ function isPastEvent(context: PhraseContext): boolean {
 function isHabitOrOpeningHours({ clause, components: { day, repeat } }: PhraseContext): boolean {
   if (FREQUENCY_ADVERB.test(clause) || (repeat && TIMETABLE_VERB.test(clause))) return true;
   return (!day || day.kind === 'weekday') && OPENING_HOURS.test(clause);
+}
+
+/** "Cortisol peaks at 8am", "Glue dries in 2 hours" */
+function isGeneralTruth(context: PhraseContext): boolean {
+  const { day } = context.components;
+  const hasNamedDay = day !== undefined && day.kind !== 'offset';
+  return !hasNamedDay && GENERAL_TRUTH.test(context.textBefore) && !hasTaskOrPlan(context);
+}
+
+/** "Meeting notes 12 Jan 10:00", "[10:32] Sam: hello" */
+function isRecordTimestamp(context: PhraseContext): boolean {
+  const { components, textBefore, textAfter } = context;
+  if (textBefore === '[') return /^\] [^:]+: /.test(textAfter);
+  return (
+    components.day?.kind === 'calendar' &&
+    RECORD_HEADING.test(textBefore) &&
+    !hasTaskOrDeadline(context)
+  );
 }
 
 /** "No class tomorrow at 9", "Friday 3pm is cancelled", "not at 3pm" */
@@ -68,6 +89,13 @@ function isPartOfTitle({ components, textBefore, textAfter }: PhraseContext): bo
   if (!/^ [A-Z][a-z]/.test(textAfter) || /\bon $/i.test(textBefore)) return false;
   if (components.time) return /\bthe $/i.test(textBefore);
   return textBefore !== '' || components.dayPart !== undefined;
+}
+
+/** "The 5am club is overrated", but not "Catch the 5pm train" */
+function isTimeAsAdjective(context: PhraseContext): boolean {
+  const { components, textBefore, textAfter } = context;
+  const precedesNoun = /\b(?:the|an?|my|that) $/i.test(textBefore) && /^ [a-z]/.test(textAfter);
+  return precedesNoun && !components.day && !components.repeat && !hasTaskOrPlan(context);
 }
 
 /** "Great game tonight", "Cold tomorrow morning" */
@@ -134,9 +162,12 @@ function isNoonOrMidnightInName({ timeText, textBefore, clause }: PhraseContext)
 const REJECTION_RULES = [
   isPastEvent,
   isHabitOrOpeningHours,
+  isGeneralTruth,
+  isRecordTimestamp,
   isNegated,
   hasUnresolvedDay,
   isPartOfTitle,
+  isTimeAsAdjective,
   isRemark,
   isDayWithoutTask,
   isDayPartWithoutPlan,

@@ -1,19 +1,19 @@
 import type { ReminderSchedule } from '../reminder/occurrences';
-import { HOLIDAYS } from './calendarDates';
 import { isPhraseRejected } from './contextRules';
 import { findExpressions } from './findExpressions';
 import { groupExpressions } from './groupExpressions';
-import { normalizeSentence } from './normalizeSentence';
+import { normalizeSentence, sliceTypedText } from './normalizeSentence';
 import { findClause, findSegments, getSourceText, removeSpans } from './phraseSpans';
 import { inferDayPart, resolveSchedule } from './resolveSchedule';
 import { findChangedSentences, type Sentence } from './sentences';
-import { HOUR_WORD } from './spokenNumberRules';
 import type { DayReference, DetectionOptions } from './timeExpression';
-import { buildPattern, DAY_PART, joinAlternatives, MONTH, WEEKDAY } from './timeVocabulary';
 
 export interface TimePhrase {
+  sentenceText: string;
   /** The sentence as typed, or its part around this phrase if it has several. */
   sourceText: string;
+  /** The date and time words as typed. */
+  typedTimeText: string;
   /** The date and time words, without case, spacing and prepositions. */
   timeKey: string;
   /** The remaining words of `sourceText`, in the same form. */
@@ -22,23 +22,11 @@ export interface TimePhrase {
   schedules: ReminderSchedule[];
 }
 
-const HINT_FRAGMENT = String.raw`\d|day|morr?o|nite|noon|month|week|hour|minute|clock|${DAY_PART}`;
-const HINT_WORD = joinAlternatives(String.raw`
-  ${WEEKDAY}, ${MONTH}, ${Object.keys(HOLIDAYS).join('|')}, tm\w+, tomo, tdy, eo[dwm], cob, mins?,
-  lunch ?time, first thing, [ap]\W*m, (?:at|by|to|past|half|around|before) (?:${HOUR_WORD})`);
-const TIME_HINT = buildPattern`${HINT_FRAGMENT}|\b${HINT_WORD}\b`;
-
-/** A sentence without a hint cannot hold a phrase, and skips the parser. */
-export function hasTimeHint({ text }: Sentence): boolean {
-  return TIME_HINT.test(text);
-}
-
 export function detectPhrasesInText(text: string, options: DetectionOptions): TimePhrase[] {
   return findChangedSentences(text, '').flatMap((sentence) => detectPhrases(sentence, options));
 }
 
 export function detectPhrases(sentence: Sentence, options: DetectionOptions): TimePhrase[] {
-  if (!hasTimeHint(sentence)) return [];
   const normalizedSentence = normalizeSentence(sentence.text);
   const { text } = normalizedSentence;
   const groups = groupExpressions(text, findExpressions(text, options));
@@ -53,18 +41,20 @@ export function detectPhrases(sentence: Sentence, options: DetectionOptions): Ti
     const textBefore = text.slice(clauseSpan.startIndex, group.startIndex);
     const textAfter = text.slice(group.endIndex, clauseSpan.endIndex);
     const schedules = group.times.flatMap((ownComponents) => {
-      const { day, time, dayPart, repeat } = ownComponents;
+      const { day, time, repeat } = ownComponents;
       const components = {
         ...ownComponents,
         day: day ?? (time && !repeat ? inheritedDay : undefined),
       };
       if (time) inheritedDay = components.day;
       if (isPhraseRejected({ components, timeText, clause, textBefore, textAfter })) return [];
-      const resolvedDayPart = dayPart ?? (time && inferDayPart(clause));
-      return resolveSchedule({ ...components, dayPart: resolvedDayPart }, options.now) ?? [];
+      const dayPart = components.dayPart ?? inferDayPart(components, clause);
+      return resolveSchedule({ ...components, dayPart }, options.now) ?? [];
     });
     return {
-      sourceText: getSourceText(sentence.text, normalizedSentence, segment, group),
+      sentenceText: sentence.text,
+      sourceText: getSourceText(normalizedSentence, segment, group),
+      typedTimeText: sliceTypedText(normalizedSentence, group.startIndex, group.endIndex),
       timeKey: getComparisonKey(timeText),
       subjectKey: getComparisonKey(removeSpans(text, segment, group.spans)),
       schedules: [...new Map(schedules.map((schedule) => [schedule.fireAt, schedule])).values()],

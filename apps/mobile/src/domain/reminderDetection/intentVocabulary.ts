@@ -25,7 +25,8 @@ export const DEADLINE = joinAlternatives(`
 
 /** Words that open a clause, can precede "the" and are not verbs. */
 export const NON_VERB_OPENING = joinAlternatives(`
-  and, but, for, from, with, about, after, before, during, since, until, over, under, near, into, all,
+  and, but, for, from, with, about, after, before, during, since, until, over, under, near, into,
+  around, across, through, behind, between, inside, outside, without, against, towards, despite, all,
   both, half, not, only, just, also, maybe, perhaps, then, now, here, there, where, why, how, what,
   that, this, are, got, have, love, like, hate, hope, think, enjoy, miss`);
 
@@ -46,13 +47,19 @@ export const EVENT_NOUN = joinAlternatives(`
 
 export const EVENT_VERB = 'starts?|begins?|leaves|departs?|arrives|lands|kicks off';
 
+/** Present forms that state how something behaves. */
+export const GENERAL_TRUTH_VERB = joinAlternatives(`
+  peaks, rises, falls, drops, dips, reaches, crosses, happens, occurs, runs, cooks, bakes, boils, dries,
+  sets, cures, hardens, melts, dissolves, charges, ships, grows, doubles, divides?,
+  (?:is|are) (?:most \\w+|\\w{3,}est)`);
+
 export const PAST_VERB = joinAlternatives(`
   (?:had|forgot|used|managed|tried|went|came) to, was(?:n'?t)?, were, had, did(?:n'?t)?, went, came,
   met, saw, ate, fed, woke, slept, took, ran, drove, flew, rode, spoke, won, bought, sold, began,
   fell, felt, sat, spent, wrote, rang, broke, drank, swam, heard, made, gave, found, caught, kept,
   forgot, born, sent, paid, arrived, called, started, ended, happened, talked, visited, watched,
   walked, worked, played, missed, landed, died, received, posted, emailed, logged, attended, discussed,
-  left(?= (?:at|on|the|an?|for|home|work)\\b),
+  left(?= (?:at|on|the|an?|for|home|work)\\b), (?<=^ *)left(?= *$),
   got (?:up|home|back|in|there|to (?:the|work|school|bed)), (?:hit|struck) at, written by,
   (?:picked|dropped|checked|clocked) (?:up|off|in|out)`);
 

@@ -3,8 +3,9 @@ import { SPOKEN_NUMBER_RULES } from './spokenNumberRules';
 import { findMatches } from './timeVocabulary';
 
 export interface NormalizedSentence {
+  typedText: string;
   text: string;
-  /** For each character of `text`, its index in the sentence as typed. */
+  /** For each character of `text`, its index in `typedText`. */
   sourceIndexes: number[];
 }
 
@@ -15,7 +16,16 @@ const REWRITE_RULES = [SPELLING_RULES, SPOKEN_NUMBER_RULES, NOTATION_RULES].flat
 /** Rewrites a sentence in the notation that chrono-node reads. */
 export function normalizeSentence(text: string): NormalizedSentence {
   const sourceIndexes = Array.from({ length: text.length }, (_, index) => index);
-  return REWRITE_RULES.reduce(applyRewriteRule, { text, sourceIndexes });
+  return REWRITE_RULES.reduce(applyRewriteRule, { typedText: text, text, sourceIndexes });
+}
+
+/** Returns what the user typed between two indexes of the normalized text. */
+export function sliceTypedText(
+  { typedText, sourceIndexes }: NormalizedSentence,
+  startIndex: number,
+  endIndex: number,
+): string {
+  return typedText.slice(sourceIndexes[startIndex] ?? typedText.length, sourceIndexes[endIndex]);
 }
 
 function applyRewriteRule(sentence: NormalizedSentence, rule: RewriteRule): NormalizedSentence {
@@ -25,6 +35,7 @@ function applyRewriteRule(sentence: NormalizedSentence, rule: RewriteRule): Norm
     const endIndex = match.index + match[0].length;
     const matchIndexes = sourceIndexes.slice(match.index, endIndex);
     return {
+      typedText: sentence.typedText,
       text: text.slice(0, match.index) + replacement + text.slice(endIndex),
       sourceIndexes: [
         ...sourceIndexes.slice(0, match.index),

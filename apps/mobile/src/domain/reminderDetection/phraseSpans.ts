@@ -1,5 +1,5 @@
 import type { ExpressionGroup } from './groupExpressions';
-import type { NormalizedSentence } from './normalizeSentence';
+import { type NormalizedSentence, sliceTypedText } from './normalizeSentence';
 import type { TextSpan } from './timeExpression';
 import { findMatches } from './timeVocabulary';
 
@@ -58,20 +58,17 @@ export function removeSpans(text: string, outerSpan: TextSpan, spans: TextSpan[]
 
 /** Returns `segment` as the user typed it, cut at white space to the words near `group`. */
 export function getSourceText(
-  typedText: string,
-  { sourceIndexes }: NormalizedSentence,
+  sentence: NormalizedSentence,
   segment: TextSpan,
   group: TextSpan,
 ): string {
-  const sliceTypedText = (startIndex: number, endIndex: number): string =>
-    typedText.slice(sourceIndexes[startIndex] ?? typedText.length, sourceIndexes[endIndex]);
-  const textBefore = sliceTypedText(segment.startIndex, group.startIndex);
-  const textAfter = sliceTypedText(group.endIndex, segment.endIndex);
+  const textBefore = sliceTypedText(sentence, segment.startIndex, group.startIndex);
+  const textAfter = sliceTypedText(sentence, group.endIndex, segment.endIndex);
   return [
     textBefore.length > SOURCE_CONTEXT_LENGTH
       ? textBefore.slice(-SOURCE_CONTEXT_LENGTH).replace(/^\S*/, '')
       : textBefore,
-    sliceTypedText(group.startIndex, group.endIndex),
+    sliceTypedText(sentence, group.startIndex, group.endIndex),
     textAfter.length > SOURCE_CONTEXT_LENGTH
       ? textAfter.slice(0, SOURCE_CONTEXT_LENGTH).replace(/\S*$/, '')
       : textAfter,

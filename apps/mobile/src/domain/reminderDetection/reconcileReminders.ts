@@ -1,123 +1,132 @@
-import { deriveId } from '../deriveId';
 import { getContentText } from '../note/note';
 import type { NoteSnapshot, NoteText, Reminder } from '../note/noteSnapshot';
-import { getNextOccurrence, type ReminderSchedule } from '../reminder/occurrences';
-import { createUserReminder } from '../reminder/reminderEdits';
+import { isUpcoming } from '../reminder/occurrences';
+import {
+  applySchedules,
+  findPhraseReminders,
+  isAtDetectionLimit,
+  type NewReminderOptions,
+  removeUnconfirmedReminders,
+  updateReminders,
+} from './detectedReminders';
 import { detectPhrasesInText, type TimePhrase } from './detectPhrases';
+import { createEqualPhraseFinder } from './equalPhrases';
 import type { PhraseChange } from './phraseChanges';
 import type { DetectionOptions } from './timeExpression';
 
 export interface ReconciliationOptions extends DetectionOptions {
   /** The status of a new reminder. */
-  status: 'suggested' | 'scheduled';
+  status: NewReminderOptions['status'];
 }
 
-/** Bounds the upcoming reminders that a pasted timetable or log can add to one note. */
-const MAX_DETECTED_REMINDER_COUNT = 50;
+export interface TextEdit {
+  /** The result of the edit. The stored note can already hold a later one. */
+  text: string;
+  changes: PhraseChange[];
+}
+
+interface ReconciliationContext extends TextEdit, ReconciliationOptions, NewReminderOptions {
+  findEqualPhrases(phrase: TimePhrase): TimePhrase[];
+}
 
 export function getDetectionText(note: NoteText): string {
   return `${note.title}\n${getContentText(note)}`;
 }
 
-/** Returns the reminders of `note`, which holds the edited text, after the edit's `changes`. */
+/** Returns the reminders that `note` has after `edit`. */
 export function reconcileReminders(
   note: NoteSnapshot,
-  changes: PhraseChange[],
+  edit: TextEdit,
   options: ReconciliationOptions,
 ): Reminder[] {
-  const noteText = getDetectionText(note);
-  let { reminders } = note;
-
-  function updateReminders(targets: Reminder[], fields: Partial<Reminder>): void {
-    reminders = reminders.map((reminder) =>
-      targets.includes(reminder) ? { ...reminder, ...fields } : reminder,
-    );
-  }
-
-  function findReminders(phrase: TimePhrase | null): Reminder[] {
-    if (!phrase) return [];
-    const phraseText = phrase.sourceText.toLowerCase();
-    return reminders.filter(({ sourceText }) => sourceText?.toLowerCase() === phraseText);
-  }
-
-  /** Finds an accepted reminder whose time words were deleted in one save and retyped in a later one. */
-  function findDetachedReminders({ subjectKey }: TimePhrase): Reminder[] {
-    return reminders.filter(
-      (reminder) =>
-        reminder.sourceText !== null &&
-        isUpcoming(reminder, options) &&
-        !noteText.includes(reminder.sourceText) &&
-        detectPhrasesInText(reminder.sourceText, options)[0]?.subjectKey === subjectKey,
-    );
-  }
-
-  function isAtLimit(): boolean {
-    const detectedReminders = reminders.filter(
-      (reminder) => reminder.source === 'ai' && isUpcoming(reminder, options),
-    );
-    return detectedReminders.length >= MAX_DETECTED_REMINDER_COUNT;
-  }
-
-  function addReminder(sourceText: string, schedule: ReminderSchedule): void {
-    if (isAtLimit()) return;
-    let id = deriveId(note.id, sourceText);
-    // A reminder keeps its id when its text is edited, and one phrase can make several reminders.
-    while (reminders.some((reminder) => reminder.id === id)) id = deriveId(id);
-    const detectedFields = {
-      source: 'ai',
-      status: options.status,
-      sourceText,
-      isUserEdited: false,
-    } as const;
-    reminders = [...reminders, { ...createUserReminder(id, schedule), ...detectedFields }];
-  }
-
-  function resolvePhrase({ sourceText, schedules }: TimePhrase, ownReminders: Reminder[]): void {
-    const movableReminders = ownReminders.filter(({ status }) => status !== 'dismissed');
-    for (const schedule of schedules) {
-      const dismissedReminder = ownReminders.find(
-        ({ status, fireAt }) => status === 'dismissed' && fireAt === schedule.fireAt,
-      );
-      const reminder = dismissedReminder ?? movableReminders.shift();
-      if (reminder) updateReminders([reminder], { ...schedule, sourceText, snoozedUntil: null });
-      else addReminder(sourceText, schedule);
-    }
-    removeUnconfirmedReminders(movableReminders);
-  }
-
-  function removeUnconfirmedReminders(candidates: Reminder[]): void {
-    reminders = reminders.filter(
-      (reminder) =>
-        !candidates.includes(reminder) || reminder.isUserEdited || reminder.status === 'dismissed',
-    );
-  }
-
-  for (const { previous, next, needsResolution } of changes) {
-    const ownReminders = findReminders(previous);
-    const isDuplicate = findReminders(next).some((reminder) => !ownReminders.includes(reminder));
-    if (!next || isDuplicate) {
-      removeUnconfirmedReminders(ownReminders);
-    } else if (!needsResolution) {
-      updateReminders(ownReminders, { sourceText: next.sourceText });
-    } else if (ownReminders.length > 0) {
-      resolvePhrase(next, ownReminders);
-    } else if (next.schedules.length > 0 && !isAtLimit()) {
-      resolvePhrase(next, findDetachedReminders(next));
-    }
-  }
-  return reminders;
+  const findEqualPhrases = createEqualPhraseFinder(edit.text, options);
+  const context = { ...edit, ...options, noteId: note.id, findEqualPhrases };
+  return edit.changes.reduce(
+    (reminders, change) => applyChange(reminders, change, context),
+    note.reminders,
+  );
 }
 
-/** Adds a suggestion for each of the note's `phrases` that has no reminder yet. */
-export function addSuggestions(
-  note: NoteSnapshot,
-  phrases: TimePhrase[],
-  options: DetectionOptions,
+function applyChange(
+  reminders: Reminder[],
+  { previous, next, needsResolution }: PhraseChange,
+  context: ReconciliationContext,
 ): Reminder[] {
-  const changes = phrases.map((next) => ({ previous: null, next, needsResolution: true }));
-  return reconcileReminders(note, changes, { ...options, status: 'suggested' });
+  const ownReminders = previous ? findPhraseReminders(reminders, previous) : [];
+  const hasOtherReminder = (phrase: TimePhrase): boolean =>
+    findPhraseReminders(reminders, phrase).some((reminder) => !ownReminders.includes(reminder));
+  // One source text is never scheduled twice.
+  const phrase = next && !hasOtherReminder(next) ? next : null;
+  if (phrase && !needsResolution) {
+    return updateReminders(reminders, ownReminders, { sourceText: phrase.sourceText });
+  }
+
+  // An upcoming reminder stays while another sentence has its time words.
+  const remainingPhrase =
+    previous && ownReminders.some((reminder) => isUpcoming(reminder, context.now))
+      ? context.findEqualPhrases(previous).find((equalPhrase) => !hasOtherReminder(equalPhrase))
+      : undefined;
+  if (!remainingPhrase) return resolvePhrase(reminders, ownReminders, phrase, context);
+  const { sourceText } = remainingPhrase;
+  return resolvePhrase(
+    updateReminders(reminders, ownReminders, { sourceText }),
+    [],
+    phrase,
+    context,
+  );
 }
 
-function isUpcoming(reminder: Reminder, { now }: DetectionOptions): boolean {
-  return reminder.status !== 'dismissed' && getNextOccurrence(reminder, now) !== null;
+/** `phrase` is null if the text of `ownReminders` is gone. */
+function resolvePhrase(
+  reminders: Reminder[],
+  ownReminders: Reminder[],
+  phrase: TimePhrase | null,
+  context: ReconciliationContext,
+): Reminder[] {
+  const keptReminders = removeUnconfirmedReminders(reminders, ownReminders);
+  if (!phrase || phrase.schedules.length === 0) return keptReminders;
+  const isConfirmed = ownReminders.some(({ isUserEdited }) => isUserEdited);
+  if (
+    !isConfirmed &&
+    (isAtDetectionLimit(keptReminders, context.now) ||
+      hasResolvedTimeWords(keptReminders, phrase, context))
+  ) {
+    return keptReminders;
+  }
+  const movableReminders =
+    ownReminders.length > 0 ? ownReminders : findDetachedReminders(reminders, phrase, context);
+  return applySchedules(reminders, movableReminders, phrase, context);
+}
+
+/** Whether another sentence had the time words of `phrase` before the edit, or has their reminder. */
+function hasResolvedTimeWords(
+  reminders: Reminder[],
+  phrase: TimePhrase,
+  { findEqualPhrases, changes }: ReconciliationContext,
+): boolean {
+  const isInPreviousText = ({ sourceText }: TimePhrase): boolean =>
+    !changes.some(
+      ({ next, needsResolution }) => needsResolution && next?.sourceText === sourceText,
+    );
+  const hasSameTime = ({ fireAt }: Reminder): boolean =>
+    phrase.schedules.some((schedule) => schedule.fireAt === fireAt);
+  return findEqualPhrases(phrase).some(
+    (other) => isInPreviousText(other) || findPhraseReminders(reminders, other).some(hasSameTime),
+  );
+}
+
+/** Finds an accepted reminder whose time words were deleted in one save and retyped in a later one. */
+function findDetachedReminders(
+  reminders: Reminder[],
+  { subjectKey }: TimePhrase,
+  context: ReconciliationContext,
+): Reminder[] {
+  return reminders.filter(
+    (reminder) =>
+      reminder.isUserEdited &&
+      reminder.sourceText !== null &&
+      isUpcoming(reminder, context.now) &&
+      !context.text.includes(reminder.sourceText) &&
+      detectPhrasesInText(reminder.sourceText, context)[0]?.subjectKey === subjectKey,
+  );
 }

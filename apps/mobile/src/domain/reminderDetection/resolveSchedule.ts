@@ -12,6 +12,8 @@ import type { ClockTime, TimeComponents } from './timeExpression';
 
 const LAST_AFTERNOON_HOUR = 6;
 const LAST_NIGHT_HOUR = 4;
+const MORNING_EVENT = /^\W*morning\b/i;
+const EVENING_EVENT = /\b(?:dinner|supper|drinks|pub|evening|night|concert|gig|cinema|movie)\b/i;
 
 /** Returns null for a time in the past, and for components that name no time. */
 export function resolveSchedule(
@@ -43,12 +45,11 @@ function advanceSchedule(schedule: ReminderSchedule, now: Timestamp): ReminderSc
   return isShortMonth ? schedule : { ...schedule, fireAt };
 }
 
-/** Reads the part of the day from words such as "dinner", for an hour without am or pm. */
-export function inferDayPart(clause: string): DayPart | undefined {
-  if (/\b(?:breakfast|wake|morning|sunrise)\b/i.test(clause)) return 'morning';
-  return /\b(?:dinner|supper|drinks|pub|evening|night|concert|gig|cinema|movie)\b/i.test(clause)
-    ? 'evening'
-    : undefined;
+/** On a named day, "Dinner at 7" is in the evening and "Morning run at 6" in the morning. */
+export function inferDayPart({ day, time }: TimeComponents, clause: string): DayPart | undefined {
+  if (!day || !time) return undefined;
+  if (MORNING_EVENT.test(clause)) return 'morning';
+  return EVENING_EVENT.test(clause) ? 'evening' : undefined;
 }
 
 function getCandidateDays({ day }: TimeComponents, now: Timestamp): Date[] {

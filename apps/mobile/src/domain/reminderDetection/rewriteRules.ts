@@ -89,7 +89,7 @@ export const NOTATION_RULES: Record<string, RewriteRule> = {
   },
   /** "15:00 pm" */
   redundantMeridiem: {
-    pattern: /\b((?:1[3-9]|2[0-3])[:.]\d\d) ?pm\b/i,
+    pattern: /(?<![\w:])((?:1[3-9]|2[0-3])[:.]\d\d) ?pm\b/i,
     getReplacement: (time) => time,
   },
   /** "12 noon" */
@@ -122,9 +122,14 @@ export const NOTATION_RULES: Record<string, RewriteRule> = {
     pattern: /(?<![\d.])(\d\d?)\.(\d\d?)\.?(?=,? (?:at )?\d\d?(?::\d\d| ?[ap]m))/i,
     getReplacement: (first, second) => `${first}/${second}`,
   },
-  /** "on 15 at 8:00" */
+  /** "15/1 - 3pm" is not the range "1 - 3pm". */
+  dashAfterNumericDate: {
+    pattern: /(\d\/\d\d?) - (?=\d\d?(?::\d\d| ?[ap]m))/i,
+    getReplacement: (date) => `${date} at `,
+  },
+  /** "on 15 at 8:00", "8pm on 15" */
   cardinalDayOfMonth: {
-    pattern: /\bon (\d\d?)(?= at \d)|(?<=at [\d:]{1,5}(?: ?[ap]m)? )on (\d\d?)(?=[.?!]?$)/i,
+    pattern: /\bon (\d\d?)(?= at \d)|(?<=(?:at [\d:]{1,5}|\d ?[ap]m) )on (\d\d?)(?=[.?!]?$)/i,
     getReplacement: (dayBeforeTime, dayAfterTime) => `on the ${dayBeforeTime || dayAfterTime}th`,
   },
   /** "moved from 3pm to 4pm" is not a range. */
@@ -165,6 +170,11 @@ export const NOTATION_RULES: Record<string, RewriteRule> = {
   hourAndAHalf: {
     pattern: /\b(an|\d) (?:hours? and a half|and a half hours)\b/i,
     getReplacement: (count) => `${Number(count) || 1}.5 hours`,
+  },
+  /** "in 1h30" */
+  compactOffset: {
+    pattern: /\b(in \d\d?) ?h(?:rs?)?([0-5]\d)(?:m|mins?)?\b/i,
+    getReplacement: (hours, minutes) => `${hours} hours ${minutes} minutes`,
   },
   /** "tomorrow pm" */
   abbreviatedDayPart: {

@@ -1,3 +1,4 @@
+import { findHintExcerpts, hasTimeHint } from './timeHints';
 import { buildPattern, MONTH, ORDINAL_SUFFIX, WEEKDAY } from './timeVocabulary';
 
 export interface Sentence {
@@ -6,8 +7,10 @@ export interface Sentence {
   dayHeading: string | null;
 }
 
-/** Longer runs without punctuation are data, not prose, and would make a save slow. */
+/** A longer sentence, such as dictation without punctuation, is parsed in excerpts. */
 const MAX_SENTENCE_LENGTH = 1000;
+/** A longer run of numbers is data, not prose, and parsing it would block the editor. */
+const MAX_EXCERPT_LENGTH = 4000;
 const MAX_HEADING_DISTANCE = 12;
 
 const SENTENCE_END = /[.!?]\s+(?=["“(]?[A-Za-z])/g;
@@ -19,7 +22,7 @@ const DAY_START = buildPattern`^(?:${WEEKDAY}|${MONTH}|[ecmp][sd]?t)\b`;
 const CALENDAR_DATE = String.raw`(?:(?:${MONTH}) \d\d?(?:${ORDINAL_SUFFIX})?|\d\d?(?:${ORDINAL_SUFFIX})? (?:${MONTH}))(?:,? \d{4})?|\d{1,4}[/.-]\d\d?[/.-]\d{1,4}`;
 const DAY_HEADING = buildPattern`^(?:\w+ for |(?:date|when): )?(?:today|tomorrow|yesterday|(?:next |last )?${WEEKDAY}|(?:${WEEKDAY},? )?${CALENDAR_DATE})(?:(?:['’]s)? (?:plans?|schedule|agenda))?:?$`;
 
-/** Returns each distinct sentence of `text` that `otherText` lacks. */
+/** Returns each distinct sentence of `text` that `otherText` lacks and that has a time hint. */
 export function findChangedSentences(text: string, otherText: string): Sentence[] {
   const lines = text.split('\n');
   const otherLines = otherText.split('\n');
@@ -28,29 +31,30 @@ export function findChangedSentences(text: string, otherText: string): Sentence[
   const knownSentences = new Set(
     otherLines.filter((line) => !lineSet.has(line)).flatMap(splitSentences),
   );
-  const sentences: Sentence[] = [];
-  lines.forEach((line, lineIndex) => {
-    if (otherLineSet.has(line)) return;
-    const dayHeading = findDayHeading(lines, lineIndex);
-    for (const sentenceText of splitSentences(line)) {
-      if (!knownSentences.has(sentenceText)) sentences.push({ text: sentenceText, dayHeading });
-      knownSentences.add(sentenceText);
-    }
+  return listSentences(lines, (line) => !otherLineSet.has(line)).filter((sentence) => {
+    const isNew = !knownSentences.has(sentence.text);
+    knownSentences.add(sentence.text);
+    return isNew;
   });
-  return sentences;
 }
 
-/** Ignores letter case and a final full stop. */
-export function containsSentence(text: string, sentenceText: string): boolean {
-  const removeFullStop = (sentence: string): string => sentence.replace(/\.$/, '');
-  const expectedSentence = removeFullStop(sentenceText.toLowerCase());
-  return text
-    .toLowerCase()
-    .split('\n')
-    .filter((line) => line.includes(expectedSentence))
-    .some((line) => splitSentences(line).map(removeFullStop).includes(expectedSentence));
+/** Ignores letter case. */
+export function findSentencesContaining(text: string, words: string): Sentence[] {
+  const containsWords = (part: string): boolean => part.toLowerCase().includes(words.toLowerCase());
+  return listSentences(text.split('\n'), containsWords).filter((sentence) =>
+    containsWords(sentence.text),
+  );
 }
 
+function listSentences(lines: string[], isLineIncluded: (line: string) => boolean): Sentence[] {
+  return lines.flatMap((line, lineIndex) =>
+    isLineIncluded(line)
+      ? splitSentences(line).map((text) => ({ text, dayHeading: findDayHeading(lines, lineIndex) }))
+      : [],
+  );
+}
+
+/** Leaves out sentences without a time hint. */
 function splitSentences(line: string): string[] {
   const startIndexes = [...line.matchAll(SENTENCE_END)].flatMap(({ 0: separator, index }) => {
     const nextIndex = index + separator.length;
@@ -60,7 +64,10 @@ function splitSentences(line: string): string[] {
   });
   return [0, ...startIndexes]
     .map((startIndex, index) => line.slice(startIndex, startIndexes[index]).trim())
-    .filter((sentence) => sentence !== '' && sentence.length <= MAX_SENTENCE_LENGTH);
+    .flatMap((sentence) =>
+      sentence.length > MAX_SENTENCE_LENGTH ? findHintExcerpts(sentence) : sentence,
+    )
+    .filter((sentence) => sentence.length <= MAX_EXCERPT_LENGTH && hasTimeHint(sentence));
 }
 
 /** The full stop of "p.m." also ends the sentence if a capitalised word other than a day follows. */

@@ -71,6 +71,11 @@ export const SPOKEN_NUMBER_RULES: Record<string, RewriteRule> = {
     pattern: buildPattern`\b(${TIME_PREPOSITION}|${DAY_NAME}) half (${HOUR})`,
     getReplacement: (prefix, hour) => `${prefix} ${formatSpokenTime(hour, 'half')}`,
   },
+  /** "at 7 and a half" */
+  halfAfterHour: {
+    pattern: buildPattern`\bat (${HOUR}) and a half\b`,
+    getReplacement: (hour) => `at ${formatSpokenTime(hour, 'half')}`,
+  },
   /** "quarter to five". Other minutes need "at" or "minutes", since "five to ten" is usually a range. */
   minutesToHour: {
     pattern: buildPattern`\b(?:at )?(?:a )?(quarter|(?<=at )(?:five|ten|twenty(?:[ -]five)?)|${MINUTE_COUNT}(?= ${MINUTES}))(?: ${MINUTES})? (?:to|till?) (${HOUR})(?! h| ${MINUTE_WORD})`,
@@ -82,9 +87,9 @@ export const SPOKEN_NUMBER_RULES: Record<string, RewriteRule> = {
     pattern: buildPattern`\b(${TIME_PREPOSITION}|${DAY_NAME}|${DAY_PART}) (${HOUR_WORD})(?:[ -](${MINUTE_WORD})(?: minutes)?)?\b(?!-)`,
     getReplacement: (prefix, hour, minute) => `${prefix} ${formatSpokenTime(hour, minute)}`,
   },
-  /** "nine am", "one in the morning" */
+  /** "nine am", "eleven five pm", "one in the morning" */
   hourBeforeMeridiem: {
-    pattern: buildPattern`\b(${HOUR_WORD})(?:[ -](${MINUTE_WORD}))?(?=${TIME_SUFFIX})(?<!one(?= tonight| this))`,
+    pattern: buildPattern`\b(${HOUR_WORD})(?:[ -](${MINUTE_WORD}|(?<= )${DIGIT_WORD}))?(?=${TIME_SUFFIX})(?<!one(?= tonight| this))`,
     getReplacement: formatSpokenTime,
   },
   /** "in forty five minutes" */

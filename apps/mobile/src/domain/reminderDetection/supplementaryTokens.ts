@@ -1,5 +1,6 @@
 import { parseDate } from 'chrono-node/en';
 import { addBusinessDays } from 'date-fns/addBusinessDays';
+import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { addWeeks } from 'date-fns/addWeeks';
 import { startOfMonth } from 'date-fns/startOfMonth';
@@ -94,11 +95,13 @@ const TOKEN_PARSERS: Record<string, TokenParser> = {
       day: { date: addBusinessDays(now, parseNumberWords(count)), kind: 'offset' },
     }),
   },
-  /** "a week on Friday", "two weeks from today" */
-  weeksAfterDay: {
-    pattern: buildPattern`\b(?:in )?(a|\d|${HOUR_WORD}) weeks? (?:from|on) (${DAY_NAME})\b`,
-    getComponents: (now, count, dayName) =>
-      createCalendarDay(addWeeks(parseDay(dayName, now), parseNumberWords(count) || 1)),
+  /** "a week on Friday", "two days from today" */
+  offsetFromDay: {
+    pattern: buildPattern`\b(?<!for )(?:in )?(a|\d\d?|${HOUR_WORD}) (?:(weeks?) (?:from|on|after)|days? (?:from|after)) (${DAY_NAME})\b`,
+    getComponents(now, count, weekUnit, dayName) {
+      const addUnits = weekUnit ? addWeeks : addDays;
+      return createCalendarDay(addUnits(parseDay(dayName, now), parseNumberWords(count) || 1));
+    },
   },
 };
 

@@ -32,13 +32,16 @@ const SCRIPTURE_AUTHOR =
   'matthew|matt|mark|luke|john|james|peter|timothy|samuel|daniel|joshua|job|ruth';
 const NUMBER_LABEL = joinAlternatives(`
   v, ver, version, build, release, chapters?, ch, verses?, pages?, pp?, sections?, exercises?,
-  questions?, slides?, room, size, ratio, scale, odds, scored?, rated, rating, grade, timestamp,
+  questions?, problems?, units?, slides?, room, size, ratio, scale, odds, scored?, rated, rating, grade, timestamp,
   pace, lap, split, pb, duration, length, runtime, line, code, ref, id, number, no`);
+const QUANTITY_VERB = 'add|bring|buy|deploy|install|order|pay|print|sell|take|transfer|use';
+const MARGIN_VERB = 'beat|won|lost|reduce|increase|cut|multiply|divide|scale';
 
 const TOKEN_END = buildPattern`^(?:$| ?[^\w\s']| ${FUNCTION_WORD}\b| ${MONTH} \d)`;
 const ORDINAL = buildPattern`^(?:the )?\d+${ORDINAL_SUFFIX}$`;
 const UNIT_AFTER = buildPattern`^ ?(?:[%°"$€£]|${MEASUREMENT_UNIT}\b)`;
 const LABEL_BEFORE = buildPattern`\b${NUMBER_LABEL}[.:]? (?:of |is )?$`;
+const AMOUNT_PREFIX = buildPattern`\b(?:${QUANTITY_VERB}|${MARGIN_VERB}\b.* by) $`;
 const SCRIPTURE_BEFORE = buildPattern`(?:\b${SCRIPTURE_BOOK}|(?:^|[(:;,-] ?|\b(?:[123]|read|reading|study|memori[sz]e|see|on|from|in|\d+ and) )${SCRIPTURE_AUTHOR})\.? $`;
 const HOUR_PREFIX = buildPattern`(?:\b${TIME_PREPOSITION}|\b(?:alarm|reminder|booked|scheduled|${DAY_NAME}) for|\b${RESCHEDULING_VERB} (?:\w+ )?to|\b(?:tonight|tomorrow|${DAY_PART}),?) $`;
 const DAY_BEFORE = buildPattern`(?:\b${DAY_NAME}|\d${ORDINAL_SUFFIX}|\d/\d+),? $`;
@@ -64,12 +67,13 @@ function isMeasurement({ text, textAfter }: TokenContext): boolean {
   return /\d$/.test(text) && UNIT_AFTER.test(textAfter);
 }
 
-/** "version 2.10", "score 10/12" */
+/** "version 2.10", "chapters 4-6 tomorrow", but not "Release 10:30 Friday" */
 function isLabelledNumber({ text, textBefore, textAfter }: TokenContext): boolean {
+  const isTimeOfDay = text.includes(':') && DAY_AFTER.test(textAfter);
   return (
     /^[\d:./ -]+$/.test(text) &&
     LABEL_BEFORE.test(textBefore) &&
-    !DAY_AFTER.test(textAfter) &&
+    !isTimeOfDay &&
     !TIME_AFTER.test(textAfter)
   );
 }
@@ -90,6 +94,13 @@ function isQuantityOfNoun({ components, text, textBefore, textAfter }: TokenCont
   const precedesPluralOrName = /^ (?:[A-Z]|\w+s\b)/.test(textAfter);
   return (
     !isWrittenAsTime || precedesPluralOrName || !DAY_BEFORE.test(textBefore.replace(/at $/i, ''))
+  );
+}
+
+/** "Take 2 tonight", "Pay 12.50 tomorrow", "Reduce the sauce by 1/2" */
+function isAmountAfterVerb({ text, textBefore, textAfter }: TokenContext): boolean {
+  return (
+    /^\d+(?:[./-]\d+)?$/.test(text) && AMOUNT_PREFIX.test(textBefore) && !TIME_AFTER.test(textAfter)
   );
 }
 
@@ -114,7 +125,6 @@ function isBareNumber({ components, text, textBefore, textAfter }: TokenContext)
 function isFraction({ text, textBefore, textAfter }: TokenContext): boolean {
   if (!/^\d+\/\d+$/.test(text)) return false;
   if (text === '24/7' || /^ of\b/i.test(textAfter)) return true;
-  if (/\b(?:reduce|increase|cut|multiply|divide|scale)\b.* by $/i.test(textBefore)) return true;
   if (DAY_PREPOSITION.test(textBefore))
     return !TOKEN_END.test(textAfter) && !TIME_AFTER.test(textAfter);
   return !(
@@ -164,6 +174,7 @@ const REJECTION_RULES = [
   isLabelledNumber,
   isVerse,
   isQuantityOfNoun,
+  isAmountAfterVerb,
   isOrdinalOfNoun,
   isBareNumber,
   isFraction,

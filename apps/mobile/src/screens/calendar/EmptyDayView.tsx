@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { ButtonAction } from '../../components/AppButton';
 import { Banner } from '../../components/Banner';
 import { EmptyListView } from '../../components/EmptyListView';
 import { CalendarDaysIcon } from '../../components/icons';
+import { deriveId } from '../../domain/deriveId';
 import type { Timestamp } from '../../domain/note/noteSnapshot';
 import { getDefaultReminderTime } from '../../domain/reminder/quickChoices';
 import { useActionRunner } from '../../hooks/useActionRunner';
@@ -20,13 +22,19 @@ export function EmptyDayView({ day, today }: { day: Timestamp; today: Timestamp 
   const { openNote, openNewNote } = useEditorNavigation();
   const runAction = useActionRunner();
   const { height, fontScale } = useWindowDimensions();
+  // A double tap writes one note, because the id changes only when the user returns to the calendar.
+  const newNoteId = useRef<string | null>(null);
+  useFocusEffect(
+    useCallback(() => {
+      newNoteId.current = null;
+    }, []),
+  );
 
   async function createNoteWithReminder(): Promise<void> {
-    const noteId = adapters.generateId();
-    await reminders.saveReminder(noteId, {
-      fireAt: getDefaultReminderTime(day, adapters.clock.now()),
-      repeat: 'none',
-    });
+    const noteId = newNoteId.current ?? adapters.generateId();
+    newNoteId.current = noteId;
+    const fireAt = getDefaultReminderTime(day, adapters.clock.now());
+    await reminders.saveReminder(noteId, { fireAt, repeat: 'none' }, deriveId(noteId));
     openNote(noteId);
   }
 

@@ -5,7 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppButton } from '../../components/AppButton';
 import type { NoteSnapshot } from '../../domain/note/noteSnapshot';
 import { getActiveReminders } from '../../domain/reminder/activeReminders';
-import { getNextOccurrence } from '../../domain/reminder/occurrences';
+import { isUpcoming } from '../../domain/reminder/occurrences';
 import { listSuggestions } from '../../domain/reminder/reminderDisplay';
 import { formatCount } from '../../domain/text';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
@@ -51,8 +51,8 @@ export function ReminderBanner({ note, onOpenSheet }: ReminderBannerProps): Reac
     );
   }
 
-  const hasUpcomingReminder = getActiveReminders(note).some(
-    (reminder) => getNextOccurrence(reminder, now) !== null,
+  const hasUpcomingReminder = getActiveReminders(note).some((reminder) =>
+    isUpcoming(reminder, now),
   );
   if (!areNotificationsDenied || !hasUpcomingReminder || isKeyboardVisible) return null;
   return (
@@ -64,6 +64,12 @@ export function ReminderBanner({ note, onOpenSheet }: ReminderBannerProps): Reac
 
 const useStyles = createThemedStyles(({ colours }) => ({
   container: { marginHorizontal: spacing.md, marginVertical: spacing.sm },
-  card: { borderRadius: radii.lg, backgroundColor: colours.surface, boxShadow: shadows.raised },
+  card: {
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colours.separator,
+    borderRadius: radii.lg,
+    backgroundColor: colours.surface,
+    boxShadow: shadows.raised,
+  },
   moreButton: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colours.separator },
 }));

@@ -1,124 +1,123 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import type { Unsubscribe } from '../../domain/eventEmitter';
 import type { NoteChange } from '../../domain/note/noteChange';
-import type { Reminder } from '../../domain/note/noteSnapshot';
-import { getConfirmationMessage } from '../../domain/reminder/reminderDisplay';
-import { markDismissed } from '../../domain/reminder/reminderEdits';
-import {
-  detectPhrases,
-  hasTimeHint,
-  type TimePhrase,
-} from '../../domain/reminderDetection/detectPhrases';
+import { detectPhrases, type TimePhrase } from '../../domain/reminderDetection/detectPhrases';
 import { findPhraseChanges } from '../../domain/reminderDetection/phraseChanges';
 import {
-  addSuggestions,
   getDetectionText,
   reconcileReminders,
+  type ReconciliationOptions,
+  type TextEdit,
 } from '../../domain/reminderDetection/reconcileReminders';
 import { findChangedSentences } from '../../domain/reminderDetection/sentences';
 import type { DetectionOptions } from '../../domain/reminderDetection/timeExpression';
+import { createTaskQueue } from '../../domain/taskQueue';
 import type { CoreServices } from '../coreServices';
+import { announceReminders } from './announceReminders';
 
-/** A scan yields to the user interface after this many sentences. */
-const SCAN_BATCH_SIZE = 50;
+/** Detection yields to the user interface after it has parsed this many characters. */
+const BATCH_TEXT_LENGTH = 2000;
 
 export interface ReminderDetector {
-  /** Reads the whole note as if it were typed now, and stores new phrases as suggestions. */
+  scanStore: StoreApi<{ pendingScanCount: number }>;
+  /** Reads the whole note as if it were typed now, and adds the reminders that it lacks. */
   scanNote(noteId: string): Promise<void>;
   start(): Unsubscribe;
 }
 
-export function createReminderDetector({
-  notes,
-  settings,
-  toasts,
-  adapters,
-}: CoreServices): ReminderDetector {
-  const { clock, deviceInfo, reportError } = adapters;
+export function createReminderDetector(core: CoreServices): ReminderDetector {
+  const { notes, settings } = core;
+  const { clock, deviceInfo, reportError } = core.adapters;
+  const scanStore = createStore(() => ({ pendingScanCount: 0 }));
+  // An edit can depend on the reminders of a long paste that is still being parsed.
+  const enqueueTask = createTaskQueue();
 
-  function getDetectionOptions(): DetectionOptions {
-    return { now: clock.now(), languageTag: deviceInfo.getLocaleSettings().languageTag };
+  function getOptions(): ReconciliationOptions {
+    return {
+      now: clock.now(),
+      languageTag: deviceInfo.getLocaleSettings().languageTag,
+      status: settings.store.getState().reminderMode === 'automatic' ? 'scheduled' : 'suggested',
+    };
+  }
+
+  async function applyEdit(
+    noteId: string,
+    edit: TextEdit,
+    options: ReconciliationOptions,
+  ): Promise<void> {
+    if (edit.changes.length === 0) return;
+    const [noteChange] = await notes.runTransaction(async (transaction) => {
+      const note = (await transaction.getNotes([noteId])).get(noteId);
+      if (!note) return [];
+      const reminders = reconcileReminders(note, edit, options);
+      return transaction.putNotes([{ ...note, reminders }], 'automation');
+    });
+    if (noteChange) announceReminders(core, noteChange);
   }
 
   async function detectInEdit({ noteId, previous, next, origin }: NoteChange): Promise<void> {
-    const isLocalEdit = origin === 'editor' || (origin === 'user' && previous !== null);
-    if (!next || !isLocalEdit) return;
-    const options = getDetectionOptions();
+    const previousText = previous ? getDetectionText(previous) : '';
+    const nextText = next ? getDetectionText(next) : '';
+    if (previousText === nextText) return;
+    const options = getOptions();
     const changes = findPhraseChanges(
-      previous ? getDetectionText(previous) : '',
-      getDetectionText(next),
-      options,
+      await detectChangedPhrases(previousText, nextText, options),
+      await detectChangedPhrases(nextText, previousText, options),
     ).map((change) =>
       // Restored or inserted text was written at another time, so it adds no reminder.
       origin === 'user' && change.needsResolution ? { ...change, next: null } : change,
     );
-    if (changes.length === 0) return;
-    const status =
-      settings.store.getState().reminderMode === 'automatic' ? 'scheduled' : 'suggested';
-    const [change] = await notes.runTransaction(async (transaction) => {
-      const note = (await transaction.getNotes([noteId])).get(noteId);
-      if (!note) return [];
-      const reminders = reconcileReminders(note, changes, { ...options, status });
-      return transaction.putNotes([{ ...note, reminders }], 'automation');
-    });
-    if (change?.previous && change.next)
-      announceReminders(noteId, change.previous.reminders, change.next.reminders);
+    await applyEdit(noteId, { text: nextText, changes }, options);
   }
 
-  async function scanNote(noteId: string): Promise<void> {
+  async function detectInNote(noteId: string): Promise<void> {
     const note = await notes.getNote(noteId);
     if (!note) return;
-    const options = getDetectionOptions();
-    const sentences = findChangedSentences(getDetectionText(note), '').filter(hasTimeHint);
-    const phrases: TimePhrase[] = [];
-    for (const [index, sentence] of sentences.entries()) {
-      phrases.push(...detectPhrases(sentence, options));
-      if ((index + 1) % SCAN_BATCH_SIZE === 0)
-        await new Promise((resolve) => setTimeout(resolve, 0));
-    }
-    await notes.updateNotes([noteId], 'automation', (storedNote) => ({
-      ...storedNote,
-      reminders: addSuggestions(storedNote, phrases, options),
-    }));
+    const options = getOptions();
+    const text = getDetectionText(note);
+    const changes = findPhraseChanges([], await detectChangedPhrases(text, '', options));
+    await applyEdit(noteId, { text, changes }, options);
   }
 
-  /** Undo dismisses a new reminder, and returns an accepted one to its previous time. */
-  function announceReminders(
-    noteId: string,
-    previousReminders: Reminder[],
-    nextReminders: Reminder[],
-  ): void {
-    const previousById = new Map(previousReminders.map((reminder) => [reminder.id, reminder]));
-    const announcedReminders = nextReminders.filter(
-      ({ id, status, fireAt }) => status === 'scheduled' && previousById.get(id)?.fireAt !== fireAt,
-    );
-    const [firstReminder] = announcedReminders;
-    if (!firstReminder) return;
-
-    function revertReminder(reminder: Reminder): Reminder {
-      if (!announcedReminders.some(({ id }) => id === reminder.id)) return reminder;
-      const previous = previousById.get(reminder.id);
-      return previous?.isUserEdited
-        ? { ...previous, sourceText: reminder.sourceText }
-        : markDismissed(reminder);
-    }
-
-    toasts.showUndo(
-      announcedReminders.length === 1
-        ? getConfirmationMessage(firstReminder, clock.now(), deviceInfo.getLocaleSettings())
-        : `${announcedReminders.length} reminders set`,
-      () =>
-        notes.updateNotes([noteId], 'user', (note) => ({
-          ...note,
-          reminders: note.reminders.map(revertReminder),
-        })),
-    );
+  function addToScanCount(increment: number): void {
+    scanStore.setState((state) => ({ pendingScanCount: state.pendingScanCount + increment }));
   }
 
   return {
-    scanNote,
+    scanStore,
+    scanNote(noteId) {
+      addToScanCount(1);
+      return enqueueTask(() => detectInNote(noteId)).finally(() => addToScanCount(-1));
+    },
     start: () =>
       notes.subscribe((changes) => {
-        for (const change of changes) detectInEdit(change).catch(reportError);
+        for (const change of changes.filter(isLocalEdit)) {
+          enqueueTask(() => detectInEdit(change)).catch(reportError);
+        }
       }),
   };
+}
+
+function isLocalEdit({ previous, next, origin }: NoteChange): boolean {
+  return next !== null && (origin === 'editor' || (origin === 'user' && previous !== null));
+}
+
+/** Parses only the sentences of `text` that `otherText` lacks. */
+async function detectChangedPhrases(
+  text: string,
+  otherText: string,
+  options: DetectionOptions,
+): Promise<TimePhrase[]> {
+  const phrases: TimePhrase[] = [];
+  let batchLength = 0;
+  for (const sentence of findChangedSentences(text, otherText)) {
+    if (batchLength >= BATCH_TEXT_LENGTH) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      batchLength = 0;
+    }
+    phrases.push(...detectPhrases(sentence, options));
+    batchLength += sentence.text.length;
+  }
+  return phrases;
 }
