@@ -27,6 +27,28 @@ test('Enter adds an item below', async ({ app, page }) => {
   expect(await getItemTexts(page)).toEqual(['Eggs', 'Flour', 'Tea']);
 });
 
+test('Enter at the end of a long list adds an item that stays in view', async ({ app, page }) => {
+  await app.addAndOpenNote({ items: Array.from({ length: 45 }, (_, index) => `Box ${index}`) });
+
+  await getItemInput(page, 45).press('End');
+  await page.keyboard.type('\nTape');
+  // The keyboard shrinks the list in the same way.
+  await page.setViewportSize({ width: 390, height: 480 });
+
+  await expect(getItemInput(page, 46)).toHaveValue('Tape');
+  await expect(getItemInput(page, 46)).toBeInViewport({ ratio: 0.9 });
+});
+
+test('Enter in the title starts an empty list', async ({ app, page }) => {
+  await app.pressButton('New note');
+  await app.pressButton('Checklist');
+  await expect(app.getButton('Add item')).toBeVisible();
+
+  await app.titleInput.pressSequentially('Shop\nEggs');
+
+  expect(await getItemTexts(page)).toEqual(['Eggs']);
+});
+
 test('Backspace removes an empty item and continues at the end of the previous one', async ({
   app,
   page,

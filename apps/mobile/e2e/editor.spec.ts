@@ -1,3 +1,4 @@
+import { drawStroke, sampleLine } from './support/canvasDriver';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 2: a new note autosaves its title and bold text', async ({ app, page }) => {
@@ -81,6 +82,24 @@ test('saves the last keystrokes of a long note on Back', async ({ app }) => {
   expect(JSON.stringify(await app.getStoredNote(note.id)).includes('XYZ')).toBe(true);
 });
 
+test('saves the last keystroke when a link replaces the editor', async ({ app, page }) => {
+  const note = await app.addAndOpenNote({ title: 'First' });
+
+  await app.typeBody('last');
+  await page.evaluate(() => window.inkfold.services.noteOpener.openNote('missing'));
+
+  await expect.poll(async () => JSON.stringify(await app.getStoredNote(note.id))).toContain('last');
+});
+
+test('makes a trashed note editable after Restore', async ({ app }) => {
+  await app.addAndOpenNote({ title: 'Old plan', text: 'Paint', state: 'trashed' });
+  await expect(app.bodyEditor).toHaveAttribute('contenteditable', 'false');
+
+  await app.pressButton('Restore');
+
+  await expect(app.bodyEditor).toHaveAttribute('contenteditable', 'true');
+});
+
 test('undoes and redoes typing', async ({ app }) => {
   await app.addAndOpenNote({ title: 'Undo' });
   await app.typeBody('x');
@@ -146,6 +165,18 @@ test('opens a private note only after the unlock', async ({ app, page }) => {
   await app.setSwitch('unlockFails', false);
   await app.pressButton('Unlock');
   await expect(app.bodyEditor).toHaveText('A quiet week');
+});
+
+test('hides the unsaved drawing of a private note after Close note', async ({ app, page }) => {
+  await app.addAndOpenNote({ title: 'Diary', isPrivate: true });
+  await app.pressButton('Draw');
+  await drawStroke(app, sampleLine([40, 40], [120, 90]));
+  await page.evaluate(() => window.inkfold.services.privacy.store.setState({ suspendedAt: 0 }));
+
+  await app.pressButton('Close note');
+  await page.getByRole('button', { name: /^Keep/ }).click();
+
+  await expect(app.getText('This note is private')).toBeVisible();
 });
 
 test('keeps the notes of a database that failed to open', async ({ app, page }) => {

@@ -12,7 +12,6 @@ import {
   useState,
 } from 'react';
 
-import type { RichTextDocument } from '../domain/richText/richText';
 import type { RichTextEditorProps } from '../platform/richTextEditor';
 import { EDITOR_COMMANDS, toFormatState } from './editorCommands';
 import { buildEditorCss, buildEditorHtml, createEditorExtensions } from './editorExtensions';

@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { SheetProvider } from '../components/SheetProvider';
 import { useServices } from '../hooks/useServices';
 import { accountRoutes } from '../screens/account/accountRoutes';
 import { askNotesRoutes } from '../screens/askNotes/askNotesRoutes';
@@ -42,7 +42,7 @@ export function AppNavigator(): ReactElement {
       onReady={() => setIsReady(true)}
     >
       <PrivacyCover>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <RootStack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
             <RootStack.Screen
               name="Tabs"
@@ -59,7 +59,7 @@ export function AppNavigator(): ReactElement {
             {exchangeRoutes}
             {widgetRoutes}
           </RootStack.Navigator>
-        </BottomSheetModalProvider>
+        </SheetProvider>
         <ToastHost />
       </PrivacyCover>
     </NavigationContainer>

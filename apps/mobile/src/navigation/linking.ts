@@ -16,6 +16,7 @@ export function createLinkingOptions(generateId: IdGenerator): LinkingOptions<Ro
         },
         Editor: 'note/:noteId',
         WidgetSettings: 'widgets',
+        WidgetNote: { path: 'widgets/:widgetId', parse: { widgetId: Number } },
       },
     },
     getInitialURL: getLinkingURL,

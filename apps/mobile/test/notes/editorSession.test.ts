@@ -41,6 +41,21 @@ describe('autosave', () => {
     expect(await getStoredText()).toBe('keystroke 10');
   });
 
+  it('saves a keystroke that arrives in the background at once', async () => {
+    device.adapters.appLifecycle.setState('background');
+    await jest.advanceTimersByTimeAsync(0);
+    typeBody('edited');
+    await jest.advanceTimersByTimeAsync(0);
+    expect(await getStoredText()).toBe('edited');
+  });
+
+  it('saves the end of an over-long title when the app goes to the background', async () => {
+    session.setTitle(`${'t'.repeat(200)}overflow`);
+    device.adapters.appLifecycle.setState('background');
+    await jest.advanceTimersByTimeAsync(0);
+    expect(await getStoredText()).toBe('original\noverflow');
+  });
+
   it('saves at once when the app goes to the background', async () => {
     typeBody('edited');
     device.adapters.appLifecycle.setState('background');
@@ -139,10 +154,31 @@ describe('an empty note', () => {
     expect(await getStoredNote()).toMatchObject({ state: 'trashed' });
   });
 
+  it('stays if another device emptied it while it was open', async () => {
+    await pullChange({ title: '', body: createDocumentFromText(''), deviceId: 'tablet' });
+    await device.editor.closeSession(session);
+    expect(await getStoredNote()).toMatchObject({ state: 'active' });
+  });
+
   it('stays if it was only opened, because another device may be editing it', async () => {
     const emptyNote = await device.addNote({ colour: 'red' });
     await device.editor.closeSession(await device.editor.openSession(emptyNote.id));
     expect(await device.notes.getNote(emptyNote.id)).toEqual(emptyNote);
+  });
+});
+
+describe('lines pasted into the title', () => {
+  it('become the title and the body of a note without text', async () => {
+    typeBody('');
+    session.setTitle('\nPancakes\r\n\r\n2 eggs\r\nFlour\n');
+    await session.saveNow();
+    expect(await listPreviews()).toMatchObject([{ title: 'Pancakes', excerpt: '2 eggs\nFlour' }]);
+  });
+
+  it('are joined in a note that has text', async () => {
+    session.setTitle('Plan for\nMarch');
+    await session.saveNow();
+    expect(await listPreviews()).toMatchObject([{ title: 'Plan for March', excerpt: 'original' }]);
   });
 });
 

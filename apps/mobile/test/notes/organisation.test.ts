@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { buildNotePreview, getPreviewHeading } from '../../src/domain/note/notePreview';
 import { buildAttachment, buildReminder } from '../support/builders';
 import { createTestDevice } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
@@ -115,4 +116,14 @@ describe('tags', () => {
       'up to 40 characters',
     );
   });
+});
+
+it.each([
+  ['drawing', 'Drawing'],
+  ['image', 'Photo'],
+  ['audio', 'Voice memo'],
+  ['file', 'Untitled note'],
+])('heads a note whose only content is of kind %s "%s"', async (kind, expectedHeading) => {
+  const note = await device.addNote({ attachments: [buildAttachment({ kind })] });
+  expect(getPreviewHeading(buildNotePreview(note))).toBe(expectedHeading);
 });

@@ -61,3 +61,23 @@ it('shows no cover when no private note is open', () => {
   leaveAppFor(60_000);
   expect(isCovered()).toBe(false);
 });
+
+it('locks a note and removes the cover when its editor closes', async () => {
+  const session = await device.editor.openSession(note.id);
+  await device.privacy.unlockNote(note.id);
+  leaveAppFor(60_000);
+
+  await device.editor.closeSession(session);
+
+  expect(device.privacy.store.getState()).toEqual({ unlockedNoteIds: [], suspendedAt: null });
+});
+
+it('still covers a note after the second of its two editors closes', async () => {
+  await device.editor.openSession(note.id);
+  await device.privacy.unlockNote(note.id);
+  await device.editor.closeSession(await device.editor.openSession(note.id));
+
+  leaveAppFor(60_000);
+
+  expect(isCovered()).toBe(true);
+});

@@ -18,6 +18,19 @@ it('reads the boxes of pasted lines', () => {
   ]);
 });
 
+it('skips the blank lines of pasted text', () => {
+  const result = setItemText(items, items[1].id, 'tea\n\n \njam', randomUUID);
+  expect(result.map((item) => item.text)).toEqual(['eggs', 'tea', 'jam']);
+});
+
+it('keeps the tick with its text after Enter at the start of an item', () => {
+  const { checklistItems } = buildNote({ items: ['[x] eggs'] });
+  expect(setItemText(checklistItems, checklistItems[0].id, '\neggs', randomUUID)).toMatchObject([
+    { text: '', done: false },
+    { text: 'eggs', done: true },
+  ]);
+});
+
 it('renumbers items after a move', () => {
   expect(moveItem(items, 1, 0)).toMatchObject([
     { text: 'flour', order: 0 },

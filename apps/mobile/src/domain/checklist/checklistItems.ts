@@ -39,9 +39,18 @@ export function setItemText(
   const [firstLine = '', ...otherLines] = text.split(/\r\n|\r|\n/);
   if (otherLines.length === 0) return updateItem(items, itemId, { text });
   const index = items.findIndex((item) => item.id === itemId);
+  const item = items[index];
   const first = parseChecklistLine(firstLine);
+  const addedContents = otherLines
+    .filter((line, lineIndex) => line.trim() !== '' || lineIndex === otherLines.length - 1)
+    .map(parseChecklistLine);
+  // Enter at the start of an item moves its text down, and the tick belongs to the text.
+  if (item?.done && item.text !== '' && text === `\n${item.text}`) {
+    const clearedItems = updateItem(items, itemId, first);
+    return insertItems(clearedItems, index + 1, [{ text: item.text, done: true }], generateId);
+  }
   const updatedItems = updateItem(items, itemId, first.done ? first : { text: first.text });
-  return insertItems(updatedItems, index + 1, otherLines.map(parseChecklistLine), generateId);
+  return insertItems(updatedItems, index + 1, addedContents, generateId);
 }
 
 export function removeItem(items: ChecklistItem[], itemId: string): ChecklistItem[] {

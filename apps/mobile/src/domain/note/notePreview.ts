@@ -78,7 +78,12 @@ export function buildNotePreview(note: NoteSnapshot, limits = CARD_LIMITS): Note
 /** A one-line name for a note that may have no title. */
 export function getPreviewHeading(preview: NotePreview): string {
   const firstLine = preview.checklist?.items[0]?.text ?? preview.excerpt.split('\n')[0] ?? '';
-  return preview.title || truncateText(firstLine, 80) || 'Untitled note';
+  return preview.title || truncateText(firstLine, 80) || getFallbackHeading(preview);
+}
+
+function getFallbackHeading({ cover, recording }: NotePreview): string {
+  if (cover) return cover.kind === 'drawing' ? 'Drawing' : 'Photo';
+  return recording ? 'Voice memo' : 'Untitled note';
 }
 
 function buildHiddenContent(note: NoteSnapshot): PreviewContent {

@@ -37,7 +37,15 @@ export const expoFileStore: FileStore = {
     getWritableFile(path).write(bytes);
   },
   async appendBytes(path, bytes) {
-    getWritableFile(path).write(bytes, { append: true });
+    // On a full disk, iOS's `write` with `append` raises an Objective-C exception; a handle throws.
+    const file = getWritableFile(path);
+    if (!file.exists) file.create();
+    const handle = file.open(FileMode.Append);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
   },
   async moveFile(sourcePath, destinationPath) {
     await getFile(sourcePath).move(getWritableFile(destinationPath), { overwrite: true });

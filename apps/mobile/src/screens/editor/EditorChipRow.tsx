@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '../../components/AppPressable';
-import { LockIcon, SparklesIcon } from '../../components/icons';
+import { LockIcon, PlusIcon, SparklesIcon } from '../../components/icons';
 import { TagChip } from '../../components/TagChip';
 import type { NoteSnapshot } from '../../domain/note/noteSnapshot';
 import { getVisibleTags } from '../../domain/tag/noteTags';
@@ -19,6 +19,7 @@ interface EditorChipRowProps {
 
 export function EditorChipRow({ note, onOpenSheet }: EditorChipRowProps): ReactElement {
   const palette = useAppTheme().notePalettes[note.colour];
+  const tags = getVisibleTags(note);
   return (
     <ScrollView
       horizontal
@@ -33,7 +34,7 @@ export function EditorChipRow({ note, onOpenSheet }: EditorChipRowProps): ReactE
         </View>
       )}
       <EditorReminderChip note={note} onPress={() => onOpenSheet('reminder')} />
-      {getVisibleTags(note).map((tag) => (
+      {tags.map((tag) => (
         <AppPressable
           key={tag.name}
           aria-label={`Tag ${tag.name}`}
@@ -47,6 +48,12 @@ export function EditorChipRow({ note, onOpenSheet }: EditorChipRowProps): ReactE
           />
         </AppPressable>
       ))}
+      {/* Without it, the first automatic tag would add the row and move the text being typed. */}
+      {tags.length === 0 && (
+        <AppPressable style={styles.chip} onPress={() => onOpenSheet('tags')}>
+          <TagChip label="Add a tag" icon={PlusIcon} palette={palette} />
+        </AppPressable>
+      )}
     </ScrollView>
   );
 }

@@ -1,14 +1,14 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { EmptyListView } from '../../components/EmptyListView';
 import { ErrorView } from '../../components/ErrorView';
 import { SearchXIcon } from '../../components/icons';
-import { useServices } from '../../hooks/useServices';
 import type { EditorSession } from '../../services/editor/editorSession';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { LockedNoteView } from '../privacy/LockedNoteView';
+import { useIsNoteLocked } from '../privacy/useIsNoteLocked';
 import { EditorHeader, type EditorNavigationProps } from './EditorHeader';
 import { EditorView } from './EditorView';
 import { useEditorSession } from './useEditorSession';
@@ -43,17 +43,11 @@ function AccessGuard({
   session,
   ...navigationProps
 }: EditorNavigationProps & { session: EditorSession }): ReactElement {
-  const { privacy } = useServices();
-  const { id: noteId, isPrivate } = useStore(session.store, (state) => state.note);
+  const note = useStore(session.store, (state) => state.note);
   const isMissing = useStore(session.store, (state) => state.isDeleted && !state.hasUnsavedInput);
-  const isLocked = useStore(
-    privacy.store,
-    (state) => isPrivate && !state.unlockedNoteIds.includes(noteId),
-  );
+  const isLocked = useIsNoteLocked(note);
   const [hasBeenShown, setHasBeenShown] = useState(false);
   if (!isLocked && !hasBeenShown) setHasBeenShown(true);
-
-  useEffect(() => () => privacy.lockNote(noteId), [privacy, noteId]);
 
   if (!isMissing && !isLocked) return <EditorView session={session} {...navigationProps} />;
   return (
@@ -61,7 +55,7 @@ function AccessGuard({
       {isMissing ? (
         <MissingNoteView />
       ) : (
-        <LockedNoteView noteId={noteId} shouldPromptOnMount={!hasBeenShown} />
+        <LockedNoteView noteId={note.id} shouldPromptOnMount={!hasBeenShown} />
       )}
     </MessageFrame>
   );

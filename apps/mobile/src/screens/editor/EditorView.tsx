@@ -13,17 +13,16 @@ import type { EditorSession } from '../../services/editor/editorSession';
 import { MAX_CONTENT_WIDTH } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { BodyEditor } from './BodyEditor';
-import { ChecklistEditor } from './checklist/ChecklistEditor';
+import { ChecklistEditor, type ChecklistEditorHandle } from './checklist/ChecklistEditor';
 import { EditorBanners } from './EditorBanners';
-import { EditorChipRow } from './EditorChipRow';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader, type EditorNavigationProps } from './EditorHeader';
 import { EditorHeaderButtons } from './EditorHeaderButtons';
 import { type EditorSheetName, EditorSheets } from './EditorSheets';
 import type { EditorTool } from './EditorToolbar';
+import { NoteHeading } from './NoteHeading';
 import { NoteMenu } from './NoteMenu';
 import { SaveStatusLabel } from './SaveStatusLabel';
-import { TitleInput } from './TitleInput';
 import { useFormatState } from './useFormatState';
 
 interface EditorViewProps extends EditorNavigationProps {
@@ -37,6 +36,7 @@ export function EditorView({ session, isEmbedded, onClose }: EditorViewProps): R
   const isChecklist = useStore(session.store, (state) => state.draft.isChecklist);
   const palette = useAppTheme().notePalettes[note.colour];
   const editorRef = useRef<RichTextEditorHandle>(null);
+  const checklistRef = useRef<ChecklistEditorHandle>(null);
   const { formatState, updateFormatState, clearFormatState } = useFormatState();
   const [openSheetName, setOpenSheetName] = useState<EditorSheetName | null>(null);
   const [isLeaveDialogOpen, setIsLeaveDialogOpen] = useState(false);
@@ -95,16 +95,20 @@ export function EditorView({ session, isEmbedded, onClose }: EditorViewProps): R
         </EditorHeader>
         <View style={styles.content}>
           <EditorBanners session={session} />
-          <TitleInput
+          <NoteHeading
             session={session}
             isEditable={isEditable}
-            placeholderColour={palette.foreground}
-            onFocus={clearFormatState}
-            onSubmit={() => editorRef.current?.focus()}
+            onTitleFocus={clearFormatState}
+            onTitleSubmit={() => (checklistRef.current ?? editorRef.current)?.focus()}
+            onOpenSheet={selectTool}
           />
-          {isEditable && <EditorChipRow note={note} onOpenSheet={selectTool} />}
           {isChecklist ? (
-            <ChecklistEditor session={session} isEditable={isEditable} palette={palette} />
+            <ChecklistEditor
+              ref={checklistRef}
+              session={session}
+              isEditable={isEditable}
+              palette={palette}
+            />
           ) : (
             <BodyEditor
               session={session}

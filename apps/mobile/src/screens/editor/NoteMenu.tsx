@@ -76,6 +76,7 @@ export function NoteMenu({ session, onShowHistory, onClose }: NoteMenuProps): Re
     // The unlock proves that the user will be able to open the note again.
     if (shouldBePrivate && !(await privacy.unlockNote(noteId))) return;
     await notes.editNote(noteId, (note) => ({ ...note, isPrivate: shouldBePrivate }));
+    if (!shouldBePrivate) privacy.lockNote(noteId);
   }
 
   function createAction(

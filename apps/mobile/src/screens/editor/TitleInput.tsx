@@ -14,6 +14,7 @@ interface TitleInputProps {
   isEditable: boolean;
   placeholderColour: string;
   onFocus(): void;
+  onBlur(): void;
   onSubmit(): void;
 }
 
@@ -24,16 +25,25 @@ export function TitleInput({
   isEditable,
   placeholderColour,
   onFocus,
+  onBlur,
   onSubmit,
 }: TitleInputProps): ReactElement {
   const title = useStore(session.store, (state) => state.draft.title);
   const titleOverflow = useStore(session.store, (state) => state.titleOverflow);
   const isNew = useStore(session.store, (state) => state.note.version === 0);
+  const value = title + titleOverflow;
+
+  function handleTextChange(text: string): void {
+    // Some keyboards insert a line break instead of submitting.
+    if (text.includes('\n') && text.replace('\n', '') === value) onSubmit();
+    else session.setTitle(text);
+  }
   return (
     <View style={styles.container}>
       <AppTextInput
         multiline
-        blurOnSubmit
+        // Android does not open the keyboard again for the body, so it has to stay open.
+        submitBehavior="submit"
         aria-label="Title"
         placeholder="Title"
         placeholderTextColor={placeholderColour}
@@ -41,10 +51,11 @@ export function TitleInput({
         maxFontSizeMultiplier={1.5}
         autoFocus={isNew}
         readOnly={!isEditable}
-        value={title + titleOverflow}
+        value={value}
         style={styles.input}
-        onChangeText={(text) => session.setTitle(text.replace(/[\r\n]+/g, ' '))}
+        onChangeText={handleTextChange}
         onFocus={onFocus}
+        onBlur={onBlur}
         onSubmitEditing={onSubmit}
       />
       {titleOverflow !== '' && (

@@ -12,7 +12,8 @@ export const editorRoutes = (
     <RootStack.Screen
       name="Editor"
       component={EditorScreen}
-      options={{ headerShown: false, title: 'Note' }}
+      // On iOS 26, a drag on the playback bar would otherwise swipe the screen away.
+      options={{ headerShown: false, title: 'Note', fullScreenGestureEnabled: false }}
     />
     <RootStack.Screen
       name="Privacy"

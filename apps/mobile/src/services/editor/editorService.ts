@@ -22,15 +22,16 @@ interface SessionEntry {
 export function createEditorService(
   dependencies: CoreServices & { media: MediaService },
 ): EditorService {
-  const { notes, noteActions, noteOpener, media, toasts, adapters } = dependencies;
+  const { notes, noteActions, noteOpener, media, privacy, toasts, deviceId, adapters } =
+    dependencies;
   const entries = new Map<string, SessionEntry>();
 
   async function discardIfEmpty(noteId: string, openedNote: NoteSnapshot | null): Promise<void> {
-    // Another device may still be writing a note that arrived empty.
+    // Another device may still be writing a note that arrived empty, or that it emptied.
     if (openedNote && isNoteEmpty(openedNote)) return;
     if (media.recorder.store.getState().recording?.noteId === noteId) return;
     const note = await notes.getNote(noteId);
-    if (!note || note.state === 'trashed' || !isNoteEmpty(note)) return;
+    if (note?.deviceId !== deviceId || note.state === 'trashed' || !isNoteEmpty(note)) return;
     // An older note goes to the trash, because its history can still hold text.
     await (openedNote === null
       ? noteActions.deleteForever([noteId])
@@ -62,6 +63,7 @@ export function createEditorService(
       if (!entry) return;
       entry.viewCount -= 1;
       if (entry.viewCount > 0) return;
+      privacy.lockNote(noteId);
       if (!isSaved) {
         toasts.showToast({
           message: 'A note has unsaved changes.',

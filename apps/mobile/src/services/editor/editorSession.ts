@@ -13,7 +13,8 @@ import type { NoteChange } from '../../domain/note/noteChange';
 import { MAX_TITLE_LENGTH } from '../../domain/note/noteLimits';
 import type { NoteSnapshot, NoteText } from '../../domain/note/noteSnapshot';
 import { NoteLimitError, serializeNote } from '../../domain/note/noteValidation';
-import { createParagraph } from '../../domain/richText/richText';
+import { splitTitleInput } from '../../domain/note/splitTitleInput';
+import { createDocumentFromText } from '../../domain/richText/richText';
 import { truncateText } from '../../domain/text';
 import { getUserMessage } from '../../domain/userFacingError';
 import type { CoreServices } from '../coreServices';
@@ -71,7 +72,14 @@ export function createEditorSession(
 
   function updateDraft(changes: Partial<NoteText>): void {
     store.setState(({ draft }) => ({ draft: { ...draft, ...changes }, hasUnsavedInput: true }));
-    autosaveTimer.schedule();
+    // The last keystroke can arrive in the background, where timers do not run.
+    if (adapters.appLifecycle.getState() === 'background') void saveNow();
+    else autosaveTimer.schedule();
+  }
+
+  function appendText(text: string): void {
+    const { content } = createDocumentFromText(text);
+    updateDraft(appendToNote(store.getState().draft, content, adapters.generateId));
   }
 
   async function saveNow(): Promise<boolean> {
@@ -130,6 +138,17 @@ export function createEditorSession(
     showStoredText();
   }
 
+  function moveTitleOverflow(): void {
+    const { titleOverflow } = store.getState();
+    if (titleOverflow.trim() === '') return;
+    store.setState({ titleOverflow: '' });
+    appendText(titleOverflow);
+    toasts.showToast({
+      message: 'The title was too long, so its end is now in the note’s text.',
+      tone: 'info',
+    });
+  }
+
   function cancelTimers(): void {
     autosaveTimer.cancel();
     clearTimeout(retryTimeout);
@@ -139,10 +158,14 @@ export function createEditorSession(
     store,
     updateDraft,
     saveNow,
+    moveTitleOverflow,
     setTitle(input) {
-      const title = truncateText(input, MAX_TITLE_LENGTH);
-      store.setState({ titleOverflow: input.slice(title.length) });
+      const { draft } = store.getState();
+      const { titleLine, contentText } = splitTitleInput(input, draft);
+      const title = truncateText(titleLine, MAX_TITLE_LENGTH);
+      store.setState({ titleOverflow: titleLine.slice(title.length) });
       updateDraft({ title });
+      if (contentText !== '') appendText(contentText);
     },
     async toggleChecklist() {
       // Saving first puts the text from just before the conversion in the history.
@@ -152,21 +175,13 @@ export function createEditorSession(
       updateDraft(convertNote(draft, adapters.generateId));
       await saveNow();
     },
-    moveTitleOverflow() {
-      const { draft, titleOverflow } = store.getState();
-      if (titleOverflow.trim() === '') return;
-      store.setState({ titleOverflow: '' });
-      updateDraft(appendToNote(draft, [createParagraph(titleOverflow)], adapters.generateId));
-      toasts.showToast({
-        message: 'The title was too long, so its end is now in the note’s text.',
-        tone: 'info',
-      });
-    },
     dispose: combineSubscriptions([
       cancelTimers,
       notes.subscribe(handleNoteChanges),
       adapters.appLifecycle.subscribe((state) => {
-        if (state === 'background') void saveNow();
+        if (state !== 'background') return;
+        moveTitleOverflow();
+        void saveNow();
       }),
     ]),
   };

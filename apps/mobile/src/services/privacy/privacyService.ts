@@ -65,10 +65,10 @@ export function createPrivacyService({ privacy, appLifecycle, clock }: Adapters)
         }));
       return isUnlocked;
     },
-    lockNote: (noteId) =>
-      store.setState(({ unlockedNoteIds }) => ({
-        unlockedNoteIds: unlockedNoteIds.filter((id) => id !== noteId),
-      })),
+    lockNote(noteId) {
+      const unlockedNoteIds = store.getState().unlockedNoteIds.filter((id) => id !== noteId);
+      store.setState(unlockedNoteIds.length > 0 ? { unlockedNoteIds } : LOCKED_STATE);
+    },
     lockAllNotes: () => store.setState(LOCKED_STATE),
     async resumeAccess() {
       if (await requestUnlock(UNLOCK_PROMPT)) store.setState({ suspendedAt: null });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { useStore } from 'zustand';
@@ -14,17 +14,25 @@ import { MIN_TOUCH_TARGET, spacing } from '../../../theme/tokens';
 import { EDITOR_TEXT_INSET } from '../editorLayout';
 import { ChecklistRow } from './ChecklistRow';
 import { useChecklistActions } from './useChecklistActions';
+import { useFocusedItemScroll } from './useFocusedItemScroll';
+
+export interface ChecklistEditorHandle {
+  focus(): void;
+}
 
 interface ChecklistEditorProps {
+  ref: Ref<ChecklistEditorHandle>;
   session: EditorSession;
   isEditable: boolean;
   palette: NotePalette;
 }
 
-/** Rows within this count mount at once, so the row that Enter adds receives the next keystroke. */
-const INITIAL_ROW_COUNT = 40;
+const INITIAL_ROW_COUNT = 20;
+/** Up to this length, the row that Enter adds mounts at once and receives the next keystroke. */
+const MAX_SYNCHRONOUS_ROW_COUNT = 200;
 
 export function ChecklistEditor({
+  ref,
   session,
   isEditable,
   palette,
@@ -32,6 +40,10 @@ export function ChecklistEditor({
   const items = useStore(session.store, (state) => state.draft.checklistItems);
   const { actions, focusRequest, selectedItemId } = useChecklistActions(session);
   const { doneCount, totalCount } = buildChecklistPreview(items);
+  const { listRef, viewportRef, selectedInputRef, revealItem } = useFocusedItemScroll();
+  const shouldMountAllRows = focusRequest !== null && items.length <= MAX_SYNCHRONOUS_ROW_COUNT;
+
+  useImperativeHandle(ref, () => ({ focus: actions.focusFirstItem }));
 
   const addButton = (
     <AppPressable aria-label="Add item" style={styles.addButton} onPress={actions.addItem}>
@@ -54,28 +66,39 @@ export function ChecklistEditor({
           style={{ color: palette.foreground }}
         >{`${doneCount} of ${totalCount} done`}</AppText>
       </View>
-      <ReorderableList
-        shouldUpdateActiveItem
-        data={items}
-        keyExtractor={(item) => item.id}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
+      <View
+        ref={viewportRef}
         style={styles.fill}
-        ListFooterComponent={isEditable ? addButton : null}
-        renderItem={({ item, index }) => (
-          <ChecklistRow
-            item={item}
-            index={index}
-            palette={palette}
-            isEditable={isEditable}
-            focusRequest={focusRequest?.itemId === item.id ? focusRequest : null}
-            isSelected={item.id === selectedItemId}
-            actions={actions}
-          />
-        )}
-        onReorder={({ from, to }) => actions.reorderItem(from, to)}
-      />
+        onLayout={() => revealItem(items.findIndex(({ id }) => id === selectedItemId))}
+      >
+        <ReorderableList
+          ref={listRef}
+          shouldUpdateActiveItem
+          data={items}
+          keyExtractor={(item) => item.id}
+          initialNumToRender={shouldMountAllRows ? items.length : INITIAL_ROW_COUNT}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          style={styles.fill}
+          ListFooterComponent={isEditable ? addButton : null}
+          renderItem={({ item, index }) => (
+            <ChecklistRow
+              item={item}
+              index={index}
+              palette={palette}
+              isEditable={isEditable}
+              focusRequest={focusRequest?.itemId === item.id ? focusRequest : null}
+              isSelected={item.id === selectedItemId}
+              actions={actions}
+              selectedInputRef={selectedInputRef}
+              onSelectedLayout={revealItem}
+            />
+          )}
+          onReorder={({ from, to }) => actions.reorderItem(from, to)}
+          // Only a row that was just added at the end has no layout yet.
+          onScrollToIndexFailed={() => listRef.current?.scrollToEnd({ animated: false })}
+        />
+      </View>
     </>
   );
 }

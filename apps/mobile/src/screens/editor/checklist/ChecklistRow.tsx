@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useLayoutEffect, useRef } from 'react';
+import { memo, type ReactElement, type RefObject, useLayoutEffect } from 'react';
 import { StyleSheet, type TextInput, type TextInputKeyPressEvent, View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
@@ -20,6 +20,9 @@ interface ChecklistRowProps {
   /** Null unless the request is for this item. */
   focusRequest: FocusRequest | null;
   actions: ChecklistActions;
+  /** Refers to this row's input while `isSelected` is true. */
+  selectedInputRef: RefObject<TextInput | null>;
+  onSelectedLayout(index: number): void;
 }
 
 const REORDER_ACTIONS = [
@@ -35,15 +38,16 @@ export const ChecklistRow = memo(function ChecklistRow({
   isSelected,
   focusRequest,
   actions,
+  selectedInputRef,
+  onSelectedLayout,
 }: ChecklistRowProps): ReactElement {
-  const inputRef = useRef<TextInput>(null);
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
   const itemName = item.text || 'empty item';
 
   useLayoutEffect(() => {
-    if (focusRequest) inputRef.current?.focus();
-  }, [focusRequest]);
+    if (focusRequest) selectedInputRef.current?.focus();
+  }, [focusRequest, selectedInputRef]);
 
   function handleKeyPress(event: TextInputKeyPressEvent): void {
     if (event.nativeEvent.key !== 'Backspace' || item.text !== '') return;
@@ -54,6 +58,7 @@ export const ChecklistRow = memo(function ChecklistRow({
 
   return (
     <View
+      onLayout={() => isSelected && onSelectedLayout(index)}
       style={[
         styles.row,
         isDragged && { backgroundColor: palette.fill, boxShadow: shadows.floating },
@@ -79,7 +84,7 @@ export const ChecklistRow = memo(function ChecklistRow({
       </AppPressable>
       <AppTextInput
         multiline
-        ref={inputRef}
+        ref={isSelected ? selectedInputRef : undefined}
         aria-label={`Item ${index + 1}`}
         scrollEnabled={false}
         readOnly={!isEditable}

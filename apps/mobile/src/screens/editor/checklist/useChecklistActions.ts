@@ -13,6 +13,8 @@ import type { EditorSession } from '../../../services/editor/editorSession';
 
 export interface ChecklistActions {
   addItem(): void;
+  /** Adds an item if there is none. */
+  focusFirstItem(): void;
   selectItem(item: ChecklistItem): void;
   changeText(item: ChecklistItem, text: string): void;
   toggleDone(item: ChecklistItem): void;
@@ -50,6 +52,7 @@ export function useChecklistActions(session: EditorSession): {
       const item = getItems()[index];
       if (!item) return;
       const offset = caretPosition === 'start' ? 0 : item.text.length;
+      setSelectedItemId(item.id);
       setFocusRequest({ itemId: item.id, selection: { start: offset, end: offset } });
     }
 
@@ -66,12 +69,15 @@ export function useChecklistActions(session: EditorSession): {
       );
     }
 
+    function addItem(): void {
+      const itemCount = getItems().length;
+      setItems(insertItems(getItems(), itemCount, [{ text: '', done: false }], generateId));
+      focusItem(itemCount);
+    }
+
     return {
-      addItem() {
-        const itemCount = getItems().length;
-        setItems(insertItems(getItems(), itemCount, [{ text: '', done: false }], generateId));
-        focusItem(itemCount);
-      },
+      addItem,
+      focusFirstItem: () => (getItems().length === 0 ? addItem() : focusItem(0)),
       selectItem(item) {
         setSelectedItemId(item.id);
         setFocusRequest(null);
