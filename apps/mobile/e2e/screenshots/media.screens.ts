@@ -61,6 +61,20 @@ test('limits', async ({ app, page, captureScreen }) => {
   await captureScreen('media-attach-limit');
 });
 
+test('full disk', async ({ app, page, captureScreen }) => {
+  await app.addAndOpenNote(LECTURE);
+  await app.setSwitch('diskFull');
+  await app.pressButton('Record');
+  await expect(app.getText('Can’t record')).toBeVisible();
+  await captureScreen('media-recorder-failed');
+  await app.pressButton('Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await attachFiles(app, [await createImageFile(app, 'capture.jpg')], 'Take photo');
+  await expect(app.getButton('Save it somewhere else')).toBeVisible();
+  await captureScreen('media-capture-failed');
+});
+
 test('recorder', async ({ app, page, captureScreen }) => {
   await app.addAndOpenNote(LECTURE);
   await app.setSwitch('microphoneDenied');
@@ -130,6 +144,21 @@ test('transfers', async ({ app, page, server, captureScreen }) => {
   await captureScreen('media-strip-transfers');
   await app.closeEditor();
   await captureScreen('media-transfers');
+  await app.pressButton('Cancel Slide 4.jpg');
+  await expect(app.getButton('Retry Slide 4.jpg')).toBeVisible();
+  await captureScreen('media-transfers-cancelled');
   await app.setSwitch('offline');
   await captureScreen('media-transfers-offline');
+});
+
+test('transfers that fail to load', async ({ app, page, server, captureScreen }) => {
+  await registerApp(app, server);
+  await page.evaluate(() => {
+    const failure = new Promise((_resolve, reject) => (window.failQuery = reject));
+    window.inkfold.services.media.transfers.listUnsyncedTransfers = () => failure;
+  });
+  await openTransfers(app);
+  await captureScreen('media-transfers-loading');
+  await page.evaluate(() => window.failQuery(new Error('SQLITE_IOERR')));
+  await captureScreen('media-transfers-error');
 });

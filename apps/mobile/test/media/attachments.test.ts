@@ -3,6 +3,7 @@ import { readFile, rm } from 'node:fs/promises';
 import { MAX_ATTACHMENT_BYTES } from '../../src/domain/note/noteLimits';
 import { buildAttachment } from '../support/builders';
 import { createTestDevice } from '../support/testDevice';
+import { waitUntil } from '../support/waitUntil';
 import {
   attachFile,
   createPickedFile,
@@ -115,6 +116,18 @@ describe('attaching', () => {
 
     expect(attachments[0].fileName).toBe('Photo 2027-01-12 09.00.jpeg');
     expect(device.adapters.media.deletedPickerUris).toEqual([files[0].uri]);
+  });
+
+  it('attaches a photo that was taken while Android had ended the app', async () => {
+    const note = await device.addNote();
+    await device.media.attachFromSource(note.id, 'cameraPhoto');
+    device = await device.restart();
+    device.adapters.media.picker.pendingFiles = await createPickedFiles(['0B7C1F52.jpeg']);
+
+    device.start();
+
+    await waitUntil(() => expect(device.noteOpener.store.getState().requestedNoteId).toBe(note.id));
+    expect(await getAttachments(device, note.id)).toMatchObject([{ kind: 'image' }]);
   });
 
   it('keeps a camera video that is too large, so that the user can save it elsewhere', async () => {

@@ -3,7 +3,7 @@ import { STATUS_POLL_INTERVAL_MS } from '../../src/services/media/recorderServic
 import { buildAttachment } from '../support/builders';
 import { createTestDevice } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
-import { getAttachments, startRecording } from './mediaBuilders';
+import { getAttachments, readAttachment, readStoredFile, startRecording } from './mediaBuilders';
 
 const MAX_ATTACHMENTS = Array.from({ length: 30 }, () => buildAttachment());
 
@@ -136,6 +136,23 @@ describe('interruptions', () => {
 
     await waitForRecording(8_000);
     await waitForToast('interrupted recording');
+  });
+
+  it.each([
+    ['in another format', 0],
+    ['that is damaged in the middle', 8_000],
+  ])('attaches a capture %s unconverted', async (_name, validDurationMs) => {
+    const reportError = jest.spyOn(device.adapters, 'reportError').mockImplementation();
+    const session = await startRecording(device, note.id, validDurationMs);
+    await device.adapters.fileStore.appendBytes(session.capturePath, Buffer.from('ID3'));
+    await session.captureSound(8_000);
+    const capture = await readStoredFile(device, session.capturePath);
+
+    await recorder.stopRecording();
+
+    const [attachment] = await getAttachments(device, note.id);
+    expect(capture.equals(await readAttachment(device, attachment))).toBe(true);
+    expect(reportError).toHaveBeenCalledTimes(1);
   });
 
   it('keeps the recording on a full disk, and attaches it once there is space', async () => {

@@ -83,6 +83,29 @@ describe('uploads', () => {
     await waitUntil(() => expect(signal.aborted).toBe(true));
   });
 
+  it('skips a cancelled upload while it sends other files', async () => {
+    const { attachment } = await startStalledUpload(phoneA);
+    const { transfers } = phoneA.media;
+
+    transfers.cancelTransfer(attachment);
+    await waitUntil(() => expect(transfers.store.getState().progressById).toEqual({}));
+    await waitForStatus(phoneA, (await attachFile(phoneA)).attachment, 'synced');
+
+    expect(phoneA.adapters.media.transport.uploadedPaths).toHaveLength(2);
+    expect((await getTransfer(phoneA, attachment)).failureMessage).toBe('Transfer cancelled');
+  });
+
+  it('sends a cancelled upload on Retry', async () => {
+    const { attachment } = await startStalledUpload(phoneA);
+    const { transfers } = phoneA.media;
+    transfers.cancelTransfer(attachment);
+    await waitUntil(() => expect(transfers.store.getState().progressById).toEqual({}));
+
+    await transfers.transferAttachment(attachment);
+
+    await expectContentOnServer(attachment);
+  });
+
   it('continues after the app is killed during an upload', async () => {
     const { attachment } = await startStalledUpload(phoneA);
 

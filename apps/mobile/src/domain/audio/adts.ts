@@ -1,6 +1,8 @@
 /** ADTS is a sequence of AAC frames that each have a header (ISO/IEC 14496-3, annex 1.A). */
 
 export const SAMPLES_PER_FRAME = 1024;
+/** A header stores the frame's length in 13 bits. */
+export const MAX_FRAME_BYTES = 8191;
 
 const HEADER_BYTES = 7;
 const CHECKSUM_BYTES = 2;
@@ -41,7 +43,9 @@ export function splitAdtsFrames(bytes: Uint8Array): { payloads: Uint8Array[]; en
     const hasChecksum = readBits(frame, 15, 1) === 0;
     const headerLength = HEADER_BYTES + (hasChecksum ? CHECKSUM_BYTES : 0);
     const frameLength = readBits(frame, 30, 13);
-    if (frameLength <= headerLength || frameLength > frame.length) break;
+    // An M4A sample holds exactly one block.
+    const hasSeveralBlocks = readBits(frame, 54, 2) > 0;
+    if (hasSeveralBlocks || frameLength <= headerLength || frameLength > frame.length) break;
     payloads.push(frame.subarray(headerLength, frameLength));
     endOffset += frameLength;
   }

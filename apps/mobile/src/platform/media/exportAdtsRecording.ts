@@ -1,5 +1,6 @@
 import {
   estimateLoudness,
+  MAX_FRAME_BYTES,
   readAacFormat,
   SAMPLES_PER_FRAME,
   splitAdtsFrames,
@@ -43,12 +44,15 @@ export async function exportAdtsRecording(
   return { durationMs, loudnessDecibels };
 }
 
-/** Stops at the first incomplete frame, which is where a crash ended the capture. */
+/** Drops an incomplete last frame, which a crash leaves. Rejects if more than that is unreadable. */
 async function* readPayloads(fileStore: FileStore, path: string): AsyncGenerator<Uint8Array[]> {
   for (let offset = 0; ;) {
     const chunk = await fileStore.readBytes(path, offset, CHUNK_BYTES);
     const { payloads, endOffset } = splitAdtsFrames(chunk);
-    if (payloads.length === 0) return;
+    if (payloads.length === 0) {
+      if (chunk.length <= MAX_FRAME_BYTES) return;
+      throw new Error(`Expected an ADTS frame at offset ${offset} of "${path}"`);
+    }
     yield payloads;
     offset += endOffset;
   }

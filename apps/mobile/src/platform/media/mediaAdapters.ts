@@ -11,6 +11,8 @@ export type MediaPermission = 'camera' | 'microphone' | 'photos';
 export interface MediaPicker {
   captureWithCamera(mediaType: 'images' | 'videos'): Promise<PickedFile[]>;
   pickFromLibrary(): Promise<PickedFile[]>;
+  /** Resolves once to the result of a picker that was open when Android ended the app. */
+  takePendingResult(): Promise<PickedFile[]>;
 }
 
 export type VideoFrame = ImageProps['source'];

@@ -24,7 +24,7 @@ import { useActionRunner } from '../../hooks/useActionRunner';
 import { useServices } from '../../hooks/useServices';
 import type { PickedFile } from '../../platform/documentPicker';
 import { PermissionDeniedError } from '../../services/media/mediaPermissions';
-import type { AttachmentSource } from '../../services/media/pickFiles';
+import type { AttachmentSource } from '../../services/media/pickerService';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';

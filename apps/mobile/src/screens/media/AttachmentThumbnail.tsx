@@ -10,6 +10,7 @@ import type { VideoFrame } from '../../platform/media/mediaAdapters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { AttachmentImage } from './AttachmentImage';
+import { useIsRecording } from './useIsRecording';
 
 interface AttachmentThumbnailProps {
   attachment: Attachment;
@@ -39,10 +40,13 @@ function VideoThumbnail({ attachment, style }: AttachmentThumbnailProps): ReactE
   const styles = useStyles();
   const uri = useAttachmentUri(attachment);
   const [frame, setFrame] = useState<VideoFrame>(null);
+  const isRecording = useIsRecording();
 
   useEffect(() => {
-    if (uri) adapters.media.readFirstVideoFrame(uri).then(setFrame, () => setFrame(null));
-  }, [uri, adapters]);
+    // Reading a frame creates a video player.
+    if (!uri || isRecording) return;
+    adapters.media.readFirstVideoFrame(uri).then(setFrame, () => setFrame(null));
+  }, [uri, isRecording, adapters]);
 
   return (
     <View aria-hidden style={[styles.frame, styles.video, style]}>

@@ -15,6 +15,7 @@ import { applyOpacity } from '../../theme/colourMath';
 import type { NotePalette } from '../../theme/notePalettes';
 import { DEFAULT_COLOURS } from '../../theme/themeColours';
 import { radii, spacing } from '../../theme/tokens';
+import { useAppTheme } from '../../theme/useAppTheme';
 import { AttachmentThumbnail } from './AttachmentThumbnail';
 import { PlayButtonFace } from './PlayButtonFace';
 import { TransferBadge } from './TransferBadge';
@@ -40,6 +41,7 @@ export function AttachmentTile({
 }: AttachmentTileProps): ReactElement {
   const { attachment } = transfer;
   const { kind } = attachment;
+  const { colours } = useAppTheme();
   const playbackPhase = useStore(useServices().media.playback.store, (state) =>
     state.attachmentId === attachment.id ? state.phase : 'paused',
   );
@@ -63,7 +65,10 @@ export function AttachmentTile({
             <TileSummary attachment={attachment} colour={palette.foreground} />
           </View>
         ) : (
-          <AttachmentThumbnail attachment={attachment} style={styles.squareTile} />
+          <AttachmentThumbnail
+            attachment={attachment}
+            style={[styles.squareTile, { borderColor: colours.separator }]}
+          />
         )}
         {kind === 'video' && <VideoLabel durationMs={attachment.durationMs} />}
       </AppPressable>
@@ -139,7 +144,7 @@ function VideoLabel({ durationMs }: Pick<Attachment, 'durationMs'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  squareTile: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.md },
+  squareTile: { width: TILE_SIZE, height: TILE_SIZE, borderWidth: 1, borderRadius: radii.md },
   wideTile: {
     height: TILE_SIZE,
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppButton } from '../../components/AppButton';
 import { AppPressable } from '../../components/AppPressable';
@@ -14,18 +14,23 @@ import { useAppTheme } from '../../theme/useAppTheme';
 import { AttachmentThumbnail } from './AttachmentThumbnail';
 import { TRANSFER_APPEARANCE } from './transferAppearance';
 
+/** With larger text, the button goes under the details. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+
 interface TransferRowProps {
   transfer: AttachmentTransfer;
   subtitle: string;
   onPress?(): void;
 }
 
-/** An attachment's name and transfer state, with Retry after a failure. */
+/** An attachment's name and transfer state, with Cancel while it runs and Retry after a failure. */
 export function TransferRow({ transfer, subtitle, onPress }: TransferRowProps): ReactElement {
   const { media } = useServices();
   const { colours } = useAppTheme();
   const runAction = useActionRunner();
   const [isRetrying, setIsRetrying] = useState(false);
+  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+  const contentStyle = [styles.content, !isInline && styles.fullWidth];
   const { attachment } = transfer;
   const { phase, text, progress, canRetry } = useTransferDescription(transfer);
   const { icon: Icon, colour } = TRANSFER_APPEARANCE[phase];
@@ -68,11 +73,20 @@ export function TransferRow({ transfer, subtitle, onPress }: TransferRowProps): 
   return (
     <View style={styles.row}>
       {onPress ? (
-        <AppPressable onPress={onPress} style={styles.content}>
+        <AppPressable onPress={onPress} style={contentStyle}>
           {content}
         </AppPressable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
+      )}
+      {progress !== null && (
+        <AppButton
+          label="Cancel"
+          aria-label={`Cancel ${attachment.fileName}`}
+          size="small"
+          variant="plain"
+          onPress={() => media.transfers.cancelTransfer(attachment)}
+        />
       )}
       {canRetry && (
         <AppButton
@@ -89,8 +103,16 @@ export function TransferRow({ transfer, subtitle, onPress }: TransferRowProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
   content: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  fullWidth: { minWidth: '100%' },
   thumbnail: { width: 56, height: 56, borderRadius: radii.sm },
   details: { flex: 1, gap: 1 },
   status: { flexDirection: 'row', gap: 5 },

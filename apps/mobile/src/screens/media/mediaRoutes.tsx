@@ -1,4 +1,5 @@
 import { RootStack } from '../../navigation/routes';
+import { PrivateNoteGuard } from '../privacy/PrivateNoteGuard';
 import { TransfersScreen } from './TransfersScreen';
 import { MediaViewerScreen, VIEWER_THEME } from './viewer/MediaViewerScreen';
 
@@ -13,6 +14,7 @@ export const mediaRoutes = (
     <RootStack.Screen
       name="MediaViewer"
       component={MediaViewerScreen}
+      layout={(props) => <PrivateNoteGuard {...props} />}
       options={{
         title: 'Attachment',
         headerShown: false,

@@ -33,16 +33,6 @@ export function RecorderPanel({ onDiscard }: { onDiscard(): void }): ReactElemen
   const ToggleIcon = isPaused ? MicIcon : PauseIcon;
   return (
     <>
-      {recording?.canRecordInBackground === false && (
-        <Banner
-          tone="warning"
-          message="Recording pauses while the screen is off, because notifications are turned off for Inkfold."
-          action={{
-            label: 'Open settings',
-            onPress: () => runAction(adapters.linkOpener.openAppSettings),
-          }}
-        />
-      )}
       <View style={styles.display}>
         <View role="status" aria-live="polite" style={styles.status}>
           <RecordingDot isActive={recording?.phase === 'recording'} />
@@ -78,6 +68,16 @@ export function RecorderPanel({ onDiscard }: { onDiscard(): void }): ReactElemen
           </View>
         </RecorderButton>
       </View>
+      {recording?.canRecordInBackground === false && (
+        <Banner
+          tone="warning"
+          message="Recording pauses while the screen is off, because notifications are turned off for Inkfold."
+          action={{
+            label: 'Open settings',
+            onPress: () => runAction(adapters.linkOpener.openAppSettings),
+          }}
+        />
+      )}
     </>
   );
 }

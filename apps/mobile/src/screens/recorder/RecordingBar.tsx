@@ -67,6 +67,8 @@ const useStyles = createThemedStyles(({ colours }) => ({
     marginHorizontal: spacing.lg,
     marginBottom: spacing.sm,
     padding: spacing.xs,
+    borderWidth: 1,
+    borderColor: colours.separator,
     borderRadius: radii.lg,
     backgroundColor: colours.surface,
     boxShadow: shadows.raised,

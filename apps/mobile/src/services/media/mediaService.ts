@@ -3,26 +3,16 @@ import { sanitizeFileName } from '../../domain/media/fileTypes';
 import { getAttachmentPath } from '../../domain/note/mediaPaths';
 import type { Attachment } from '../../domain/note/noteSnapshot';
 import { UserFacingError } from '../../domain/userFacingError';
-import type { PickedFile } from '../../platform/documentPicker';
 import { TEMPORARY_DIRECTORY } from '../../platform/fileStore';
 import type { AccountService } from '../account/accountService';
 import type { CoreServices } from '../coreServices';
 import type { SyncService } from '../sync/syncService';
-import {
-  type AttachmentActions,
-  type AttachResult,
-  createAttachmentActions,
-} from './attachmentActions';
+import { type AttachmentActions, createAttachmentActions } from './attachmentActions';
 import { startMediaCleanup } from './mediaCleanup';
-import { type AttachmentSource, pickFiles } from './pickFiles';
+import { type AttachmentSource, createPickerService, type PickResult } from './pickerService';
 import { createPlaybackService, type PlaybackService } from './playbackService';
 import { createRecorderService, type RecorderService } from './recorderService';
 import { createTransferService, type TransferService } from './transferService';
-
-export interface PickResult extends AttachResult {
-  /** A photo or video from the camera that was skipped. It exists nowhere else. */
-  skippedCapture: PickedFile | null;
-}
 
 /** A call that needs the server rejects with a `UserFacingError` if it is offline or signed out. */
 export interface MediaService extends AttachmentActions {
@@ -47,6 +37,7 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
   const { adapters, toasts, sync } = dependencies;
   const { fileStore } = adapters;
   const attachmentActions = createAttachmentActions(dependencies);
+  const picker = createPickerService(dependencies, attachmentActions);
   const transfers = createTransferService(dependencies, sync);
   const recorder = createRecorderService(dependencies, () => playback.stopPlayback());
   const isRecording = (): boolean => recorder.store.getState().recording !== null;
@@ -71,14 +62,7 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
       if (source === 'cameraVideo' && isRecording()) {
         throw new UserFacingError('Stop the voice recording before you record a video.');
       }
-      const files = await pickFiles(adapters, source);
-      const result = await attachmentActions.attachFiles(noteId, files);
-      const [capture] = source === 'cameraPhoto' || source === 'cameraVideo' ? files : [];
-      if (capture && result.attachments.length === 0) return { ...result, skippedCapture: capture };
-      for (const { uri } of files) {
-        await adapters.media.deletePickerCopy(uri).catch(adapters.reportError);
-      }
-      return { ...result, skippedCapture: null };
+      return picker.attachFromPicker({ noteId, source });
     },
     ensureDownloaded,
     ensureUploaded: transfers.transferAttachment,
@@ -92,12 +76,14 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
       const uri = await fileStore.resolveUri(await copyWithFileName(attachment));
       await adapters.shareSheet.shareFile(uri, attachment.mime);
     },
-    start: () =>
-      combineSubscriptions([
+    start() {
+      picker.attachPendingResult().catch(adapters.reportError);
+      return combineSubscriptions([
         transfers.start(),
         recorder.start(),
         startMediaCleanup(dependencies),
         playback.stopPlayback,
-      ]),
+      ]);
+    },
   };
 }

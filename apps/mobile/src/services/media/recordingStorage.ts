@@ -8,6 +8,7 @@ import {
   hasMaxAttachments,
   insertAttachment,
 } from '../../domain/media/attachment';
+import { getFileExtension } from '../../domain/media/fileTypes';
 import { buildWaveformPeaks } from '../../domain/media/waveform';
 import { getAttachmentPath } from '../../domain/note/mediaPaths';
 import { createBlankNote } from '../../domain/note/note';
@@ -22,29 +23,64 @@ export async function savePendingRecording(
   services: CoreServices,
   recording: PendingRecording,
 ): Promise<string | null> {
-  const { fileStore, media } = services.adapters;
-  const { extension, mime } = media.recorder.fileType;
-  const { attachmentId: id, startedAt, capturePath } = recording;
-  const fileName = buildDatedFileName('Voice memo', startedAt, extension);
-  const path = getAttachmentPath({ id, fileName });
-
-  const audio = await media.recorder.exportRecording(capturePath, path);
-  if (!audio) {
+  const { fileStore, reportError } = services.adapters;
+  const attachment = await exportCapture(services, recording).catch((error: unknown) => {
+    reportError(error);
+    return copyCapture(services, recording);
+  });
+  if (!attachment) {
     await discardPendingRecording(services, recording);
     return null;
   }
-  const attachment = createAttachment({
-    id,
-    fileName,
+  const noteId = await attachRecording(services, recording, attachment);
+  await fileStore.deleteFile(recording.capturePath);
+  return noteId;
+}
+
+async function exportCapture(
+  { adapters: { fileStore, media } }: CoreServices,
+  recording: PendingRecording,
+): Promise<Attachment | null> {
+  const { extension, mime } = media.recorder.fileType;
+  const attachment = createVoiceMemo(recording, extension);
+  const path = getAttachmentPath(attachment);
+  const audio = await media.recorder.exportRecording(recording.capturePath, path);
+  if (!audio) return null;
+  return {
+    ...attachment,
     mime,
     sizeBytes: (await fileStore.getSize(path)) ?? 0,
     durationMs: audio.durationMs,
     waveformPeaks: buildWaveformPeaks(audio.loudnessDecibels),
+  };
+}
+
+/** Keeps every byte of a capture that could not be converted. It has no waveform. */
+async function copyCapture(
+  { adapters: { fileStore, media } }: CoreServices,
+  recording: PendingRecording,
+): Promise<Attachment> {
+  const attachment = createVoiceMemo(recording, getFileExtension(recording.capturePath));
+  const path = getAttachmentPath(attachment);
+  await fileStore.copyFromUri(await fileStore.resolveUri(recording.capturePath), path);
+  return {
+    ...attachment,
+    sizeBytes: (await fileStore.getSize(path)) ?? 0,
+    durationMs: await media.player.readDurationMs(await fileStore.resolveUri(path)),
+  };
+}
+
+function createVoiceMemo(
+  { attachmentId, startedAt }: PendingRecording,
+  extension: string,
+): Attachment {
+  return createAttachment({
+    id: attachmentId,
+    kind: 'audio',
+    fileName: buildDatedFileName('Voice memo', startedAt, extension),
+    sizeBytes: 0,
     createdAt: startedAt,
   });
-  const noteId = await attachRecording(services, recording, attachment);
-  await fileStore.deleteFile(capturePath);
-  return noteId;
 }
 
 export async function discardPendingRecording(

@@ -17,6 +17,7 @@ import { createRetryTimer } from '../sync/retryTimer';
 import { MediaNotUploadedError, type TransferDependencies, transferFile } from './transferFile';
 
 const MAX_CONCURRENT_TRANSFERS = 3;
+const CANCELLED_TEXT = 'Transfer cancelled';
 
 export interface TransferQueueState {
   connectivity: Connectivity;
@@ -33,6 +34,8 @@ export interface TransferQueue {
   subscribe(listener: () => void): Unsubscribe;
   /** Transfers one file ahead of the queue, or joins its running transfer. */
   runTransfer(mediaId: string): Promise<void>;
+  /** Aborts a transfer. The queue skips the file until `runTransfer` or the app's next start. */
+  cancelTransfer(mediaId: string): void;
   /** Reads the pending files again, and starts on them without waiting for a retry delay. */
   restartQueue(): void;
   start(): Unsubscribe;
@@ -47,6 +50,7 @@ export function createTransferQueue(dependencies: TransferDependencies): Transfe
   const statusChanges = createEventEmitter<void>();
   const runningTransfers = new Map<string, { result: Promise<void>; abort(): void }>();
   const failureMessages = new Map<string, string>();
+  const cancelledIds = new Set<string>();
   /** The next file is the last element. */
   let queuedIds: string[] = [];
   const retryTimer = createRetryTimer(reloadQueue);
@@ -94,12 +98,14 @@ export function createTransferQueue(dependencies: TransferDependencies): Transfe
     while (isStarted && runningTransfers.size < MAX_CONCURRENT_TRANSFERS) {
       const mediaId = queuedIds.pop();
       if (mediaId === undefined) return;
+      if (cancelledIds.has(mediaId)) continue;
       // `runTransfer` has recorded the failure.
       runTransfer(mediaId).catch(() => undefined);
     }
   }
 
   function runTransfer(mediaId: string): Promise<void> {
+    cancelledIds.delete(mediaId);
     let transfer = runningTransfers.get(mediaId);
     if (!transfer) {
       const controller = new AbortController();
@@ -121,6 +127,7 @@ export function createTransferQueue(dependencies: TransferDependencies): Transfe
       await transferFile(dependencies, { mediaId, signal, onProgress: setProgress });
       failureMessages.delete(mediaId);
     } catch (error) {
+      if (cancelledIds.has(mediaId)) throw new UserFacingError(CANCELLED_TEXT);
       scheduleRetry();
       if (signal.aborted) throw new UserFacingError('The transfer was interrupted. Try again.');
       recordFailure(mediaId, error);
@@ -159,6 +166,13 @@ export function createTransferQueue(dependencies: TransferDependencies): Transfe
     failureMessages,
     subscribe: statusChanges.subscribe,
     runTransfer,
+    cancelTransfer(mediaId) {
+      const transfer = runningTransfers.get(mediaId);
+      if (!transfer) return;
+      cancelledIds.add(mediaId);
+      failureMessages.set(mediaId, CANCELLED_TEXT);
+      transfer.abort();
+    },
     restartQueue,
     start() {
       isStarted = true;

@@ -33,6 +33,7 @@ export interface TransferService extends Pick<TransferQueue, 'store' | 'subscrib
   ensureDownloaded(attachment: Attachment): Promise<void>;
   /** Resolves once both this device and the server have the attachment, even a `failed` one. */
   transferAttachment(attachment: Attachment): Promise<void>;
+  cancelTransfer(attachment: Attachment): void;
   getTransfers(attachments: Attachment[]): Promise<AttachmentTransfer[]>;
   listUnsyncedTransfers(): Promise<TransferList>;
 }
@@ -83,6 +84,9 @@ export function createTransferService(
     },
     async transferAttachment(attachment) {
       for (const { id } of getAttachmentFiles(attachment)) await queue.runTransfer(id);
+    },
+    cancelTransfer(attachment) {
+      for (const { id } of getAttachmentFiles(attachment)) queue.cancelTransfer(id);
     },
     getTransfers: (attachments) => addStatuses(attachments.map((attachment) => ({ attachment }))),
     async listUnsyncedTransfers() {

@@ -9,6 +9,8 @@ export function createMediaFakes(core) {
     requestPermission: async (permission) => !fakes.deniedPermissions.includes(permission),
     picker: {
       nextFiles: [],
+      pendingFiles: [],
+      takePendingResult: async () => fakes.picker.pendingFiles.splice(0),
       captureWithCamera: async () => fakes.picker.nextFiles,
       pickFromLibrary: async () => fakes.picker.nextFiles,
     },

@@ -1,4 +1,5 @@
 import {
+  getPendingResultAsync,
   type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -26,6 +27,10 @@ export const expoMediaPicker: MediaPicker = {
         preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
       }),
     ),
+  async takePendingResult() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? getPickedFiles(result) : [];
+  },
 };
 
 function getPickedFiles({ assets }: ImagePickerResult): PickedFile[] {

@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { EmptyListView } from '../../../components/EmptyListView';
 import { CloudDownloadIcon, ImageOffIcon, MicIcon, VideoOffIcon } from '../../../components/icons';
-import { LoadingView } from '../../../components/LoadingView';
 import { toPercentage } from '../../../components/ProgressBar';
 import type { AttachmentTransfer } from '../../../domain/media/transferDescription';
 import { formatByteCount } from '../../../domain/quantityFormat';
@@ -12,6 +10,7 @@ import { useAttachmentUri } from '../../../hooks/useAttachmentUri';
 import { useServices } from '../../../hooks/useServices';
 import { useTransferDescription } from '../../../hooks/useTransferDescription';
 import { useAttachmentCommands } from '../useAttachmentCommands';
+import { useIsRecording } from '../useIsRecording';
 import { VideoPlayerView } from './VideoPlayerView';
 import { ZoomableImage, type ZoomProps } from './ZoomableImage';
 
@@ -28,10 +27,7 @@ export function ViewerPage({
   const { attachment } = transfer;
   const { openAttachment } = useAttachmentCommands();
   const uri = useAttachmentUri(attachment);
-  const isRecording = useStore(
-    useServices().media.recorder.store,
-    (state) => state.recording !== null,
-  );
+  const isRecording = useIsRecording();
   const [isUndecodable, setIsUndecodable] = useState(false);
   const isVideo = attachment.kind === 'video';
   const handleError = (): void => setIsUndecodable(true);
@@ -54,7 +50,6 @@ export function ViewerPage({
       <ZoomableImage label={attachment.fileName} uri={uri} onError={handleError} {...zoomProps} />
     );
   }
-  // On iOS, a video player switches the audio session to playback, which ends a recording.
   if (isRecording) {
     return <EmptyListView icon={MicIcon} swatch="red" title="Stop recording to play this video" />;
   }
@@ -68,7 +63,16 @@ function DownloadNotice({ transfer }: { transfer: AttachmentTransfer }): ReactEl
   const runAction = useActionRunner();
   const { attachment } = transfer;
   const { text, progress } = useTransferDescription({ ...transfer, status: 'remote' });
-  if (progress !== null) return <LoadingView message={`${text} ${toPercentage(progress)}%`} />;
+  if (progress !== null) {
+    return (
+      <EmptyListView
+        icon={CloudDownloadIcon}
+        swatch="blue"
+        title={`${text} ${toPercentage(progress)}%`}
+        action={{ label: 'Cancel', onPress: () => media.transfers.cancelTransfer(attachment) }}
+      />
+    );
+  }
   return (
     <EmptyListView
       icon={CloudDownloadIcon}
