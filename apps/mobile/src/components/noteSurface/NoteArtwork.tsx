@@ -62,7 +62,8 @@ export const NoteArtwork = memo(function NoteArtwork({
         {pattern !== 'none' && (
           <>
             <Defs>
-              <ClipPath id={clipId}>
+              {/* On Android a clip path caches its shape, and ignores a change to its child's `d`. */}
+              <ClipPath key={outline} id={clipId}>
                 <Path d={outline} />
               </ClipPath>
             </Defs>

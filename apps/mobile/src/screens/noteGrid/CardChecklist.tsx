@@ -16,9 +16,13 @@ interface CardChecklistProps {
 }
 
 export function CardChecklistItems({ checklist, palette }: CardChecklistProps): ReactElement {
+  // Unticked items come first, because a card has room for only a few.
+  const items = [...checklist.items].sort(
+    (first, second) => Number(first.done) - Number(second.done),
+  );
   return (
     <View style={styles.items}>
-      {checklist.items.slice(0, MAX_ITEM_COUNT).map(({ text, done }, index) => {
+      {items.slice(0, MAX_ITEM_COUNT).map(({ text, done }, index) => {
         const Icon = done ? CircleCheckIcon : CircleIcon;
         return (
           <View key={index} style={styles.row}>

@@ -1,21 +1,28 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ErrorView } from '../../components/ErrorView';
 import { LoadingView } from '../../components/LoadingView';
+import { useKeyboardHeight } from '../../components/useKeyboardHeight';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import type { NotePreview } from '../../domain/note/notePreview';
 import type { PagedNotes } from '../../hooks/usePagedNotes';
 import { usePaneNoteId } from '../../hooks/useSplitView';
 import { spacing } from '../../theme/tokens';
+import { useAppTheme } from '../../theme/useAppTheme';
 import { getColumnCount } from './gridColumns';
 
 const CELL_PADDING = spacing.md / 2;
 const GRID_PADDING = spacing.lg - CELL_PADDING;
 /** Lets the last card scroll clear of the floating button, the selection bar and the home bar. */
 const FOOTER_HEIGHT = 120;
+/**
+ * FlashList finds its first visible item by a binary search, which can skip a tall masonry card
+ * beside a short one. It keeps 60% of this distance behind the viewport, which covers the difference.
+ */
+const DRAW_DISTANCE = 600;
 
 export interface PullToRefresh {
   refreshing: boolean;
@@ -48,6 +55,7 @@ export function NoteGrid<Note extends NotePreview>({
   const { width, height } = size ?? windowSize;
   const columnCount = getColumnCount(width, fontScale);
   const paneNoteId = usePaneNoteId();
+  const { colours } = useAppTheme();
 
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [queryKey]);
@@ -76,15 +84,26 @@ export function NoteGrid<Note extends NotePreview>({
   return (
     <View onLayout={onLayout} style={styles.grid}>
       <FlashList
+        // Android recreates the scroll view for a refresh control, and FlashList would keep its offset.
+        key={pullToRefresh ? 'refreshable' : 'static'}
         ref={listRef}
         masonry
+        drawDistance={DRAW_DISTANCE}
         numColumns={columnCount}
         data={hasFailed ? undefined : notes}
         keyExtractor={(note) => note.id}
         renderItem={({ item }) => <View style={styles.cell}>{renderNote(item)}</View>}
         // The default would keep a note that arrives at the top out of view.
         maintainVisibleContentPosition={{ disabled: true }}
-        {...pullToRefresh}
+        refreshControl={
+          pullToRefresh && (
+            <RefreshControl
+              {...pullToRefresh}
+              colors={[colours.accent]}
+              progressBackgroundColor={colours.surface}
+            />
+          )
+        }
         onEndReached={loadNextPage}
         onEndReachedThreshold={1.5}
         keyboardDismissMode="on-drag"
@@ -92,11 +111,22 @@ export function NoteGrid<Note extends NotePreview>({
         contentContainerStyle={styles.content}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
         ListEmptyComponent={
-          <View style={{ minHeight: height - FOOTER_HEIGHT }}>{renderPlaceholder()}</View>
+          <PlaceholderArea gridHeight={height}>{renderPlaceholder()}</PlaceholderArea>
         }
       />
     </View>
   );
+}
+
+interface PlaceholderAreaProps {
+  gridHeight: number;
+  children: ReactNode;
+}
+
+/** The part of the grid that neither the floating controls nor the keyboard cover. */
+function PlaceholderArea({ gridHeight, children }: PlaceholderAreaProps): ReactElement {
+  const coveredHeight = Math.max(FOOTER_HEIGHT, useKeyboardHeight());
+  return <View style={{ minHeight: Math.max(0, gridHeight - coveredHeight) }}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
