@@ -1,4 +1,3 @@
-import { expect, test } from './support/fixtures';
 import {
   closeSheet,
   getCards,
@@ -8,6 +7,7 @@ import {
   searchNotes,
   selectOption,
 } from './support/noteGridDriver';
+import { expect, registerApp, test } from './support/serverFixtures';
 
 test('acceptance 1: a fresh install shows an empty list with its prompt', async ({ app }) => {
   await expect(app.getText('Create your first note')).toBeVisible();
@@ -73,6 +73,25 @@ test('acceptance 9: filtering by "work" finds only the note with that tag', asyn
     await getChip(app, 'work').click();
     await expect.poll(() => listCardTitles(app)).toEqual(['Budget']);
   }
+});
+
+test('a note created under a tag filter appears in the list', async ({ app }) => {
+  await app.addNotes([{ title: 'Budget', tagNames: ['work'] }]);
+  await getChip(app, 'work').click();
+
+  await app.pressButton('New note');
+  await app.titleInput.fill('Untagged');
+  await app.closeEditor();
+
+  await expect(getCards(app, 'Untagged')).toBeVisible();
+});
+
+test('the list tells a signed-in user that the device is offline', async ({ app, server }) => {
+  await registerApp(app, server);
+
+  await app.setSwitch('offline');
+
+  await expect(app.getButton('Sync status: Offline')).toBeVisible();
 });
 
 test('renames and deletes a tag on every note', async ({ app, page }) => {

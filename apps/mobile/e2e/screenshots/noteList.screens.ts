@@ -48,7 +48,8 @@ test('unusual cards', async ({ app, page, captureScreen }) => {
     { items: ['No title', '[x] Pinned'], isPinned: true, shape: 'indexCard' },
   ]);
   await page.evaluate(
-    (noteId) => window.inkfold.services.sync.store.setState({ rejectedNoteIds: [noteId] }),
+    (noteId) =>
+      window.inkfold.services.sync.store.setState({ status: 'error', rejectedNoteIds: [noteId] }),
     notes[3].id,
   );
   await captureScreen('list-marks');

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { NoteColour } from '../domain/note/noteStyle';
@@ -15,6 +15,8 @@ interface EmptyListViewProps {
   /** The colour of the illustration's front note. */
   swatch?: NoteColour;
   action?: ButtonAction;
+  /** Follows the action. */
+  children?: ReactNode;
 }
 
 export function EmptyListView({
@@ -23,6 +25,7 @@ export function EmptyListView({
   message,
   swatch = 'yellow',
   action,
+  children,
 }: EmptyListViewProps): ReactElement {
   return (
     <View style={styles.container}>
@@ -36,6 +39,7 @@ export function EmptyListView({
         </AppText>
       ) : null}
       {action && <AppButton label={action.label} onPress={action.onPress} style={styles.action} />}
+      {children}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { CheckCheckIcon, EllipsisIcon, SparklesIcon, XIcon } from '../../compone
 import { TabScreenHeader } from '../../components/TabScreenHeader';
 import { useNativeViews } from '../../hooks/useNativeViews';
 import type { NoteSelection } from '../noteGrid/useNoteSelection';
+import { SyncWarningButton } from './SyncWarningButton';
 
 interface NoteListHeaderProps {
   selection: NoteSelection;
@@ -37,6 +38,7 @@ export function NoteListHeader({ selection, onSelectAll }: NoteListHeaderProps):
   }
   return (
     <TabScreenHeader title="Notes">
+      <SyncWarningButton />
       <IconButton
         icon={SparklesIcon}
         label="Ask your notes"

@@ -44,6 +44,12 @@ export function NoteListScreen(): ReactElement {
     selection.selectNotes(await notes.listNoteIds({ state: 'active', tagName }));
   }
 
+  function createNote(): void {
+    // A new note has no tag, so the filter would hide it.
+    tagFilter.selectTag(null);
+    openNewNote();
+  }
+
   return (
     <View style={styles.screen}>
       <NoteListHeader selection={selection} onSelectAll={() => runAction(selectAllNotes)} />
@@ -67,7 +73,7 @@ export function NoteListScreen(): ReactElement {
         {selection.isSelecting ? (
           <NoteSelectionActions selection={selection} loadedNotes={loadedNotes} />
         ) : (
-          <NewNoteButton onPress={openNewNote} />
+          <NewNoteButton onPress={createNote} />
         )}
       </FloatingControls>
     </View>

@@ -28,9 +28,10 @@ import { AppearanceSection } from './AppearanceSection';
 
 export function AppSettingsScreen(): ReactElement {
   const { navigate } = useNavigation();
-  const { adapters, account, sync } = useServices();
+  const { adapters, account, backup, sync } = useServices();
   const email = useStore(account.store, (state) => state.session?.email);
   const syncStatus = useStore(sync.store, (state) => state.status);
+  const hasBackupFailed = useStore(backup.configStore, (config) => config.lastStatus === 'failed');
   return (
     <ScrollScreen header={<TabScreenHeader title="Settings" />} contentStyle={styles.content}>
       <GroupedSection>
@@ -42,7 +43,12 @@ export function AppSettingsScreen(): ReactElement {
           }
           onPress={() => navigate('Account')}
         />
-        <SettingsRow icon={CloudUploadIcon} title="Backup" onPress={() => navigate('Backup')} />
+        <SettingsRow
+          icon={CloudUploadIcon}
+          title="Backup"
+          subtitle={hasBackupFailed ? 'The last backup failed' : undefined}
+          onPress={() => navigate('Backup')}
+        />
       </GroupedSection>
       <AppearanceSection />
       <AiSettingsSection />
