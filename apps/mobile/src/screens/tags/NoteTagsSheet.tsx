@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppSheet } from '../../components/AppSheet';
 import { AppText } from '../../components/AppText';
@@ -7,6 +8,7 @@ import { GroupedSection } from '../../components/GroupedSection';
 import { PlusIcon } from '../../components/icons';
 import { SearchField } from '../../components/SearchField';
 import { SettingsRow } from '../../components/SettingsRow';
+import { useLayoutSize } from '../../components/useLayoutSize';
 import {
   getTagKey,
   getTagNameError,
@@ -15,6 +17,7 @@ import {
 } from '../../domain/tag/noteTags';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useServices } from '../../hooks/useServices';
+import { spacing } from '../../theme/tokens';
 import type { NoteSheetProps } from '../editor/noteSheetProps';
 import { TagOptionRow } from './TagOptionRow';
 import { listTagOptions, type TagOption } from './tagOptions';
@@ -38,6 +41,9 @@ function TagPicker({ note }: Pick<NoteSheetProps, 'note'>): ReactElement {
   const [input, setInput] = useState('');
   const noteTags = getVisibleTags(note);
   const [leadingKeys, setLeadingKeys] = useState(() => noteTags.map((tag) => getTagKey(tag.name)));
+  const { size, onLayout } = useLayoutSize();
+  // The sheet is sized to its content, so a shrinking list would move the field during typing.
+  const minHeight = input === '' ? undefined : size?.height;
 
   const typedName = normalizeTagName(input);
   const options = listTagOptions({
@@ -66,7 +72,7 @@ function TagPicker({ note }: Pick<NoteSheetProps, 'note'>): ReactElement {
   }
 
   return (
-    <>
+    <View onLayout={onLayout} style={[styles.picker, { minHeight }]}>
       <SearchField
         placeholder="Find or create a tag"
         value={input}
@@ -109,15 +115,14 @@ function TagPicker({ note }: Pick<NoteSheetProps, 'note'>): ReactElement {
             />
           )}
           {options.slice(0, MAX_ROW_COUNT).map((tag) => (
-            <TagOptionRow
-              key={tag.name}
-              tag={tag}
-
-              onToggle={() => toggleTag(tag)}
-            />
+            <TagOptionRow key={tag.name} tag={tag} onToggle={() => toggleTag(tag)} />
           ))}
         </GroupedSection>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  picker: { gap: spacing.md },
+});
