@@ -13,12 +13,15 @@ import { EditorPane } from '../screens/editor/EditorPane';
 import { createThemedStyles } from '../theme/createThemedStyles';
 
 const MIN_SPLIT_WIDTH = 840;
+/** Excludes phones in landscape, which are also wider than `MIN_SPLIT_WIDTH`. */
+const MIN_SPLIT_HEIGHT = 480;
 
 /** Shows the editor beside `children` in a wide window. */
 export function EditorSplitView({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isWide = useWindowDimensions().width >= MIN_SPLIT_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const isWide = width >= MIN_SPLIT_WIDTH && height >= MIN_SPLIT_HEIGHT;
   const isFocused = useIsFocused();
   const hasEditorScreen = useNavigationState(({ routes }) =>
     routes.some((route) => route.name === 'Editor'),
