@@ -14,14 +14,16 @@ const config: ExpoConfig = {
   name: 'Inkfold',
   slug: 'inkfold',
   version: '0.1.0',
-  // Google's OAuth redirect uses the app id as its scheme.
-  scheme: ['inkfold', APP_ID],
+  // expo-sharing's config plugin requires a string, not an array.
+  scheme: 'inkfold',
   platforms: ['android', 'ios'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
+    // Google's OAuth redirect uses the app id as its scheme. Prebuild adds it on iOS.
+    scheme: APP_ID,
     // The system's backup would copy notes to Google without the user's passphrase.
     allowBackup: false,
     adaptiveIcon: {
