@@ -35,7 +35,7 @@ async function saveTexts(...texts) {
 }
 
 /** Resolves when detection stores reminders that satisfy `isExpected`. */
-function waitForDetection(isExpected = (_reminders) => true) {
+function waitForDetection(isExpected) {
   return new Promise((resolve) => {
     device.notes.subscribe(([{ previous, next }]) => {
       const hasChanged = !isEqual(previous?.reminders ?? [], next.reminders);
@@ -46,7 +46,7 @@ function waitForDetection(isExpected = (_reminders) => true) {
 
 /** A long text is parsed in batches, over several turns of the event loop. */
 async function saveLongText(text) {
-  await Promise.all([waitForDetection(), saveTexts(text)]);
+  await Promise.all([waitForDetection(() => true), saveTexts(text)]);
 }
 
 async function getReminders(noteId = NOTE_ID) {

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useRef } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { ButtonAction } from '../../components/AppButton';
@@ -23,16 +23,10 @@ export function EmptyDayView({ day, today }: { day: Timestamp; today: Timestamp 
   const runAction = useActionRunner();
   const { height, fontScale } = useWindowDimensions();
   // A double tap writes one note, because the id changes only when the user returns to the calendar.
-  const newNoteId = useRef<string | null>(null);
-  useFocusEffect(
-    useCallback(() => {
-      newNoteId.current = null;
-    }, []),
-  );
+  const [noteId, setNoteId] = useState(() => adapters.generateId());
+  useFocusEffect(useCallback(() => setNoteId(adapters.generateId()), [adapters]));
 
   async function createNoteWithReminder(): Promise<void> {
-    const noteId = newNoteId.current ?? adapters.generateId();
-    newNoteId.current = noteId;
     const fireAt = getDefaultReminderTime(day, adapters.clock.now());
     await reminders.saveReminder(noteId, { fireAt, repeat: 'none' }, deriveId(noteId));
     openNote(noteId);

@@ -76,9 +76,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: spacing.sm,
     paddingLeft: spacing.lg,
   },
-  summary: { flexGrow: 1, flexShrink: 1 },
+  summary: { flexGrow: 1, flexShrink: 1, marginRight: spacing.sm },
   buttons: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
 });

@@ -26,19 +26,20 @@ async function handleResponse(
     return;
   }
 
-  const reminder = getActiveReminders(note).find(({ id }) => id === reminderId);
-  if (!reminder) throw new UserFacingError('This reminder is no longer set.');
-  const storeReminder = (newReminder: Reminder): Promise<void> =>
+  if (!getActiveReminders(note).some(({ id }) => id === reminderId)) {
+    throw new UserFacingError('This reminder is no longer set.');
+  }
+  const editReminder = (update: (reminder: Reminder) => Reminder): Promise<void> =>
     notes.updateNotes([noteId], 'organisation', (storedNote) =>
-      updateReminder(storedNote, reminderId, () => newReminder),
+      updateReminder(storedNote, reminderId, update),
     );
 
   if (action === 'done') {
-    await storeReminder(markDone(reminder));
+    await editReminder(markDone);
     toasts.showToast({ message: 'Reminder done' });
   } else {
     const snoozedUntil = getSnoozeEnd(adapters.clock.now());
-    await storeReminder({ ...reminder, snoozedUntil, isUserEdited: true });
+    await editReminder((reminder) => ({ ...reminder, snoozedUntil, isUserEdited: true }));
     const locale = adapters.deviceInfo.getLocaleSettings();
     toasts.showToast({ message: `Snoozed until ${formatTime(snoozedUntil, locale)}` });
   }
