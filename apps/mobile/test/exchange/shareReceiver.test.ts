@@ -30,6 +30,17 @@ test('opens a note with the text and link that started the app', async () => {
   ]);
 });
 
+test('takes the title from the subject', async () => {
+  const device = (await createTestDevice()).start();
+
+  device.adapters.exchange.shareInbox.deliverShare({
+    subject: 'All about\ntea',
+    texts: ['https://example.com'],
+  });
+
+  expect((await waitForOpenedNote(device)).title).toBe('All about tea');
+});
+
 test('attaches shared files to one note when the link and the foreground event both arrive', async () => {
   const device = (await createTestDevice()).start();
   const files = await writePickedFiles(device, { 'Beach.jpg': 'jpg', 'Ticket.pdf': 'pdf' });

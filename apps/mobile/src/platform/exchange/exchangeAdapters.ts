@@ -2,6 +2,8 @@ import type { Unsubscribe } from '../../domain/eventEmitter';
 import type { PickedFile } from '../documentPicker';
 
 export interface IncomingShare {
+  /** The title of a shared page, or the subject of a message. */
+  subject?: string;
   /** Text and web addresses. */
   texts: string[];
   files: PickedFile[];

@@ -2,7 +2,9 @@ import { createCoalescedTask } from '../../domain/coalescedTask';
 import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
 import { linkWebAddresses } from '../../domain/html/linkWebAddresses';
 import { convertLinesToBlocks, splitIntoLines } from '../../domain/html/textLines';
+import { MAX_TITLE_LENGTH } from '../../domain/note/noteLimits';
 import { createDocument } from '../../domain/richText/richText';
+import { truncateText } from '../../domain/text';
 import type { IncomingShare } from '../../platform/exchange/exchangeAdapters';
 import type { ExchangeDependencies } from './exchangeState';
 
@@ -19,13 +21,14 @@ export function startShareReceiver({
 }: ExchangeDependencies): Unsubscribe {
   const { shareInbox } = adapters.exchange;
 
-  async function createSharedNote({ texts, files }: IncomingShare): Promise<void> {
+  async function createSharedNote({ subject = '', texts, files }: IncomingShare): Promise<void> {
     const noteId = adapters.generateId();
     // Some apps share one address both as a link and as text.
     const text = [...new Set(texts)].join('\n').trim();
     if (text !== '') {
       const body = createDocument(convertLinesToBlocks(splitIntoLines(text).map(linkWebAddresses)));
-      await notes.editNote(noteId, (note) => ({ ...note, body }));
+      const title = truncateText(subject.replace(/\s+/g, ' ').trim(), MAX_TITLE_LENGTH);
+      await notes.editNote(noteId, (note) => ({ ...note, title, body }));
     }
     const { attachments, skippedMessages } = await media.attachFiles(noteId, files);
     if (text !== '' || attachments.length > 0) noteOpener.openNote(noteId);

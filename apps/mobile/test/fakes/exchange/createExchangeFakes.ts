@@ -11,8 +11,8 @@ export function createExchangeFakes() {
         share = null;
       },
       subscribe: arrivals.subscribe,
-      deliverShare({ texts = [], files = [] }) {
-        share = { texts, files };
+      deliverShare(fields) {
+        share = { texts: [], files: [], ...fields };
         arrivals.emit();
       },
     },

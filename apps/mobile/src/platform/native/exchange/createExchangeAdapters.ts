@@ -44,31 +44,23 @@ async function readIosShare(): Promise<IncomingShare> {
   };
 }
 
-/** An Android share is one link, one text, or files. Resolving copies the files and finds their names. */
+/** With patches/expo-sharing, each text extra is a payload, and resolving only copies the files. */
 async function readAndroidShare(): Promise<IncomingShare> {
-  const [firstPayload] = getSharedPayloads();
-  if (firstPayload?.shareType === 'url') return { texts: [firstPayload.value], files: [] };
-
-  const share: IncomingShare = { texts: [], files: [] };
-  for (const payload of await getResolvedSharedPayloadsAsync()) {
-    const {
-      value,
-      contentUri: uri,
-      originalName,
-      contentMimeType,
-      contentSize: sizeBytes,
-    } = payload;
-    if (!uri) {
-      share.texts.push(value);
-    } else if (value.startsWith('content:')) {
+  const payloads = getSharedPayloads();
+  const getExtra = (name: string): string =>
+    payloads.find(({ mimeType }) => mimeType === `text/plain; extra=android.intent.extra.${name}`)
+      ?.value ?? '';
+  const files = (await getResolvedSharedPayloadsAsync()).flatMap(
+    ({ value, contentUri, originalName, contentMimeType, contentSize }) =>
       // A `file:` address is refused: it could name this app's database, with its private notes.
-      share.files.push({
-        uri,
-        fileName: originalName ?? 'Shared file',
-        mime: contentMimeType ?? '',
-        sizeBytes,
-      });
-    }
-  }
-  return share;
+      contentUri && value.startsWith('content:')
+        ? {
+            uri: contentUri,
+            fileName: originalName ?? 'Shared file',
+            mime: contentMimeType ?? '',
+            sizeBytes: contentSize,
+          }
+        : [],
+  );
+  return { subject: getExtra('SUBJECT'), texts: [getExtra('TEXT')], files };
 }
