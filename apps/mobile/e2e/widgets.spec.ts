@@ -76,6 +76,16 @@ test('the + button of Recent List opens a new note', async ({ app, page }) => {
   await expect(app.titleInput).toBeEmpty({ timeout: APP_START_TIMEOUT_MS });
 });
 
+test('a tap on a Pinned Note widget without a note opens its chooser', async ({ app, page }) => {
+  await app.addNotes([{ title: 'Door code' }]);
+  await app.launch('/?gallery');
+
+  await getWidgets(page, 'PinnedNote').first().getByText('Choose a note').click();
+  await page.getByRole('radio', { name: 'Door code' }).click({ timeout: APP_START_TIMEOUT_MS });
+
+  await expect(app.getButton('Door code')).toBeVisible();
+});
+
 test('a link to a missing note says so', async ({ app }) => {
   await app.launch(`/note/${crypto.randomUUID()}`);
 

@@ -12,12 +12,12 @@ function buildReminderNote(title, day, fields = {}) {
 
 describe('Pinned Note', () => {
   test('asks for a note until one is chosen', async () => {
-    const { redrawWidget, getDrawnData } = await createWidgetDevice('pinned');
+    const { widgetId, redrawWidget, getDrawnData } = await createWidgetDevice('pinned');
 
     await redrawWidget();
 
     expect(getDrawnData()).toMatchObject({
-      link: 'inkfold://widgets',
+      link: `inkfold://widgets/${widgetId}`,
       message: { title: 'Choose a note' },
     });
   });

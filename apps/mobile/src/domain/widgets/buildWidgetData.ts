@@ -9,8 +9,8 @@ import {
   APP_LINK_PREFIX,
   CALENDAR_LINK,
   getNoteLink,
+  getWidgetNoteChooserLink,
   NEW_NOTE_LINK,
-  WIDGET_SETTINGS_LINK,
 } from '../appLinks';
 import { formatRelativeDateTime, formatTime, type LocaleSettings } from '../dateFormat';
 import { buildNotePreview, getPreviewHeading, type NotePreview } from '../note/notePreview';
@@ -24,6 +24,7 @@ const PINNED_NOTE_LIMITS = { excerptLength: 1500, itemCount: 40 };
 
 export interface PinnedSource {
   type: 'pinned';
+  widgetId: number;
   /** Null until the user chooses a note. */
   noteId: string | null;
   /** Null if the note is trashed or deleted. */
@@ -70,7 +71,7 @@ export function getReminderPeriod(
   return { start: startOfDay(now).getTime(), end: periodEnds[type].getTime() };
 }
 
-function buildPinnedData({ noteId, note }: PinnedSource): WidgetData {
+function buildPinnedData({ widgetId, noteId, note }: PinnedSource): WidgetData {
   if (note === null) {
     const text =
       noteId === null
@@ -78,7 +79,7 @@ function buildPinnedData({ noteId, note }: PinnedSource): WidgetData {
         : { title: 'Note unavailable', detail: 'Tap to choose another note.' };
     return {
       layout: 'message',
-      link: WIDGET_SETTINGS_LINK,
+      link: getWidgetNoteChooserLink(widgetId),
       colour: 'white',
       message: { icon: 'note', ...text },
     };

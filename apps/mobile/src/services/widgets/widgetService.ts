@@ -60,7 +60,7 @@ export function createWidgetService(dependencies: WidgetDependencies): WidgetSer
   async function loadPinnedSource(widgetId: number): Promise<PinnedSource> {
     const noteId = await settingsStorage.getItem(getNoteIdKey(widgetId));
     const note = noteId === null ? null : await notes.getNote(noteId);
-    return { type: 'pinned', noteId, note: note?.state === 'trashed' ? null : note };
+    return { type: 'pinned', widgetId, noteId, note: note?.state === 'trashed' ? null : note };
   }
 
   async function loadSource(
