@@ -4,6 +4,7 @@ import { unzipSync } from 'fflate';
 
 import { convertMarkdownToBlocks } from '../../src/domain/markdown/parseMarkdown';
 import { getAttachmentFiles } from '../../src/domain/media/mediaFile';
+import { MAX_ATTACHMENT_BYTES } from '../../src/domain/note/noteLimits';
 import { createDocument, getPlainText } from '../../src/domain/richText/richText';
 import { EXPORT_DIRECTORY } from '../../src/services/exchange/export/writeExportFile';
 import { buildAttachment, buildReminder } from '../support/builders';
@@ -150,8 +151,28 @@ test('names an attachment that is not on the device, and exports its note', asyn
 
   expect(paths).toEqual(['Notes/Plan.md']);
   expect(device.exchange.store.getState().result.report.skippedItems).toMatchObject([
-    { name: 'photo.jpg in “Plan”' },
+    { name: '“Plan”: photo.jpg' },
   ]);
+});
+
+test('names the attachments that would take the ZIP past the 4 GB of its format', async () => {
+  const device = await createTestDevice();
+  for (const title of ['Day 1', 'Day 2']) {
+    const attachments = await Promise.all(
+      Array.from({ length: 18 }, () =>
+        storeAttachment(device, { sizeBytes: MAX_ATTACHMENT_BYTES }),
+      ),
+    );
+    await device.addNote({ title, attachments });
+  }
+
+  await device.exchange.exportNotes();
+
+  expect(device.exchange.store.getState().result.report).toMatchObject({
+    noteCount: 2,
+    attachmentCount: 35,
+    skippedItems: [{ reason: expect.stringContaining('3.5 GB') }],
+  });
 });
 
 test.each([

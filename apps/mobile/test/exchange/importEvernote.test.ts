@@ -55,8 +55,24 @@ test.each([
   expect(formatItems((await importEnexNote(enexNote)).note)).toEqual(['[x] Dig', 'Sow']);
 });
 
+test.each(['', 'Jobs'])(
+  'takes the heading of a to-do list as the title of a note titled %j',
+  async (title) => {
+    const { note } = await importEnexNote({
+      title,
+      content: '<h1>Jobs</h1><div><en-todo/>Dig</div>',
+    });
+
+    expect([note.title, formatItems(note)]).toEqual(['Jobs', ['Dig']]);
+  },
+);
+
 test.each([
-  ['checkboxes among text', '<h1>Jobs</h1><div><en-todo checked="true"/>Dig</div>', 'Jobs\n☑ Dig'],
+  [
+    'checkboxes among text',
+    '<h1>Jobs</h1><div><en-todo checked="true"/>Dig</div><div>It rained.</div>',
+    'Jobs\n☑ Dig\nIt rained.',
+  ],
   [
     'a table',
     '<table><tr><td><div>Bed</div></td><td>Crop</td></tr>\n<tr><td>1</td><td><b>Kale</b></td></tr></table>',
@@ -137,7 +153,7 @@ test('reports a resource with damaged data', async () => {
 
   expect(note.attachments).toEqual([]);
   expect(skippedItems).toEqual([
-    { name: 'shed.png in “Allotment”', reason: SKIP_REASONS.damagedAttachment },
+    { name: '“Allotment”: shed.png', reason: SKIP_REASONS.damagedAttachment },
   ]);
 });
 

@@ -127,7 +127,7 @@ test('imports a note without its missing attachment, and names both', async () =
 
   expect(note.attachments).toEqual([]);
   expect(skippedItems).toEqual([
-    { name: 'shed.png in “Allotment”', reason: SKIP_REASONS.missingAttachment },
+    { name: '“Allotment”: shed.png', reason: SKIP_REASONS.missingAttachment },
   ]);
 });
 

@@ -175,7 +175,7 @@ test('names the attachments after the 30th', async () => {
 
   expect(note.attachments).toHaveLength(30);
   expect(skippedItems).toEqual([
-    { name: '31.png in “Allotment”', reason: SKIP_REASONS.tooManyAttachments },
+    { name: '“Allotment”: 31.png', reason: SKIP_REASONS.tooManyAttachments },
   ]);
 });
 

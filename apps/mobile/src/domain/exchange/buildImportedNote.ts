@@ -1,19 +1,12 @@
 import { deriveId } from '../deriveId';
-import { linkWebAddresses } from '../html/linkWebAddresses';
-import {
-  convertLinesToBlocks,
-  createTextLine,
-  getLineText,
-  type TextLine,
-} from '../html/textLines';
+import { getLineText, hasText } from '../html/textLines';
 import { createBlankNote, getContentText } from '../note/note';
-import { MAX_TAG_NAME_LENGTH, MAX_TITLE_LENGTH } from '../note/noteLimits';
-import type { NoteSnapshot, NoteTag, NoteText, Timestamp } from '../note/noteSnapshot';
+import { MAX_TAG_NAME_LENGTH } from '../note/noteLimits';
+import type { NoteSnapshot, NoteTag, Timestamp } from '../note/noteSnapshot';
 import { createUserReminder } from '../reminder/reminderEdits';
-import { spellOutLinks } from '../richText/links';
-import { createDocument, getPlainText } from '../richText/richText';
 import { getTagKey, normalizeTagName } from '../tag/noteTags';
 import { truncateText } from '../text';
+import { buildImportedText } from './buildImportedText';
 import type { ParsedNote } from './parsedNote';
 
 /** Equal content gives an equal id on every device, so a repeated import adds nothing. */
@@ -70,7 +63,7 @@ export function buildImportedNote(
     ...createBlankNote(id, now),
     reminders: futureReminders,
     ...details,
-    ...buildNoteText(parsedNote, id),
+    ...buildImportedText(parsedNote, id),
     id,
     colour,
     state,
@@ -83,62 +76,6 @@ export function buildImportedNote(
     tags: buildTags(parsedNote),
     attachments: [],
   };
-}
-
-function buildNoteText(parsedNote: ParsedNote, noteId: string): Omit<NoteText, 'conversionId'> {
-  const contentLines = parsedNote.details
-    ? parsedNote.lines
-    : trimBlankLines(parsedNote.lines).map(trimLineEnd).map(linkWebAddresses);
-  const textLines = contentLines.filter(hasText);
-  const isChecklist =
-    textLines.length > 0
-      ? textLines.every(({ isChecked }) => isChecked !== null)
-      : (parsedNote.isChecklist ?? false);
-
-  const fullTitle = parsedNote.title
-    .split(/[\r\n]+/)
-    .map((part) => part.trim())
-    .join(' ')
-    .trim();
-  const title = truncateText(fullTitle, MAX_TITLE_LENGTH);
-  const titleLines = title === fullTitle ? [] : [createTextLine(fullTitle)];
-  if (!isChecklist) {
-    return {
-      title,
-      isChecklist,
-      body: createDocument(convertLinesToBlocks([...titleLines, ...contentLines])),
-      checklistItems: [],
-    };
-  }
-  const checklistItems = [...titleLines, ...textLines].map(({ inlineNodes, isChecked }, order) => ({
-    id: deriveId(noteId, 'item', order),
-    text: getPlainText(spellOutLinks({ type: 'paragraph', content: inlineNodes }))
-      .replace(/\n/g, ' ')
-      .trim(),
-    done: isChecked ?? false,
-    order,
-  }));
-  return { title, isChecklist, body: createDocument(), checklistItems };
-}
-
-function hasText(line: TextLine): boolean {
-  return getLineText(line).trim() !== '';
-}
-
-function trimLineEnd(line: TextLine): TextLine {
-  const lastNode = line.inlineNodes.at(-1);
-  if (lastNode?.text === undefined) return line;
-  const inlineNodes = line.inlineNodes.slice(0, -1);
-  const text = lastNode.text.trimEnd();
-  return {
-    ...line,
-    inlineNodes: text === '' ? inlineNodes : [...inlineNodes, { ...lastNode, text }],
-  };
-}
-
-function trimBlankLines(lines: TextLine[]): TextLine[] {
-  const textFlags = lines.map(hasText);
-  return lines.slice(Math.max(0, textFlags.indexOf(true)), textFlags.lastIndexOf(true) + 1);
 }
 
 /** The names decide which tags show; an Inkfold export adds their sources and its dismissed tags. */

@@ -8,6 +8,16 @@ import type { ParsedNote } from './parsedNote';
 import { parseColour, parseTimestamp } from './sourceValues';
 
 const FRONT_MATTER = /^\s*---[ \t]*\n([^]*?\n)(?:---|\.\.\.)[ \t]*(?:\n|$)/;
+const CREATION_TIME_NAMES = ['created', 'created_at', 'created at', 'date created', 'date'];
+const UPDATE_TIME_NAMES = [
+  'updated',
+  'updated_at',
+  'updated at',
+  'last updated at',
+  'modified',
+  'date modified',
+  'lastmod',
+];
 
 const noteDetailsSchema = noteSnapshotSchema.pick({
   id: true,
@@ -28,8 +38,8 @@ export interface FrontMatter {
   markdown: string;
   title: string | undefined;
   fields: Omit<ParsedNote, 'title' | 'lines' | 'attachments'>;
-  /** The properties that are unknown or have an invalid value. */
-  unusedNames: string[];
+  /** Each property that is unknown or has an invalid value, as "name: value". */
+  unusedProperties: string[];
 }
 
 export function formatFrontMatter(note: NoteSnapshot): string {
@@ -96,16 +106,15 @@ export function parseFrontMatter(text: string): FrontMatter {
     title: takeScalar(['title'], String),
     fields: {
       tagNames: takeValue(['tags', 'tag', 'labels', 'keywords'], parseTagNames) ?? [],
-      createdAt: takeScalar(['created', 'created_at', 'date'], parseTimestamp) ?? null,
-      updatedAt:
-        takeScalar(['updated', 'updated_at', 'modified', 'lastmod'], parseTimestamp) ?? null,
+      createdAt: takeScalar(CREATION_TIME_NAMES, parseTimestamp) ?? null,
+      updatedAt: takeScalar(UPDATE_TIME_NAMES, parseTimestamp) ?? null,
       colour: takeScalar(['colour', 'color'], parseColour),
       state: isTrashed ? 'trashed' : isArchived ? 'archived' : 'active',
       isPinned: takeFlag('pinned'),
       isPrivate: takeFlag('private'),
       details: takeScalar(['inkfold'], parseNoteDetails),
     },
-    unusedNames: [...(properties ?? [])].filter(([, value]) => value).map(([name]) => name),
+    unusedProperties: formatProperties([...(properties ?? [])]),
   };
 }
 
@@ -119,6 +128,20 @@ function parseProperties(yaml: string): Map<string, unknown> | null {
   if (document.errors.length > 0 || !isMap(document.contents)) return null;
   const entries = Object.entries(document.toJS() as Record<string, unknown>);
   return new Map(entries.map(([name, value]) => [name.toLowerCase(), value]));
+}
+
+/** Leaves out the properties without a value. */
+function formatProperties(entries: [name: string, value: unknown][]): string[] {
+  return entries.flatMap(([name, value]) => {
+    const text = formatValue(value);
+    return text === '' ? [] : `${name}: ${text}`;
+  });
+}
+
+function formatValue(value: unknown): string {
+  if (typeof value === 'string') return value.trim();
+  if (Array.isArray(value)) return value.map(formatValue).join(', ');
+  return formatProperties(Object.entries(value ?? {})).join(', ');
 }
 
 function parseTagNames(value: unknown): string[] | null {

@@ -18,7 +18,7 @@ export interface ParsedAttachment {
 
 /** A note as any importer reads it, before ids and limits apply. */
 export interface ParsedNote extends Partial<
-  Pick<NoteSnapshot, 'colour' | 'state' | 'isPinned' | 'isPrivate' | 'isChecklist'>
+  Pick<NoteSnapshot, 'colour' | 'state' | 'isPinned' | 'isPrivate'>
 > {
   title: string;
   lines: TextLine[];

@@ -30,7 +30,8 @@ export const SKIP_REASONS = {
   emptyNote: 'The note is empty.',
   encryptedText: 'Encrypted text was left out. Decrypt it in Evernote, then export again.',
   unusedProperties: 'Front matter that Inkfold can’t use was left out.',
-  missingAttachment: 'The attachment is not among the chosen files.',
+  missingAttachment:
+    'The attachment is not among the chosen files. A ZIP of the whole export should hold it.',
   damagedAttachment: 'The attachment’s data is damaged. Export the note again.',
   attachmentTooLarge: ATTACHMENT_SIZE_LIMIT_TEXT,
   tooManyAttachments: ATTACHMENT_COUNT_LIMIT_TEXT,
@@ -57,7 +58,7 @@ export function runParser<Result>(reason: SkipReason, parse: () => Result): Resu
 }
 
 export function getAttachmentName({ fileName }: { fileName: string }, noteName: string): string {
-  return `${fileName} in “${noteName}”`;
+  return `“${noteName}”: ${fileName}`;
 }
 
 export function groupNamesByReason(items: SkippedItem[]): [reason: string, names: string[]][] {

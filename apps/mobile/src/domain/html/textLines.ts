@@ -44,6 +44,10 @@ export function getLineText(line: TextLine): string {
   return line.inlineNodes.map(getPlainText).join('');
 }
 
+export function hasText(line: TextLine): boolean {
+  return getLineText(line).trim() !== '';
+}
+
 /** Rich text has no checkbox node, so a symbol keeps the state. */
 export function getCheckboxSymbol(isChecked: boolean): string {
   return isChecked ? '☑ ' : '☐ ';

@@ -15,22 +15,23 @@ const LITERAL_ANGLE_BRACKET = new RegExp(
   'gi',
 );
 
-/** Obsidian's `![[file.png|300]]`. */
-const wikiEmbedExtension: TokenizerExtension = {
-  name: 'wikiEmbed',
+/** Obsidian's `![[photo.png|300]]` and `[[report.pdf]]`. */
+const wikiLinkExtension: TokenizerExtension = {
+  name: 'wikiLink',
   level: 'inline',
   tokenizer(source) {
-    const match = /^!\[\[([^\]|#\n]{1,255})[^\]\n]{0,255}\]\]/.exec(source);
+    const match = /^!?\[\[([^\]|#\n]{1,255})(?:[|#][^\]\n]{0,255})?\]\](?!\()/.exec(source);
     if (!match) return undefined;
     const [raw, href] = match;
-    return { type: 'image', raw, href, text: raw, tokens: [{ type: 'text', raw, text: raw }] };
+    const type = raw.startsWith('!') ? 'image' : 'link';
+    return { type, raw, href, text: raw, tokens: [{ type: 'text', raw, text: raw }] };
   },
 };
 
 const markdownParser = new Marked({
   // Notes apps show a single line end as a line break.
   breaks: true,
-  extensions: [wikiEmbedExtension],
+  extensions: [wikiLinkExtension],
   renderer: { html: ({ text }) => text.replace(LITERAL_ANGLE_BRACKET, '&lt;') },
 });
 

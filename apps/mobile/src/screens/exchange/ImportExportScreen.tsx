@@ -71,20 +71,20 @@ export function ImportExportScreen(): ReactElement {
 function ImportSection(): ReactElement {
   const { exchange } = useServices();
   const runAction = useActionRunner();
+  const chooseFiles = (): void =>
+    runAction(exchange.importNotes, 'Couldn’t open those files. Please try again.');
   return (
     <GroupedSection
       heading="Import"
       footer={`Notes that you already have are not added twice. A file can be up to ${formatByteCount(MAX_IMPORT_FILE_BYTES)}.`}
     >
       {IMPORT_SOURCES.map((source) => (
-        <SettingsRow key={source.title} {...source} />
+        <SettingsRow key={source.title} {...source} onPress={chooseFiles} />
       ))}
       <AppButton
         label="Choose files"
         icon={FolderOpenIcon}
-        onPress={() =>
-          runAction(exchange.importNotes, 'Couldn’t open those files. Please try again.')
-        }
+        onPress={chooseFiles}
         style={styles.chooseButton}
       />
     </GroupedSection>

@@ -47,14 +47,14 @@ function ReasonGroup({ reason, names }: { reason: string; names: string[] }): Re
   const hiddenCount = names.length - visibleCount;
   return (
     <View style={styles.group}>
-      {names.slice(0, visibleCount).map((name, index) => (
-        <AppText key={index} variant="callout" numberOfLines={3}>
-          {name}
-        </AppText>
-      ))}
       <AppText variant="footnote" colour="secondaryText">
         {reason}
       </AppText>
+      {names.slice(0, visibleCount).map((name, index) => (
+        <AppText key={index} variant="callout" numberOfLines={4}>
+          {name}
+        </AppText>
+      ))}
       {hiddenCount > 0 && (
         <AppPressable
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
@@ -68,11 +68,11 @@ function ReasonGroup({ reason, names }: { reason: string; names: string[] }): Re
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  group: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   moreButton: {
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
-    marginTop: -spacing.xs,
+    marginTop: -spacing.sm,
     marginBottom: -spacing.md,
   },
 });

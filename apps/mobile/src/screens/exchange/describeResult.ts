@@ -26,7 +26,7 @@ export function describeResult(result: ExchangeResult): ResultDescription {
 }
 
 function describeImport({ outcome, report }: ImportResult): ResultDescription {
-  const { noteCounts, attachmentCount, duplicateCount, skippedItems } = report;
+  const { noteCounts, attachmentCount, duplicateCount, outdatedCount, skippedItems } = report;
   const noteCount = noteCounts.active + noteCounts.archived + noteCounts.trashed;
   const importedText =
     noteCount === 0 ? 'No notes imported' : `Imported ${formatCount(noteCount, 'note')}`;
@@ -46,6 +46,8 @@ function describeImport({ outcome, report }: ImportResult): ResultDescription {
     attachmentCount > 0 && `With ${formatCount(attachmentCount, 'attachment')}.`,
     noteCounts.archived > 0 && `${formatCount(noteCounts.archived, 'is', 'are')} in Archive.`,
     noteCounts.trashed > 0 && `${formatCount(noteCounts.trashed, 'is', 'are')} in Trash.`,
+    outdatedCount > 0 &&
+      `${formatCount(outdatedCount, 'outdated copy', 'outdated copies')} from an earlier import moved to Trash.`,
     duplicateCount > 0 && `${formatCount(duplicateCount, 'note was', 'notes were')} already here.`,
     skippedItems.length > 0 && 'See below for what was skipped.',
   ]);

@@ -10,13 +10,14 @@ import { getAttachmentName, type SkippedItem } from '../../../domain/exchange/sk
 import { getAttachmentPath, getStrokesPath } from '../../../domain/note/mediaPaths';
 import { buildNotePreview, getPreviewHeading } from '../../../domain/note/notePreview';
 import type { Attachment, NoteSnapshot } from '../../../domain/note/noteSnapshot';
+import { formatByteCount } from '../../../domain/quantityFormat';
 import {
   assertNotAborted,
   createSubtask,
   type TaskContext,
   waitUnlessAborted,
 } from '../../../domain/taskContext';
-import { getUserMessage } from '../../../domain/userFacingError';
+import { getUserMessage, UserFacingError } from '../../../domain/userFacingError';
 import { TEMPORARY_DIRECTORY } from '../../../platform/fileStore';
 import { getFileRange, readChunks } from '../../fileChunks';
 import type { ExchangeDependencies } from '../exchangeState';
@@ -25,6 +26,8 @@ import { createZipWriter } from './zipWriter';
 /** Kept until the next app start, because the receiving app reads after the share sheet closes. */
 export const EXPORT_DIRECTORY = `${TEMPORARY_DIRECTORY}/export`;
 const CHUNK_BYTES = 128 * 1024;
+/** fflate writes no ZIP64, so an archive over 4 GB would be corrupt. The rest is left for text. */
+const MAX_MEDIA_BYTES = 3.5 * 1024 ** 3;
 
 export interface ExportReport {
   path: string;
@@ -52,16 +55,24 @@ export async function writeExportFile(
   const zip = createZipWriter(fileStore, path);
   const allocateNotePath = createNotePathAllocator();
   const writtenPaths = new Set<string>();
+  let mediaBytes = 0;
 
-  /** Reports an attachment that is only on the server and cannot be downloaded. */
-  async function downloadAttachment(note: NoteSnapshot, attachment: Attachment): Promise<boolean> {
-    const download = media.ensureDownloaded(attachment);
-    await waitUnlessAborted(download, task.signal);
-    assertNotAborted(task.signal);
+  /** Downloads the attachment if necessary. Reports one that is unavailable or exceeds the limit. */
+  async function prepareAttachment(note: NoteSnapshot, attachment: Attachment): Promise<boolean> {
     try {
+      if (mediaBytes + attachment.sizeBytes > MAX_MEDIA_BYTES) {
+        throw new UserFacingError(
+          `An export can hold up to ${formatByteCount(MAX_MEDIA_BYTES)} of attachments. Share this one from its note.`,
+        );
+      }
+      const download = media.ensureDownloaded(attachment);
+      await waitUnlessAborted(download, task.signal);
+      assertNotAborted(task.signal);
       await download;
+      mediaBytes += attachment.sizeBytes;
       return true;
     } catch (error) {
+      assertNotAborted(task.signal);
       report.skippedItems.push({
         name: getAttachmentName(
           note.isPrivate ? { fileName: 'An attachment' } : attachment,
@@ -87,7 +98,7 @@ export async function writeExportFile(
 
     const attachments: Attachment[] = [];
     for (const attachment of note.attachments) {
-      if (!(await downloadAttachment(note, attachment))) continue;
+      if (!(await prepareAttachment(note, attachment))) continue;
       const { strokesMediaId } = attachment;
       await addMediaFile(getExportedAttachmentPath(attachment), getAttachmentPath(attachment));
       if (strokesMediaId)

@@ -9,6 +9,7 @@ import { createNoteReader, type NoteReader } from './noteReader';
 import { saveImportedNotes } from './saveImportedNotes';
 import { IMPORT_DIRECTORY, openPickedFile, type SourceFile } from './sourceFiles';
 import { createSourceIndex } from './sourceIndex';
+import { type ImportedRevision, trashOutdatedNotes } from './trashOutdatedNotes';
 
 /** Ends a batch early, which keeps the progress bar moving through notes with large attachments. */
 const MAX_BATCH_MEDIA_BYTES = 8 * 1024 * 1024;
@@ -87,6 +88,7 @@ async function importNoteFiles(
   };
   const saveTask: TaskContext = { ...task, reportProgress: () => task.reportProgress(progress) };
 
+  const revisions: ImportedRevision[] = [];
   const batch: ResolvedNote[] = [];
   let batchMediaBytes = 0;
   for (const [file, fileTask] of splitTaskBySize(readTask, noteFiles)) {
@@ -94,9 +96,10 @@ async function importNoteFiles(
       batch.push(note);
       batchMediaBytes += note.attachments.reduce((sum, { source }) => sum + source.sizeBytes, 0);
       if (batch.length < NOTE_BATCH_SIZE && batchMediaBytes < MAX_BATCH_MEDIA_BYTES) continue;
-      await saveImportedNotes(services, batch.splice(0), report, saveTask);
+      revisions.push(...(await saveImportedNotes(services, batch.splice(0), report, saveTask)));
       batchMediaBytes = 0;
     }
   }
-  await saveImportedNotes(services, batch, report, saveTask);
+  revisions.push(...(await saveImportedNotes(services, batch, report, saveTask)));
+  report.outdatedCount = await trashOutdatedNotes(services, revisions);
 }

@@ -12,6 +12,8 @@ export interface ImportReport {
   attachmentCount: number;
   /** Notes that this device already had. */
   duplicateCount: number;
+  /** Notes of an earlier import that moved to the trash, because a later revision arrived. */
+  outdatedCount: number;
   skippedItems: SkippedItem[];
 }
 
@@ -20,6 +22,7 @@ export function createImportReport(): ImportReport {
     noteCounts: { active: 0, archived: 0, trashed: 0 },
     attachmentCount: 0,
     duplicateCount: 0,
+    outdatedCount: 0,
     skippedItems: [],
   };
 }

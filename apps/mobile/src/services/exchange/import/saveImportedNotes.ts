@@ -20,14 +20,18 @@ import type { Adapters } from '../../../platform/adapters';
 import type { CoreServices } from '../../coreServices';
 import { type ImportReport, recordSourceError } from './importReport';
 import type { MediaSource, ResolvedAttachment, ResolvedNote } from './mediaSources';
+import { type ImportedRevision, isUnchangedImport } from './trashOutdatedNotes';
 
-/** Saves the notes that the device lacks in one transaction, after their media files. */
+/**
+ * Saves the notes that the device lacks in one transaction, after their media files. Resolves to
+ * the revisions of those `sourceNotes` that another app dated and that the device has unchanged.
+ */
 export async function saveImportedNotes(
   { adapters, database, notes }: CoreServices,
   sourceNotes: ResolvedNote[],
   report: ImportReport,
   task: TaskContext,
-): Promise<void> {
+): Promise<ImportedRevision[]> {
   const candidates = sourceNotes.map((sourceNote) => ({
     sourceNote,
     contentId: deriveContentId(sourceNote),
@@ -45,8 +49,9 @@ export async function saveImportedNotes(
       continue;
     }
     try {
-      newNotes.push(await completeNote(note, sourceNote, { adapters, report, task }));
-      knownNotes.set(note.id, note);
+      const completedNote = await completeNote(note, sourceNote, { adapters, report, task });
+      newNotes.push(completedNote);
+      knownNotes.set(note.id, completedNote);
     } catch (error) {
       recordSourceError(report, sourceNote.name, error);
     }
@@ -64,6 +69,20 @@ export async function saveImportedNotes(
     report.noteCounts[state] += 1;
     report.attachmentCount += attachments.length;
   }
+  return candidates
+    .filter(
+      ({ sourceNote }) =>
+        (sourceNote.createdAt ?? sourceNote.updatedAt) !== null && !sourceNote.details,
+    )
+    .flatMap(({ contentId }) => knownNotes.get(contentId) ?? [])
+    .filter(isUnchangedImport)
+    .map(({ id, title, createdAt, updatedAt, attachments }) => ({
+      id,
+      title,
+      createdAt,
+      updatedAt,
+      attachments,
+    }));
 }
 
 /** Returns null if the device has the note. An exported note keeps its id unless that is taken. */
