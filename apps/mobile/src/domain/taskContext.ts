@@ -51,6 +51,7 @@ export function waitUnlessAborted(
       resolve();
     };
     signal?.addEventListener('abort', stopWaiting);
+    if (signal?.aborted) stopWaiting();
     operation.then(stopWaiting, stopWaiting);
   });
 }

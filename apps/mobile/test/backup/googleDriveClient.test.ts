@@ -141,3 +141,15 @@ test('abandons a stalled request when the task is cancelled', async () => {
   await expect(uploadContent()).rejects.toThrow('aborted');
   expect(server.uploadRanges).toHaveLength(1);
 });
+
+test("cancels a download whose body never settles, as with Android's fetch", async () => {
+  const file = await uploadContent();
+  const bodySpy = jest.spyOn(Response.prototype, 'arrayBuffer').mockImplementation(() => {
+    controller.abort();
+    return new Promise(() => undefined);
+  });
+
+  const download = client.download(file, 'download', task).finally(() => bodySpy.mockRestore());
+
+  await expect(download).rejects.toThrow('aborted');
+});

@@ -115,14 +115,19 @@ export function parseJsonBody<Body>(response: DriveResponse): Body {
  */
 async function fetchResponse(request: DriveRequest): Promise<DriveResponse> {
   const timeoutSignal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+  const signal = request.signal ? AbortSignal.any([request.signal, timeoutSignal]) : timeoutSignal;
   try {
     const response = await fetch(request.url, {
       method: request.method,
       headers: request.headers,
       body: request.body as BodyInit | undefined,
-      signal: request.signal ? AbortSignal.any([request.signal, timeoutSignal]) : timeoutSignal,
+      signal,
     });
-    const body = new Uint8Array(await response.arrayBuffer());
+    // On Android, `arrayBuffer` never settles after an abort or a lost connection.
+    const pendingBody = response.arrayBuffer();
+    await waitUnlessAborted(pendingBody, signal);
+    assertNotAborted(signal);
+    const body = new Uint8Array(await pendingBody);
     return { status: response.status, headers: response.headers, body };
   } catch (cause) {
     throw new BackupError('driveUnreachable', { cause });
