@@ -109,6 +109,15 @@ describe('with an in-memory Drive', () => {
     expect(getFileIds('media')).toHaveLength(2);
   });
 
+  test('succeeds when attachments are deleted while it runs', async () => {
+    await device.addNote({ title: 'Stays' });
+    const notes = [await addNoteWithAttachment(device), await addNoteWithAttachment(device)];
+    drive.onUpload = () => deleteNotesAndFiles(notes);
+
+    expect(await runBackups(1)).toMatchObject({ lastStatus: 'ok' });
+    expect(await restoreFromDrive(device)).toMatchObject({ addedCount: 0, unchangedCount: 1 });
+  });
+
   test("keeps this device's last five backups and all files of other devices", async () => {
     const otherDevice = await createDriveDevice(server);
     otherDevice.adapters.backup.drive.files = drive.files;

@@ -7,6 +7,7 @@ import { loadBackupConfigStore } from './backupConfigStore';
 import type { BackupContext, BackupDependencies } from './backupContext';
 import { loadBackupKeys, replaceBackupKeys } from './backupKeys';
 import { type BackupSchedule, createBackupSchedule } from './backupSchedule';
+import { retryOnDeletedMedia } from './deletedMedia';
 import { createDriveActions, type DriveActions } from './driveActions';
 import { writeBackupFile } from './fileBackup';
 import { createOperationRunner, type OperationKind, type OperationRunner } from './operationRunner';
@@ -51,9 +52,10 @@ export async function createBackupService(
       return isSet ?? false;
     },
     async saveBackupFile() {
-      const file = await operations.runOperation('fileBackup', async (task) =>
-        writeBackupFile(context, await loadBackupKeys(context), task),
-      );
+      const file = await operations.runOperation('fileBackup', async (task) => {
+        const keys = await loadBackupKeys(context);
+        return retryOnDeletedMedia(adapters.fileStore, () => writeBackupFile(context, keys, task));
+      });
       if (!file) return null;
       await adapters.shareSheet.shareFile(file.uri, 'application/octet-stream');
       return file.summary;

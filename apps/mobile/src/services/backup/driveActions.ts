@@ -7,6 +7,7 @@ import {
 import type { DriveClient } from '../../platform/backup/driveClient';
 import type { BackupContext } from './backupContext';
 import { loadBackupKeys } from './backupKeys';
+import { retryOnDeletedMedia } from './deletedMedia';
 import { uploadBackup } from './driveBackup';
 import { pruneDriveBackups } from './drivePruning';
 
@@ -76,7 +77,9 @@ export async function runDriveBackup(
     try {
       const drive = await requireDriveClient(context);
       const keys = await loadBackupKeys(context);
-      const backup = await uploadBackup({ ...context, drive, keys }, task);
+      const backup = await retryOnDeletedMedia(adapters.fileStore, () =>
+        uploadBackup({ ...context, drive, keys }, task),
+      );
       const now = adapters.clock.now();
       await configStore.saveChanges({
         lastStatus: 'ok',

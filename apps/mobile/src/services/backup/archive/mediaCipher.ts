@@ -3,10 +3,11 @@ import type { TaskContext } from '../../../domain/taskContext';
 import type { Adapters } from '../../../platform/adapters';
 import { GCM_OVERHEAD_BYTES } from '../../../platform/backup/cryptoProvider';
 import { type FileRange, readChunks } from '../../fileChunks';
+import { DeletedMediaError } from '../deletedMedia';
 
 /** Encrypts media files one chunk at a time, so memory use does not depend on their size. */
 export interface MediaCipher {
-  /** Appends the encrypted file to `outputPath`. */
+  /** Appends the encrypted file to `outputPath`. Can reject with `DeletedMediaError`. */
   encryptFile(entry: MediaEntry, outputPath: string, task: TaskContext): Promise<void>;
   /** Resolves to false if `source` is not the intact encryption of `entry`. */
   decryptFile(
@@ -32,10 +33,15 @@ export async function createMediaCipher(
     async encryptFile(entry, outputPath, task) {
       const source = { path: entry.path, offset: 0, length: entry.sizeBytes };
       let chunkIndex = 0;
-      for await (const chunk of readChunks(fileStore, source, CHUNK_BYTES, task)) {
-        const encryptedChunk = await cipher.encrypt(chunk, getAdditionalData(entry, chunkIndex));
-        await fileStore.appendBytes(outputPath, encryptedChunk);
-        chunkIndex += 1;
+      try {
+        for await (const chunk of readChunks(fileStore, source, CHUNK_BYTES, task)) {
+          const encryptedChunk = await cipher.encrypt(chunk, getAdditionalData(entry, chunkIndex));
+          await fileStore.appendBytes(outputPath, encryptedChunk);
+          chunkIndex += 1;
+        }
+      } catch (cause) {
+        if ((await fileStore.getSize(entry.path)) !== null) throw cause;
+        throw new DeletedMediaError(`File "${entry.path}" was deleted`, { cause });
       }
     },
     async decryptFile(entry, source, outputPath, task) {
