@@ -1,4 +1,6 @@
 import { createDecipheriv, createHash, createHmac, pbkdf2Sync } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { inflateRawSync } from 'node:zlib';
 
 import { createTestDevice } from '../support/testDevice';
@@ -6,6 +8,7 @@ import {
   addNoteWithAttachment,
   PASSPHRASE,
   readLibrary,
+  restoreBytes,
   saveBackupBytes,
 } from './backupTestSupport';
 
@@ -65,4 +68,16 @@ test('uses a new IV for each archive, and a new salt and media key for each pass
   expect(getSalt(secondFile)).toEqual(getSalt(firstFile));
   expect(getSalt(thirdFile)).not.toEqual(getSalt(firstFile));
   expect(decodeBackupFile(thirdFile).manifest).not.toEqual(decodeBackupFile(firstFile).manifest);
+});
+
+// Users keep such files for years. If this fails, change the reader and never the backup file.
+test('restores a backup file that release 0.1.0 wrote in format version 1', async () => {
+  const readFixture = (fileName) => readFile(join(__dirname, '../fixtures/backup', fileName));
+  const device = await createTestDevice();
+
+  await restoreBytes(device, await readFixture('version1.inkfold'), {
+    passphrase: 'pâté 密码 version 1',
+  });
+
+  expect(await readLibrary(device)).toMatchObject(JSON.parse(await readFixture('version1.json')));
 });

@@ -148,6 +148,22 @@ test('refuses an attachment id that would leave the media directory', async () =
   expect(await newDevice.adapters.fileStore.getSize('outside.jpg')).toBeNull();
 });
 
+test('a value from a newer app in a later batch changes nothing', async () => {
+  await device.addNotes([
+    {
+      text: 'fills a batch '.repeat(4000),
+      isPinned: true,
+      id: '00000000-0000-4000-8000-000000000000',
+    },
+    { colour: 'ultraviolet' },
+  ]);
+
+  const attempt = restoreBytes(newDevice, await saveBackupBytes(device));
+
+  await expect(attempt).rejects.toMatchObject({ code: 'newerFormat' });
+  await expectNothingRestored();
+});
+
 test('reordered attachment chunks change nothing unless the user agrees', async () => {
   await addNoteWithAttachment(device, { sizeBytes: 2 * MEBIBYTE });
   const bytes = await saveBackupBytes(device);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MEDIA_DIRECTORY } from '../note/mediaPaths';
 import type { NoteSnapshot } from '../note/noteSnapshot';
 import { noteSnapshotSchema } from '../note/noteSnapshotSchema';
-import { BackupError } from './backupErrors';
+import { BackupError, type BackupErrorCode } from './backupErrors';
 
 // A backup file can come from someone else, and must not write outside the media directory.
 const mediaPathSchema = z
@@ -19,17 +19,22 @@ export type ArchiveManifest = z.infer<typeof manifestSchema>;
 export type MediaEntry = ArchiveManifest['media'][number];
 
 export function parseManifest(json: string): ArchiveManifest {
-  return parseRecord(manifestSchema, json);
+  return parseRecord(manifestSchema, json, 'altered');
 }
 
+/** The MAC has been verified, so an unknown value, such as a colour, comes from a newer app. */
 export function parseArchivedNote(json: string): NoteSnapshot {
-  return parseRecord(noteSnapshotSchema, json);
+  return parseRecord(noteSnapshotSchema, json, 'newerFormat');
 }
 
-function parseRecord<Value>(schema: z.ZodType<Value>, json: string): Value {
+function parseRecord<Value>(
+  schema: z.ZodType<Value>,
+  json: string,
+  errorCode: BackupErrorCode,
+): Value {
   try {
     return schema.parse(JSON.parse(json));
   } catch (cause) {
-    throw new BackupError('altered', { cause });
+    throw new BackupError(errorCode, { cause });
   }
 }

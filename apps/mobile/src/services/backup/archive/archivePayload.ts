@@ -78,6 +78,17 @@ export async function readPayload(
   };
 }
 
+/** Rejects with a `BackupError` if any note cannot be parsed. */
+export async function validateNotes(
+  fileStore: FileStore,
+  payload: Payload,
+  task: TaskContext,
+): Promise<void> {
+  const batches = readNoteBatches(fileStore, payload, task);
+  let result = await batches.next();
+  while (!result.done) result = await batches.next();
+}
+
 export async function* readNoteBatches(
   fileStore: FileStore,
   { notesRange }: Payload,

@@ -10,7 +10,12 @@ import {
 import type { Adapters } from '../../../platform/adapters';
 import type { CoreServices } from '../../coreServices';
 import { createArchiveCipher } from '../archive/archiveCipher';
-import { type Payload, readNoteBatches, readPayload } from '../archive/archivePayload';
+import {
+  type Payload,
+  readNoteBatches,
+  readPayload,
+  validateNotes,
+} from '../archive/archivePayload';
 import { createMediaCipher, getEncryptedSize } from '../archive/mediaCipher';
 import { WORK_DIRECTORY } from '../operationRunner';
 import type { BackupSource } from './backupSources';
@@ -51,13 +56,14 @@ export async function restoreBackup(
   const cipher = createArchiveCipher(fileStore, source, deriveArchiveKeys(masterKey));
   await cipher.decryptPayload(PAYLOAD_PATH, createSubtask(task, 0.5, 0.55));
   const payload = await readPayload(fileStore, PAYLOAD_PATH, createSubtask(task, 0.55, 0.56));
+  await validateNotes(fileStore, payload, createSubtask(task, 0.56, 0.6));
 
   task.setLabel('Decrypting attachments…');
   const { stagedPaths, damagedCount } = await stageMedia(
     core.adapters,
     source,
     payload.manifest,
-    createSubtask(task, 0.56, 0.85),
+    createSubtask(task, 0.6, 0.85),
   );
   if (damagedCount > 0) {
     const confirmation = confirmDamagedMedia(damagedCount);
