@@ -1,11 +1,14 @@
 import { getContentText } from '../../src/domain/note/note';
 import { createDocumentFromText } from '../../src/domain/richText/richText';
+import { AUTO_TAG_DELAY_MS } from '../../src/services/ai/noteTagging';
+import { attachFile } from '../media/mediaBuilders';
 import { setUpTestServer, syncDevices } from '../support/signedInDevices';
 import { waitUntil } from '../support/waitUntil';
 import {
   countRequests,
   createSharedNote,
   describeNotes,
+  getAllNotes,
   installFakeTimeouts,
   PUSH_PATH,
   setFields,
@@ -64,6 +67,39 @@ test('shows a pulled change in an editor without unsaved input', async () => {
   await syncDevices(deviceB, deviceA);
 
   expect(getDraftText()).toBe('from B');
+});
+
+test('makes no copy when automation runs on both devices while they are offline', async () => {
+  const { deviceA, deviceB, noteId, session, typeText } = await openSharedNote();
+  const devices = [deviceA, deviceB];
+  Object.assign(deviceB.adapters.ai, {
+    hasModels: true,
+    modelOutput: 'work: work',
+    imageText: 'Client budget and agenda on the office whiteboard',
+  });
+  for (const device of devices)
+    device.start().adapters.networkMonitor.setState({ isOnline: false });
+  typeText('Project meeting with the client about the budget tomorrow at 10 AM');
+  await session.saveNow();
+  await attachFile(deviceB, { noteId });
+  await waitUntil(async () => {
+    jest.advanceTimersByTime(AUTO_TAG_DELAY_MS);
+    for (const { notes } of devices) expect((await notes.getNote(noteId)).tags).not.toEqual([]);
+  });
+
+  for (const device of devices) device.adapters.networkMonitor.setState({ isOnline: true });
+  await syncDevices(deviceA, deviceB, deviceA);
+
+  for (const device of devices) {
+    expect(await getAllNotes(device)).toMatchObject([
+      {
+        body: session.store.getState().draft.body,
+        tags: expect.arrayContaining([expect.objectContaining({ name: 'work' })]),
+        reminders: [{ source: 'ai' }],
+        attachments: [{ recognizedText: deviceB.adapters.ai.imageText }],
+      },
+    ]);
+  }
 });
 
 test('makes no copy in a minute of typing with sync on', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { setAttachmentText } from '../../src/domain/ai/aiResults';
 import {
   appendToNote,
   convertToBody,
@@ -7,10 +8,15 @@ import {
 } from '../../src/domain/checklist/checklistConversion';
 import { getContentText } from '../../src/domain/note/note';
 import { createParagraph } from '../../src/domain/richText/richText';
+import { addUserTag } from '../../src/domain/tag/noteTags';
+import { tagNote } from '../../src/services/ai/noteTagging';
+import { buildAttachment } from '../support/builders';
 import { syncDevices } from '../support/signedInDevices';
 import { createSharedNote, dropRequest, dropResponse, getAllNotes } from './syncTestHelpers';
 
 const TOKEN_PATTERN = /<\d+>/g;
+/** Gives auto-tagging a topic and reminder detection a time. */
+const MEETING_TEXT = 'Project meeting with the client tomorrow at 10 AM';
 
 const appendLine = (note, text) => appendToNote(note, [createParagraph(text)], randomUUID);
 
@@ -25,6 +31,11 @@ function updateFirstItem({ checklistItems }, getFields) {
 /** Each returns the fields to change. `typeToken` returns a unique text that must survive. */
 const NOTE_EDITS = {
   appendLine: (note, typeToken) => appendLine(note, typeToken()),
+  appendMeeting: (note, typeToken) => appendLine(note, `${MEETING_TEXT} ${typeToken()}`),
+  addDrawing: ({ attachments }, typeToken) => ({
+    attachments: [...attachments, buildAttachment({ kind: 'drawing', fileName: typeToken() })],
+  }),
+  addTag: (note) => addUserTag(note, 'work'),
   editTitle: (note, typeToken) => ({
     title: typeToken() + note.title.replaceAll(' (conflict copy)', ''),
   }),
@@ -40,12 +51,17 @@ const NOTE_EDITS = {
 };
 
 export function findTokens(note) {
-  return `${note.title} ${getContentText(note)}`.match(TOKEN_PATTERN) ?? [];
+  const fileNames = note.attachments.map(({ fileName }) => fileName);
+  return `${note.title} ${getContentText(note)} ${fileNames}`.match(TOKEN_PATTERN) ?? [];
 }
 
 /** Three devices of one account that share a text note and a checklist, and execute commands. */
 export async function createSimulation(server) {
-  const { devices } = await createSharedNote(server, { text: 'Text' }, 3);
+  const { devices } = await createSharedNote(
+    server,
+    { text: MEETING_TEXT, attachments: [buildAttachment()] },
+    3,
+  );
   await devices[0].addNote({ title: 'List', items: ['Item'] });
   await syncDevices(...devices);
   // Device ids break ties, so their order must be the same in every run of a seed.
@@ -94,6 +110,17 @@ export async function createSimulation(server) {
       const session = editorSessions[deviceIndex];
       await session.saveNow();
       session.updateDraft(appendLine(session.store.getState().draft, typeToken()));
+    },
+    async runAutomation(command) {
+      const device = devices[command.deviceIndex];
+      const note = await selectNote(command);
+      await tagNote(device, note, async () => [], new AbortController().signal);
+      await device.reminders.scanNote(note.id);
+      await device.notes.updateNotes([note.id], 'automation', (storedNote) =>
+        setAttachmentText(storedNote, note.attachments.at(-1)?.id, {
+          recognizedText: `Read by device ${command.deviceIndex}`,
+        }),
+      );
     },
     async deleteNote(command) {
       const note = await selectNote(command);

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { buildAttachment, buildNote, buildReminder } from '../../../test/support/builders';
 import { convertToChecklist } from '../checklist/checklistConversion';
 import { getContentText, setNoteState } from '../note/note';
+import { markAccepted, markDismissed } from '../reminder/reminderEdits';
 import { createDocumentFromText } from '../richText/richText';
 import { addUserTag, dismissTag } from '../tag/noteTags';
 import { countCodePoints } from '../text';
@@ -173,6 +174,29 @@ describe('changes to the same field', () => {
     );
     expect(merged.attachments).toEqual(attachments.slice(0, 30));
     expect(conflictCopy.attachments).toEqual(attachments.slice(30));
+  });
+});
+
+describe('a change by the user and one by automation', () => {
+  const tag = { name: 'work', category: 'work', source: 'ai', isDismissed: false };
+  const reminder = buildReminder({ source: 'ai', status: 'suggested', isUserEdited: false });
+
+  describe.each([
+    ['an added tag', 'tags', tag, { ...tag, source: 'user' }],
+    ['a dismissed tag', 'tags', tag, { ...tag, isDismissed: true }],
+    ['an accepted reminder', 'reminders', reminder, markAccepted(reminder)],
+    ['a dismissed reminder', 'reminders', reminder, markDismissed(reminder)],
+  ])('%s', (_name, field, suggestion, userEntity) => {
+    const automated = { ...note, [field]: [suggestion] };
+    const edited = { ...note, [field]: [userEntity] };
+
+    test('beats the same suggestion', () => {
+      expectCleanMerge(note, automated, edited, edited);
+    });
+
+    test('beats the removal of the suggestion', () => {
+      expectCleanMerge(automated, note, edited, edited);
+    });
   });
 });
 

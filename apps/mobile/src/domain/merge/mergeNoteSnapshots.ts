@@ -49,11 +49,11 @@ export function mergeNoteSnapshots(
     version: Math.max(preferred.version, other.version),
     tags: mergeCollections(base?.tags, preferred.tags, other.tags, {
       getKey: (tag) => getTagKey(tag.name),
+      isSetByUser: (tag) => tag.source === 'user' || tag.isDismissed,
     }),
     reminders: mergeCollections(base?.reminders, preferred.reminders, other.reminders, {
-      getKey: (reminder) => reminder.id,
-      overridesRemoval: (baseReminder, reminder) =>
-        reminder.isUserEdited && !baseReminder.isUserEdited,
+      ...KEYED_BY_ID,
+      isSetByUser: (reminder) => reminder.isUserEdited,
     }),
     attachments: attachments.slice(0, MAX_ATTACHMENT_COUNT),
     aiResults: mergeCollections(base?.aiResults, preferred.aiResults, other.aiResults, KEYED_BY_ID),

@@ -14,7 +14,7 @@ export function isConflict<Value>(
 }
 
 /** Merges each field of an object separately. */
-export function mergeFields<Entity extends object>(
+function mergeFields<Entity extends object>(
   base: Entity | undefined,
   preferred: Entity,
   other: Entity,
@@ -30,6 +30,8 @@ interface CollectionRules<Entity> {
   getKey(entity: Entity): string;
   /** Whether `edited` is kept although the other side removed it. By default a removal wins. */
   overridesRemoval?(base: Entity, edited: Entity): boolean;
+  /** Whether the user set `entity`. That beats a concurrent change or removal by automation. */
+  isSetByUser?(entity: Entity): boolean;
 }
 
 /** Merges additions, removals and field changes. Entities that only `other` has come last. */
@@ -37,21 +39,29 @@ export function mergeCollections<Entity extends object>(
   base: Entity[] | undefined,
   preferred: Entity[],
   other: Entity[],
-  rules: CollectionRules<NoInfer<Entity>>,
+  { getKey, overridesRemoval, isSetByUser }: CollectionRules<NoInfer<Entity>>,
 ): Entity[] {
   const indexByKey = (entities: Entity[]): Map<string, Entity> =>
-    new Map(entities.map((entity) => [rules.getKey(entity), entity]));
+    new Map(entities.map((entity) => [getKey(entity), entity]));
   const baseByKey = indexByKey(base ?? []);
   const preferredByKey = indexByKey(preferred);
   const otherByKey = indexByKey(other);
+  const overridesAutomation = (entity: Entity, otherVersion: Entity): boolean =>
+    isSetByUser !== undefined && isSetByUser(entity) && !isSetByUser(otherVersion);
 
   return [...indexByKey([...preferred, ...other])].flatMap(([key, entity]) => {
     const baseEntity = baseByKey.get(key);
     const preferredEntity = preferredByKey.get(key);
     const otherEntity = otherByKey.get(key);
-    if (preferredEntity && otherEntity)
-      return [mergeFields(baseEntity, preferredEntity, otherEntity)];
-    const isKept = !baseEntity || rules.overridesRemoval?.(baseEntity, entity);
+    if (preferredEntity && otherEntity) {
+      return overridesAutomation(otherEntity, preferredEntity)
+        ? [mergeFields(baseEntity, otherEntity, preferredEntity)]
+        : [mergeFields(baseEntity, preferredEntity, otherEntity)];
+    }
+    const isKept =
+      !baseEntity ||
+      overridesAutomation(entity, baseEntity) ||
+      overridesRemoval?.(baseEntity, entity);
     return isKept ? [entity] : [];
   });
 }
