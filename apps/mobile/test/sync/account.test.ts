@@ -89,7 +89,7 @@ describe('signing in', () => {
 
 describe('server address', () => {
   test.each([
-    ['Nothing answered', dropRequest],
+    ['Phones block most http:// addresses', dropRequest],
     ['not an Inkfold server', respondWith(200, '<html>Welcome</html>')],
     ['Update the app', respondWith(200, '{"service":"inkfold","schemaVersion":2}')],
   ])('refuses an address with "%s"', async (expectedText, respond) => {
@@ -99,6 +99,28 @@ describe('server address', () => {
     await expect(device.account.selectServer(server.url)).rejects.toThrow(expectedText);
 
     expect(device.account.store.getState().serverUrl).toBeNull();
+  });
+
+  test('names the certificate when an https:// address does not answer', async () => {
+    const device = await createTestDevice();
+    interceptNextRequest(device, '/info', dropRequest);
+
+    const verification = device.account.verifyServer(server.url.replace('http:', 'https:'));
+
+    await expect(verification).rejects.toThrow('HTTPS certificate');
+  });
+
+  test.each([
+    [true, 'Phones block most http:// addresses'],
+    [false, 'You’re offline'],
+  ])('names the cause of an unanswered sign-in (online: %s)', async (isOnline, expectedText) => {
+    const { device, email } = await createSignedOutDevice();
+    device.adapters.networkMonitor.setState({ isOnline });
+    interceptNextRequest(device, '/auth/login', dropRequest);
+
+    const signIn = device.account.signIn({ email, password: TEST_PASSWORD });
+
+    await expect(signIn).rejects.toThrow(expectedText);
   });
 
   test('remembers the address across a restart', async () => {
@@ -157,6 +179,38 @@ describe('token refresh', () => {
   });
 });
 
+describe('the signed-out warning', () => {
+  const hasWarning = (device) => device.account.store.getState().isSessionRevoked;
+
+  async function createRevokedDevice() {
+    const [device] = await createSignedInDevices(server, 1);
+    await device.account.signOutDevice(getSession(device).sessionId);
+    await device.sync.syncNow();
+    return device;
+  }
+
+  test('survives a restart', async () => {
+    const device = await createRevokedDevice();
+
+    expect(hasWarning(await device.restart())).toBe(true);
+  });
+
+  test('appears when the secure store has lost the session', async () => {
+    const [device] = await createSignedInDevices(server, 1);
+    device.adapters.secureStorage.items.clear();
+
+    expect(hasWarning(await device.restart())).toBe(true);
+  });
+
+  test('ends when the user chooses to stay signed out', async () => {
+    const device = await createRevokedDevice();
+
+    await device.account.signOut();
+
+    expect(hasWarning(await device.restart())).toBe(false);
+  });
+});
+
 describe('managing the account', () => {
   test('shows a wrong current password under its field', async () => {
     const [device] = await createSignedInDevices(server, 1);
@@ -196,5 +250,19 @@ describe('managing the account', () => {
     await device.account.signOut();
 
     expect((await device.restart()).account.isSignedIn()).toBe(false);
+  });
+
+  test('ends the server session of an offline sign-out on reconnecting', async () => {
+    const [deviceA, deviceB] = await createSignedInDevices(server);
+    const { networkMonitor, secureStorage } = deviceB.adapters;
+    const { refreshToken } = getSession(deviceB);
+    networkMonitor.setState({ isOnline: false });
+    await deviceB.account.signOut();
+    networkMonitor.setState({ isOnline: true });
+
+    (await deviceB.restart()).start();
+
+    await waitUntil(() => expect([...secureStorage.items].join()).not.toContain(refreshToken));
+    expect(await deviceA.account.listDeviceSessions()).toHaveLength(1);
   });
 });

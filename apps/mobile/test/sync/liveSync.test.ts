@@ -73,6 +73,15 @@ describe('live updates', () => {
     expect(devices[0].adapters.sync.webSockets).toHaveLength(2);
   });
 
+  test('replaces the connection after a switch from Wi-Fi to mobile data', async () => {
+    const { devices } = await createSharedNote(server, {}, 1);
+    await startLiveDevice(devices[0]);
+
+    devices[0].adapters.networkMonitor.setState({ isMetered: true });
+
+    expect(devices[0].adapters.sync.webSockets).toHaveLength(2);
+  });
+
   test('polls while WebSockets are blocked', async () => {
     const { devices, noteId } = await createSharedNote(server);
     const [deviceA, deviceB] = devices;

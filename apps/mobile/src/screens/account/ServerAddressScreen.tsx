@@ -78,11 +78,11 @@ export function ServerAddressScreen(): ReactElement {
         enterKeyHint="done"
         onSubmitEditing={submission.submitForm}
       />
-      {typedUrl !== null && !isEncryptedUrl(typedUrl) && (
+      {typedUrl !== null && !isEncryptedUrl(typedUrl) && !submission.errorMessage && (
         <Banner
           tone="warning"
           icon={LockOpenIcon}
-          message="An http:// address isn’t encrypted, and your phone may block it. Use https:// if you can."
+          message="With http://, your password and notes travel unencrypted. Use https:// if you can."
         />
       )}
       {typedUrl !== null && typedUrl === verifiedUrl && (

@@ -9,6 +9,7 @@ import { AppLogo } from '../../components/AppLogo';
 import { Banner } from '../../components/Banner';
 import { FormTextField } from '../../components/FormTextField';
 import { signInSchema } from '../../domain/account/accountForms';
+import { useActionRunner } from '../../hooks/useActionRunner';
 import { useServices } from '../../hooks/useServices';
 import { AccountForm } from './AccountForm';
 import { CURRENT_PASSWORD_FIELD_PROPS, EMAIL_FIELD_PROPS, NEXT_KEY_PROPS } from './fieldProps';
@@ -19,6 +20,7 @@ import { useFormSubmission } from './useFormSubmission';
 export function SignInForm(): ReactElement {
   const navigation = useNavigation();
   const { account } = useServices();
+  const runAction = useActionRunner();
   const isSessionRevoked = useStore(account.store, (state) => state.isSessionRevoked);
   const form = useForm({
     resolver: zodResolver(signInSchema),
@@ -54,7 +56,9 @@ export function SignInForm(): ReactElement {
       {isSessionRevoked && (
         <Banner
           tone="warning"
-          message="This device was signed out. Sign in again to send any changes that are waiting."
+          title="This device was signed out"
+          message="Your notes are safe here, but they won’t sync until you sign in again."
+          action={{ label: 'Stay signed out', onPress: () => runAction(account.signOut) }}
         />
       )}
       <ServerAddressButton />

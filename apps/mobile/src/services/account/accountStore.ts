@@ -19,7 +19,7 @@ export interface AccountState {
   /** The server for the next sign-in. */
   serverUrl: string | null;
   pendingSwitch: AccountSwitch | null;
-  /** True after the server, not the user, ended the session. */
+  /** True after the session ended without a sign-out: the server refused it, or its tokens are lost. */
   isSessionRevoked: boolean;
 }
 
@@ -40,6 +40,8 @@ interface StoredSession {
 
 const SESSION_KEY = 'session';
 const SERVER_URL_KEY = 'serverUrl';
+/** True from a sign-in until the user signs out. */
+const IS_SESSION_EXPECTED_KEY = 'isSessionExpected';
 
 export async function loadAccountStore({
   adapters,
@@ -62,23 +64,32 @@ export async function loadAccountStore({
       : secureStorage.removeItem(SESSION_KEY);
   }
 
-  const [storedSession, storedServerUrl] = await Promise.all([
+  const [storedSession, storedServerUrl, isSessionExpected] = await Promise.all([
     // An unreadable keychain must not keep the user from their local notes.
     loadSession().catch(reportError),
     settingsStorage.getItem(SERVER_URL_KEY),
+    settingsStorage.getItem(IS_SESSION_EXPECTED_KEY).then((value) => value === 'true'),
   ]);
   const store = createStore<AccountState>(() => ({
     session: storedSession ?? null,
     serverUrl: storedServerUrl ?? defaultServerUrl,
     pendingSwitch: null,
-    isSessionRevoked: false,
+    isSessionRevoked: isSessionExpected && !storedSession,
   }));
 
   return {
     store,
     async saveSession(session, { isSessionRevoked } = { isSessionRevoked: false }) {
       store.setState({ session, pendingSwitch: null, isSessionRevoked });
-      await enqueueWrite(() => writeSession(session)).catch(reportError);
+      await enqueueWrite(() =>
+        Promise.all([
+          writeSession(session),
+          settingsStorage.setItem(
+            IS_SESSION_EXPECTED_KEY,
+            String(session !== null || isSessionRevoked),
+          ),
+        ]),
+      ).catch(reportError);
     },
     async saveServerUrl(serverUrl) {
       // Not storing the default lets a later build change it.

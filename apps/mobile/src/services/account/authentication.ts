@@ -6,7 +6,6 @@ import {
   createSession,
   registerAccount,
   requestPasswordReset,
-  revokeRefreshToken,
 } from '../../api/authRequests';
 import { createHttpClient } from '../../api/httpClient';
 import { selectCheckpoint } from '../../database/sync/syncCheckpoint';
@@ -14,8 +13,10 @@ import { sanitizeText } from '../../domain/note/noteValidation';
 import { truncateText } from '../../domain/text';
 import { UserFacingError } from '../../domain/userFacingError';
 import type { CoreServices } from '../coreServices';
-import type { AccountSession, AccountStore } from './accountStore';
+import type { AccountStore } from './accountStore';
 import { throwFormError } from './formErrors';
+import { throwIfUnreachable } from './serverAddress';
+import { revokeSession } from './sessionRevocation';
 
 interface SignInRequest {
   email: string;
@@ -34,7 +35,7 @@ export interface AuthenticationActions {
   sendResetCode(email: string): Promise<void>;
   /** Sets the password and signs in with it. */
   resetPassword(request: ApiSchemas['PasswordResetConfirmation']): Promise<void>;
-  /** Works offline, and keeps the notes and the outbox. */
+  /** Works offline, keeps the notes and the outbox, and clears `isSessionRevoked`. */
   signOut(): Promise<void>;
 }
 
@@ -50,8 +51,16 @@ export function createAuthenticationActions(
     return serverUrl;
   }
 
-  function createClient(serverUrl = getServerUrl()): AxiosInstance {
-    return createHttpClient(adapters.sync.sendRequest, serverUrl);
+  async function sendFormRequest<Response>(
+    sendRequest: (http: AxiosInstance) => Promise<Response>,
+  ): Promise<Response> {
+    const serverUrl = getServerUrl();
+    try {
+      return await sendRequest(createHttpClient(adapters.sync.sendRequest, serverUrl));
+    } catch (error) {
+      await throwIfUnreachable(adapters, serverUrl, error);
+      throwFormError(error);
+    }
   }
 
   function describeDevice(): ApiSchemas['Device'] {
@@ -66,7 +75,7 @@ export function createAuthenticationActions(
   ): Promise<void> {
     const serverUrl = getServerUrl();
     const request = { email, password, device: describeDevice() };
-    const response = await sendRequest(createClient(serverUrl), request).catch(throwFormError);
+    const response = await sendFormRequest((http) => sendRequest(http, request));
     const session = { ...response, serverUrl };
 
     const checkpoint = await database.read(selectCheckpoint);
@@ -78,15 +87,6 @@ export function createAuthenticationActions(
     }
   }
 
-  async function discardSession(session: AccountSession | null | undefined): Promise<void> {
-    if (!session) return;
-    await saveSession(null);
-    // If the request fails, no device holds the tokens any more, and the session expires.
-    await revokeRefreshToken(createClient(session.serverUrl), session.refreshToken).catch(
-      () => undefined,
-    );
-  }
-
   return {
     signIn: (request) => startSession(createSession, request),
     createAccount: (request) => startSession(registerAccount, request),
@@ -94,13 +94,21 @@ export function createAuthenticationActions(
       const { pendingSwitch } = store.getState();
       if (pendingSwitch) await saveSession(pendingSwitch.session);
     },
-    cancelAccountSwitch: () => discardSession(store.getState().pendingSwitch?.session),
-    sendResetCode: async (email) =>
-      requestPasswordReset(createClient(), email).catch(throwFormError),
+    async cancelAccountSwitch() {
+      const { pendingSwitch } = store.getState();
+      store.setState({ pendingSwitch: null });
+      if (pendingSwitch)
+        await revokeSession(adapters, pendingSwitch.session).catch(adapters.reportError);
+    },
+    sendResetCode: (email) => sendFormRequest((http) => requestPasswordReset(http, email)),
     async resetPassword(request) {
-      await confirmPasswordReset(createClient(), request).catch(throwFormError);
+      await sendFormRequest((http) => confirmPasswordReset(http, request));
       await startSession(createSession, { email: request.email, password: request.newPassword });
     },
-    signOut: () => discardSession(store.getState().session),
+    async signOut() {
+      const { session } = store.getState();
+      await saveSession(null);
+      if (session) await revokeSession(adapters, session).catch(adapters.reportError);
+    },
   };
 }

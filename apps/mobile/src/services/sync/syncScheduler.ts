@@ -1,4 +1,8 @@
+import isEqual from 'fast-deep-equal';
+
 import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
+import type { NetworkState } from '../../platform/networkMonitor';
+import { sendPendingRevocation } from '../account/sessionRevocation';
 import { createLiveConnection, type LiveEvent } from './liveConnection';
 import { createRetryTimer } from './retryTimer';
 import type { SyncDependencies, SyncRunner, SyncRunnerEvent } from './syncRunner';
@@ -15,7 +19,7 @@ export function startSyncScheduler(
     // On a network that blocks WebSockets, each failed attempt polls instead.
     onConnectionLost: syncUnlessBackingOff,
   });
-  let isOnline = true;
+  let networkState: NetworkState = { isOnline: true, isMetered: false };
   let announcedSequenceNumber = 0;
 
   function syncUnlessBackingOff(): void {
@@ -48,7 +52,9 @@ export function startSyncScheduler(
   function restartSync(): void {
     stopSync();
     void runner.runSync();
-    if (isOnline && adapters.appLifecycle.getState() === 'foreground') liveConnection.connect();
+    if (!networkState.isOnline) return;
+    sendPendingRevocation(adapters).catch(adapters.reportError);
+    if (adapters.appLifecycle.getState() === 'foreground') liveConnection.connect();
   }
 
   function stopSync(): void {
@@ -66,8 +72,9 @@ export function startSyncScheduler(
       syncUnlessBackingOff();
     }),
     adapters.networkMonitor.subscribe((state) => {
-      if (state.isOnline === isOnline) return;
-      isOnline = state.isOnline;
+      // A switch between Wi-Fi and mobile data changes only `isMetered`, and also drops the socket.
+      if (isEqual(state, networkState)) return;
+      networkState = state;
       restartSync();
     }),
     adapters.appLifecycle.subscribe((state) => {
