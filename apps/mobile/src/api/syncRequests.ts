@@ -13,13 +13,13 @@ const SYNC_TIMEOUT_MS = 120_000;
 
 export interface SyncRequestContext {
   http: AxiosInstance;
-  databaseGeneration: string;
   signal: AbortSignal;
 }
 
 /** Resolves to one result per operation, in the same order. */
 export async function pushOperations(
-  { http, databaseGeneration, signal }: SyncRequestContext,
+  { http, signal }: SyncRequestContext,
+  databaseGeneration: string,
   operations: PushOperation[],
 ): Promise<PushResult[]> {
   const request: ApiSchemas['PushRequest'] = {
@@ -32,7 +32,8 @@ export async function pushOperations(
 }
 
 export async function pullPage(
-  { http, databaseGeneration, signal }: SyncRequestContext,
+  { http, signal }: SyncRequestContext,
+  databaseGeneration: string,
   cursor: number,
 ): Promise<PullPage> {
   const params = { since: cursor, schemaVersion: SYNC_SCHEMA_VERSION, databaseGeneration };

@@ -1,3 +1,10 @@
+import {
+  MAX_ATTACHMENT_COUNT,
+  MAX_BODY_DEPTH,
+  MAX_TAG_NAME_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '../../src/domain/note/noteLimits';
+import { createDocument } from '../../src/domain/richText/richText';
 import { runBackgroundTasks } from '../../src/services/startServices';
 import { buildAttachment, buildReminder } from '../support/builders';
 import { createSignedInDevices, setUpTestServer, syncDevices } from '../support/signedInDevices';
@@ -118,6 +125,22 @@ describe('operations', () => {
     expect(pushes).toEqual([]);
   });
 
+  test('limits a batch of deletions by the size of the deleted notes', async () => {
+    const [device] = await createSignedInDevices(server, 1);
+    await addNumberedNotes(device, 2, {
+      text: 'x'.repeat(600_000),
+      isPrivate: true,
+      state: 'trashed',
+    });
+    await syncDevices(device);
+    const pushes = recordPushes(device);
+    await device.noteActions.emptyTrash();
+
+    await syncDevices(device);
+
+    expect(pushes).toMatchObject([[{ snapshot: null }], [{ snapshot: null }]]);
+  });
+
   test('does not download its own writes', async () => {
     const [device] = await createSignedInDevices(server, 1);
     await addNumberedNotes(device, 3);
@@ -152,6 +175,21 @@ describe('content', () => {
     const { devices, noteId } = await createSharedNote(server, { text: 'a\0b\ud800c' });
 
     expect(await getText(devices[1], noteId)).toBe('a\ufffdb\ufffdc');
+  });
+
+  test('syncs a note at the limits of the app', async () => {
+    let block = { type: 'paragraph' };
+    for (let depth = 2; depth < MAX_BODY_DEPTH; depth += 1)
+      block = { type: 'blockquote', content: [block] };
+
+    const { devices } = await createSharedNote(server, {
+      title: '😀'.repeat(MAX_TITLE_LENGTH),
+      tagNames: ['😀'.repeat(MAX_TAG_NAME_LENGTH)],
+      body: createDocument([block]),
+      attachments: Array.from({ length: MAX_ATTACHMENT_COUNT }, () => buildAttachment()),
+    });
+
+    expect(await devices[1].notes.countNotes({})).toBe(1);
   });
 
   test('reports the files that the server lacks', async () => {

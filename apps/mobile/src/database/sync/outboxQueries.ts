@@ -1,4 +1,4 @@
-import { count, eq, sql } from 'drizzle-orm';
+import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { PushOperation } from '../../api/syncRequests';
 import type { Connection } from '../database';
@@ -10,7 +10,7 @@ export interface PendingNote {
   noteId: string;
   /** 0 if the device never shared the note with the server. */
   baseSequenceNumber: number;
-  /** The approximate size of the note's next operation. */
+  /** The size of the note's next operation, or of its base if that is larger: a push loads both. */
   byteCount: number;
 }
 
@@ -20,8 +20,9 @@ export function selectPendingNotes(connection: Connection, limit: number): Promi
     .select({
       noteId: outboxTable.noteId,
       baseSequenceNumber: sql<number>`coalesce(${baseSequenceNumbersTable.sequenceNumber}, 0)`,
-      byteCount: sql<number>`coalesce(
-        octet_length(${outboxTable.operation}), octet_length(${noteContentsTable.snapshot}), 0
+      byteCount: sql<number>`max(
+        coalesce(octet_length(${outboxTable.operation}), octet_length(${noteContentsTable.snapshot}), 0),
+        coalesce(octet_length(${outboxTable.baseSnapshot}), 0)
       )`,
     })
     .from(outboxTable)
@@ -81,7 +82,7 @@ export async function selectSentOperations(
   const rows = await connection
     .select({ operation: outboxTable.operation })
     .from(outboxTable)
-    .where(isOneOf(outboxTable.noteId, noteIds));
+    .where(and(isOneOf(outboxTable.noteId, noteIds), isNotNull(outboxTable.operation)));
   const operations = rows.flatMap(({ operation }) => operation ?? []);
   return new Map(operations.map((operation) => [operation.noteId, operation]));
 }

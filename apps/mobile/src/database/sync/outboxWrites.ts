@@ -51,16 +51,12 @@ export async function saveBaseSequenceNumbers(
   connection: Connection,
   rows: BaseSequenceNumber[],
 ): Promise<void> {
-  const { noteId, sequenceNumber } = baseSequenceNumbersTable;
-  for (const batch of splitIntoBatches(rows)) {
-    await connection
-      .insert(baseSequenceNumbersTable)
-      .values(batch)
-      .onConflictDoUpdate({
-        target: noteId,
-        set: { sequenceNumber: getExcludedValue(sequenceNumber) },
-      });
-  }
+  if (rows.length === 0) return;
+  // Drizzle takes longer to build a statement with two parameters per row than SQLite takes to run it.
+  await connection.run(sql`
+    INSERT OR REPLACE INTO ${baseSequenceNumbersTable} (note_id, sequence_number)
+    SELECT value ->> 'noteId', value ->> 'sequenceNumber' FROM json_each(${JSON.stringify(rows)})
+  `);
 }
 
 /** Forgets every base, sent operation and pending deletion, and queues every note. */

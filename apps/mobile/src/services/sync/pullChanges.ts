@@ -13,12 +13,12 @@ export type ServerNote = ApiSchemas['StoredNote'];
  * operation's note, and the retry's `accepted` result would never bring that change back.
  */
 export async function pullChanges(context: SyncContext, checkpoint: SyncCheckpoint): Promise<void> {
-  const requestContext = { ...context, databaseGeneration: checkpoint.databaseGeneration };
-  let page = await pullPage(requestContext, checkpoint.cursor);
+  const { databaseGeneration, cursor } = checkpoint;
+  let page = await pullPage(context, databaseGeneration, cursor);
   while (page.hasMore) {
     // The next page downloads while SQLite stores this one.
     [page] = await Promise.all([
-      pullPage(requestContext, page.cursor),
+      pullPage(context, databaseGeneration, page.cursor),
       commitPage(context, page, checkpoint),
     ]);
     await context.onProgress();

@@ -30,9 +30,12 @@ export async function preparePushBatch(
 
   const batch = takeBatch(pendingNotes);
   const noteIds = batch.map(({ noteId }) => noteId);
-  const entries = await selectOutboxEntries(connection, noteIds);
   const sentOperations = await selectSentOperations(connection, noteIds);
   const snapshots = await selectSnapshotsById(connection, noteIds);
+  const deletions = await selectOutboxEntries(
+    connection,
+    noteIds.filter((noteId) => !snapshots.has(noteId)),
+  );
 
   function createOperation({ noteId, baseSequenceNumber }: PendingNote): PushOperation {
     const snapshot = snapshots.get(noteId) ?? null;
@@ -40,7 +43,7 @@ export async function preparePushBatch(
       operationId: adapters.generateId(),
       noteId,
       baseSequenceNumber,
-      version: snapshot?.version ?? (entries.get(noteId)?.baseSnapshot?.version ?? 0) + 1,
+      version: snapshot?.version ?? (deletions.get(noteId)?.baseSnapshot?.version ?? 0) + 1,
       updatedAt: snapshot?.updatedAt ?? adapters.clock.now(),
       deviceId,
       snapshot,

@@ -1,10 +1,5 @@
 import { ApiError } from '../../api/apiError';
-import {
-  type PushOperation,
-  pushOperations,
-  type PushResult,
-  type SyncRequestContext,
-} from '../../api/syncRequests';
+import { type PushOperation, pushOperations, type PushResult } from '../../api/syncRequests';
 import { saveCheckpoint, type SyncCheckpoint } from '../../database/sync/syncCheckpoint';
 import { preparePushBatch } from './pushBatch';
 import { type AnsweredOperation, applyPushResults } from './pushResults';
@@ -20,36 +15,40 @@ export async function pushChanges(
   context: SyncContext,
   initialCheckpoint: SyncCheckpoint,
 ): Promise<SyncCheckpoint> {
-  const { databaseGeneration } = initialCheckpoint;
   let checkpoint = initialCheckpoint;
   for (;;) {
     const { operations, hasMore } = await context.database.write((connection) =>
       preparePushBatch(connection, context),
     );
     if (operations.length === 0) return checkpoint;
-    const results = await sendOperations({ ...context, databaseGeneration }, operations);
-    checkpoint = await commitResults(context, checkpoint, pairResults(operations, results));
+    checkpoint = await sendBatch(context, checkpoint, operations);
     if (!hasMore) return checkpoint;
     await context.onProgress();
   }
 }
 
-/** Halves a request that is too large for the server's proxy, so that one note blocks no other. */
-async function sendOperations(
-  context: SyncRequestContext,
+/**
+ * A 413 means that the request or its response is too large for the server or its proxy. Each half
+ * is then sent and committed in turn, so that one note blocks no other.
+ */
+async function sendBatch(
+  context: SyncContext,
+  checkpoint: SyncCheckpoint,
   operations: PushOperation[],
-): Promise<PushResult[]> {
+): Promise<SyncCheckpoint> {
+  let results: PushResult[];
   try {
-    return await pushOperations(context, operations);
+    results = await pushOperations(context, checkpoint.databaseGeneration, operations);
   } catch (error) {
     if (!(error instanceof ApiError) || error.details.status !== 413) throw error;
-    if (operations.length === 1) return [TOO_LARGE_RESULT];
-    const middleIndex = Math.floor(operations.length / 2);
-    return [
-      ...(await sendOperations(context, operations.slice(0, middleIndex))),
-      ...(await sendOperations(context, operations.slice(middleIndex))),
-    ];
+    if (operations.length > 1) {
+      const middleIndex = Math.floor(operations.length / 2);
+      const nextCheckpoint = await sendBatch(context, checkpoint, operations.slice(0, middleIndex));
+      return sendBatch(context, nextCheckpoint, operations.slice(middleIndex));
+    }
+    results = [TOO_LARGE_RESULT];
   }
+  return commitResults(context, checkpoint, pairResults(operations, results));
 }
 
 function pairResults(operations: PushOperation[], results: PushResult[]): AnsweredOperation[] {

@@ -10,7 +10,7 @@ export interface SyncTransactionHooks {
 }
 
 /** What the steps of one sync cycle share. */
-export interface SyncContext extends CoreServices, Omit<SyncRequestContext, 'databaseGeneration'> {
+export interface SyncContext extends CoreServices, SyncRequestContext {
   hooks: SyncTransactionHooks[];
   /** Called after each committed batch or page that is not the last. */
   onProgress(): Promise<void>;
