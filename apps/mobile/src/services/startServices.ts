@@ -1,4 +1,5 @@
 import { combineSubscriptions, type Unsubscribe } from '../domain/eventEmitter';
+import { startDraftCleanup } from './canvas/drawingDraft';
 import type { Services } from './createServices';
 
 /** Starts the work that runs while the app is open, and returns the function that stops it. */
@@ -7,7 +8,11 @@ export function startServices(services: Services): Unsubscribe {
   const subscriptions = [privacy, sync, media, reminders, ai, backup, exchange, widgets].map(
     (service) => service.start(),
   );
-  return combineSubscriptions([...subscriptions, startPurging(services)]);
+  return combineSubscriptions([
+    ...subscriptions,
+    startPurging(services),
+    startDraftCleanup(services),
+  ]);
 }
 
 /** The system's periodic background task. It only reads notes. */
