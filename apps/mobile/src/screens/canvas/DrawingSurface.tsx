@@ -7,6 +7,7 @@ import { AppButton } from '../../components/AppButton';
 import { PAGE_COLOUR, type Size } from '../../domain/canvas/stroke';
 import { getFitScale, getViewBox, NO_ZOOM, type Zoom } from '../../domain/canvas/viewport';
 import type { DrawingSession } from '../../services/canvas/drawingSession';
+import { createPointerInput } from '../../services/canvas/pointerInput';
 import { spacing } from '../../theme/tokens';
 import { createStrokeGesture, createZoomGesture } from './drawingGestures';
 import { DrawingLayers } from './DrawingLayers';
@@ -26,11 +27,13 @@ export function DrawingSurface({ session, frame }: DrawingSurfaceProps): ReactEl
     () => ({ size: frame, viewBox: getViewBox(frame, fitScale, zoom) }),
     [frame, fitScale, zoom],
   );
+  const input = useMemo(() => createPointerInput(session), [session]);
   const gesture = useMemo(
     () =>
       Gesture.Simultaneous(
-        createStrokeGesture(session, projection),
+        createStrokeGesture(input, projection),
         createZoomGesture({
+          input,
           frame,
           startZoom: zoom,
           onChange: setPinchZoom,
@@ -40,7 +43,7 @@ export function DrawingSurface({ session, frame }: DrawingSurfaceProps): ReactEl
           },
         }),
       ),
-    [session, projection, frame, zoom],
+    [input, projection, frame, zoom],
   );
 
   return (

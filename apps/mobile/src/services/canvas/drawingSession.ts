@@ -40,6 +40,7 @@ export interface DrawingSession {
   /** `pressure` is null unless the pointer is a stylus. */
   extendStroke(position: Position, pressure: number | null): void;
   endStroke(): void;
+  discardStroke(): void;
   /** A second finger has landed. Discards a stroke so short that it was the start of a pinch. */
   interruptStroke(): void;
   undoEdit(): void;
@@ -109,6 +110,10 @@ export function createDrawingSession(strokes: Stroke[]): DrawingSession {
     recordEdit(shapesBeforeStroke);
   }
 
+  function discardStroke(): void {
+    if (getState().activeStroke) setState({ activeStroke: null, shapes: shapesBeforeStroke });
+  }
+
   return {
     store,
     initialShapes,
@@ -134,12 +139,13 @@ export function createDrawingSession(strokes: Stroke[]): DrawingSession {
       }
     },
     endStroke,
+    discardStroke,
     interruptStroke() {
       const { activeStroke } = getState();
       if (!activeStroke) return;
       const wasSplit = getState().shapes.length > shapesBeforeStroke.length;
       if (wasSplit || activeStroke.points.length > MAX_PINCH_START_POINT_COUNT) endStroke();
-      else setState({ activeStroke: null, shapes: shapesBeforeStroke });
+      else discardStroke();
     },
     undoEdit() {
       endStroke();
@@ -180,7 +186,10 @@ export function createDrawingSession(strokes: Stroke[]): DrawingSession {
 }
 
 function appendPoint(stroke: Stroke, { x, y }: Position, pressure: number | null): Stroke {
-  if (pressure === null) return { ...stroke, points: [...stroke.points, [x, y, DEFAULT_PRESSURE]] };
+  if (pressure === null) {
+    const lastPressure = stroke.points.at(-1)?.[2] ?? DEFAULT_PRESSURE;
+    return { ...stroke, points: [...stroke.points, [x, y, lastPressure]] };
+  }
   // Android can report a pressure above 1.
   const storedPressure = Math.round(Math.min(1, pressure) * 100) / 100;
   // A touch-down has no pressure, so the first point takes that of the first move.
