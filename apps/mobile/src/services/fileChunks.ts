@@ -46,6 +46,12 @@ export async function getFileRange(fileStore: FileStore, path: string): Promise<
   return { path, offset: 0, length };
 }
 
+/** Reads a whole UTF-8 file. A missing file reads as empty. */
+export async function readTextFile(fileStore: FileStore, path: string): Promise<string> {
+  const length = await fileStore.getSize(path);
+  return length ? new TextDecoder().decode(await fileStore.readBytes(path, 0, length)) : '';
+}
+
 /** Appends to `path`. */
 export function createBufferedWriter(fileStore: FileStore, path: string): BufferedWriter {
   const chunks: Uint8Array[] = [];

@@ -15,7 +15,7 @@ const MAX_STROKE_WIDTH = 4000;
 
 const versionSchema = z.object({ version: z.int().min(1) });
 
-const drawingSchema = z.object({
+export const drawingSchema = z.object({
   strokes: z
     .array(
       z.object({

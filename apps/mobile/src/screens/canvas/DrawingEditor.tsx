@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,11 +9,7 @@ import { useLayoutSize } from '../../components/useLayoutSize';
 import { MAX_STROKE_COUNT, PAGE_COLOUR } from '../../domain/canvas/stroke';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { useServices } from '../../hooks/useServices';
-import {
-  type DrawingTarget,
-  recoverDraft,
-  startDraftSaving,
-} from '../../services/canvas/drawingDraft';
+import { createDrawingDraft, type DrawingTarget } from '../../services/canvas/drawingDraft';
 import type { DrawingSession } from '../../services/canvas/drawingSession';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
@@ -41,16 +37,19 @@ export function DrawingEditor({ session, target }: DrawingEditorProps): ReactEle
   const isCovered = useStore(services.privacy.store, ({ suspendedAt }) => suspendedAt !== null);
   const leaveConfirmation = useLeaveConfirmation(hasChanges && !isSaved && !isCovered);
   const isSaving = captureRequest !== null || isSaved;
+  const draft = useMemo(
+    () => createDrawingDraft(services, target, session),
+    [services, target, session],
+  );
 
-  useEffect(() => {
-    recoverDraft(services, target, session).catch(services.adapters.reportError);
-    return startDraftSaving(services, target, session);
-  }, [services, target, session]);
+  useEffect(() => draft.start(), [draft]);
 
   // Leaving waits for the render that switches the confirmation off.
   useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+    if (!isSaved) return;
+    draft.deleteDraft();
+    navigation.goBack();
+  }, [isSaved, draft, navigation]);
 
   return (
     <View style={styles.container}>
@@ -81,6 +80,10 @@ export function DrawingEditor({ session, target }: DrawingEditorProps): ReactEle
         confirmLabel="Discard"
         cancelLabel="Keep drawing"
         isDestructive
+        onConfirm={() => {
+          draft.deleteDraft();
+          leaveConfirmation.onConfirm();
+        }}
       />
     </View>
   );

@@ -1,10 +1,10 @@
-import { serializeDrawing } from '../../domain/canvas/drawingFormat';
+import { applyJournal, serializeJournalEntry } from '../../domain/canvas/draftJournal';
 import { deriveId } from '../../domain/deriveId';
-import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
+import type { Unsubscribe } from '../../domain/eventEmitter';
 import { createTaskQueue } from '../../domain/taskQueue';
 import type { CoreServices } from '../coreServices';
+import { readTextFile } from '../fileChunks';
 import type { DrawingSession } from './drawingSession';
-import { readStrokeFile } from './loadDrawing';
 
 export interface DrawingTarget {
   noteId: string;
@@ -12,55 +12,79 @@ export interface DrawingTarget {
   replacedAttachmentId: string | null;
 }
 
-/**
- * Keeps unsaved strokes in a file while the canvas can close without asking: in the background,
- * where the app can be killed, and behind the cover of a private note.
- */
-export function startDraftSaving(
-  { notes, privacy, adapters: { fileStore, appLifecycle, reportError } }: CoreServices,
-  target: DrawingTarget,
+/** A journal file of a drawing's unsaved edits, so that they survive the end of the process. */
+export interface DrawingDraft {
+  /** Applies an existing journal as one edit that can be undone, then appends each further edit. */
+  start(): Unsubscribe;
+  /** Call it once the drawing is saved or discarded. */
+  deleteDraft(): void;
+}
+
+const DRAFT_DIRECTORY = 'drawing-drafts';
+
+export function createDrawingDraft(
+  { notes, toasts, adapters: { fileStore, reportError } }: CoreServices,
+  { noteId, replacedAttachmentId }: DrawingTarget,
   session: DrawingSession,
-): Unsubscribe {
-  const path = getDraftPath(target);
+): DrawingDraft {
+  const path = `${getDraftPathPrefix(noteId)}${replacedAttachmentId ?? 'new'}.jsonl`;
+  const { store, initialShapes } = session;
   const enqueueTask = createTaskQueue();
+  let writtenShapes = initialShapes;
 
-  function deleteDraft(): void {
-    enqueueTask(() => fileStore.deleteFile(path)).catch(reportError);
+  async function recoverEdits(): Promise<void> {
+    const journal = await readTextFile(fileStore, path);
+    if (journal === '') return;
+    const initialStrokes = initialShapes.map((shape) => shape.stroke);
+    session.replaceStrokes(applyJournal(initialStrokes, journal));
+    writtenShapes = store.getState().shapes;
+    toasts.showToast({ message: 'Your unsaved strokes were recovered', tone: 'info' });
   }
 
-  async function writeDraft(): Promise<void> {
-    const { shapes } = session.store.getState();
-    if (shapes === session.initialShapes) return;
-    const json = serializeDrawing(shapes.map((shape) => shape.stroke));
-    await fileStore.writeBytes(path, new TextEncoder().encode(json));
+  async function writeEdits(): Promise<void> {
+    const { shapes } = store.getState();
+    if (shapes === writtenShapes) return;
     // A new note has no row yet, and the draft could not be reached without one.
-    await notes.editNote(target.noteId, (note) => note);
+    if (writtenShapes === initialShapes) await notes.editNote(noteId, (note) => note);
+    if (shapes === initialShapes) {
+      await fileStore.deleteFile(path);
+    } else {
+      const entry = serializeJournalEntry(writtenShapes, shapes);
+      await fileStore.appendBytes(path, new TextEncoder().encode(entry));
+    }
+    writtenShapes = shapes;
   }
 
-  return combineSubscriptions([
-    appLifecycle.subscribe((state) => {
-      if (state === 'background') enqueueTask(writeDraft).catch(reportError);
-      else if (privacy.store.getState().suspendedAt === null) deleteDraft();
-    }),
-    privacy.store.subscribe(({ suspendedAt, unlockedNoteIds }) => {
-      if (suspendedAt === null && unlockedNoteIds.length > 0) deleteDraft();
-    }),
-  ]);
+  return {
+    start() {
+      enqueueTask(recoverEdits).catch(reportError);
+      return store.subscribe((state, previousState) => {
+        if (state.shapes !== previousState.shapes) enqueueTask(writeEdits).catch(reportError);
+      });
+    },
+    deleteDraft() {
+      enqueueTask(() => fileStore.deleteFile(path)).catch(reportError);
+    },
+  };
 }
 
-/** Applies the draft that a killed app left for `target`, as an edit that can be undone. */
-export async function recoverDraft(
-  { adapters: { fileStore }, toasts }: CoreServices,
-  target: DrawingTarget,
-  session: DrawingSession,
-): Promise<void> {
-  const path = getDraftPath(target);
-  if ((await fileStore.getSize(path)) === null) return;
-  session.replaceStrokes(await readStrokeFile(fileStore, path));
-  toasts.showToast({ message: 'Your unsaved strokes were recovered', tone: 'info' });
-  await fileStore.deleteFile(path);
+/** Deletes the drafts of each note that is deleted forever. */
+export function startDraftCleanup({ notes, adapters }: CoreServices): Unsubscribe {
+  async function deleteDrafts(noteIds: string[]): Promise<void> {
+    for (const path of await adapters.fileStore.listFiles(DRAFT_DIRECTORY)) {
+      if (noteIds.some((noteId) => path.startsWith(getDraftPathPrefix(noteId)))) {
+        await adapters.fileStore.deleteFile(path);
+      }
+    }
+  }
+
+  return notes.subscribe((changes) => {
+    const deletedIds = changes.filter(({ next }) => next === null).map(({ noteId }) => noteId);
+    if (deletedIds.length > 0) deleteDrafts(deletedIds).catch(adapters.reportError);
+  });
 }
 
-function getDraftPath({ noteId, replacedAttachmentId }: DrawingTarget): string {
-  return `drawing-drafts/${deriveId(noteId, replacedAttachmentId ?? '')}.json`;
+/** `noteId` can come from a link, so the path holds an id derived from it. */
+function getDraftPathPrefix(noteId: string): string {
+  return `${DRAFT_DIRECTORY}/${deriveId(noteId, 'drawingDraft')}-`;
 }

@@ -2,8 +2,8 @@ import { parseDrawing } from '../../domain/canvas/drawingFormat';
 import type { Stroke } from '../../domain/canvas/stroke';
 import { getStrokesPath } from '../../domain/note/mediaPaths';
 import { UserFacingError } from '../../domain/userFacingError';
-import type { FileStore } from '../../platform/fileStore';
 import type { CoreServices } from '../coreServices';
+import { readTextFile } from '../fileChunks';
 import type { MediaService } from '../media/mediaService';
 
 /** Downloads the strokes of a drawing from another device first. */
@@ -16,10 +16,5 @@ export async function loadDrawing(
   const attachment = note?.attachments.find(({ id }) => id === attachmentId);
   if (!attachment?.strokesMediaId) throw new UserFacingError('It is no longer in this note.');
   await media.ensureDownloaded(attachment);
-  return readStrokeFile(fileStore, getStrokesPath(attachment.strokesMediaId));
-}
-
-export async function readStrokeFile(fileStore: FileStore, path: string): Promise<Stroke[]> {
-  const bytes = await fileStore.readBytes(path, 0, (await fileStore.getSize(path)) ?? 0);
-  return parseDrawing(new TextDecoder().decode(bytes));
+  return parseDrawing(await readTextFile(fileStore, getStrokesPath(attachment.strokesMediaId)));
 }
