@@ -40,7 +40,7 @@ export async function uploadBackup(
     createSubtask(task, 0, 0.3),
   );
 
-  task.setLabel('Uploading attachments…');
+  task.setLabel('Uploading files…');
   const mediaTask = createSubtask(task, 0.3, 0.8);
   const mediaFileIds = await uploadNewMedia(dependencies, media, uploadedMedia, mediaTask);
 

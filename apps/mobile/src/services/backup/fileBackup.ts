@@ -26,7 +26,7 @@ export async function writeBackupFile(
     createSubtask(task, 0, 0.5),
   );
 
-  task.setLabel('Encrypting attachments…');
+  task.setLabel('Encrypting files…');
   const cipher = await createMediaCipher(dependencies.adapters, keys.mediaKey);
   for (const [entry, subtask] of splitTaskBySize(createSubtask(task, 0.5, 1), media)) {
     await cipher.encryptFile(entry, path, subtask);

@@ -48,7 +48,7 @@ export async function writeArchive(
   const notesTask = createSubtask(task, 0, 0.5);
   const { noteCount, attachments } = await writeNotes(dependencies, writer, notesTask);
 
-  task.setLabel('Collecting attachments…');
+  task.setLabel('Collecting files…');
   const media: MediaEntry[] = [];
   let attachmentCount = 0;
   for (const [attachment, subtask] of splitTaskBySize(createSubtask(task, 0.5, 0.6), attachments)) {

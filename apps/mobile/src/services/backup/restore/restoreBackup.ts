@@ -58,7 +58,7 @@ export async function restoreBackup(
   const payload = await readPayload(fileStore, PAYLOAD_PATH, createSubtask(task, 0.55, 0.56));
   await validateNotes(fileStore, payload, createSubtask(task, 0.56, 0.6));
 
-  task.setLabel('Decrypting attachments…');
+  task.setLabel('Decrypting files…');
   const { stagedPaths, damagedCount } = await stageMedia(
     core.adapters,
     source,
