@@ -19,7 +19,14 @@ const config: ExpoConfig = {
   platforms: ['android', 'ios'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Inkfold connects to your sync server when it is on this network.',
+    },
+  },
   android: {
     package: APP_ID,
     // Google's OAuth redirect uses the app id as its scheme. Prebuild adds it on iOS.
