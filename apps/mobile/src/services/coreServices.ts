@@ -33,12 +33,14 @@ export interface CoreServices {
   noteOpener: NoteOpener;
 }
 
+const DEVICE_ID_KEY = 'deviceId';
+
 export async function createCoreServices(adapters: Adapters): Promise<CoreServices> {
   const [database, settings] = await Promise.all([
     openDatabase(adapters.sqlDriver),
     loadSettingsService(adapters.settingsStorage),
   ]);
-  const deviceId = await loadDeviceId(database, adapters.generateId);
+  const deviceId = await loadDeviceId(database, adapters);
   const notes = createNoteRepository({
     database,
     clock: adapters.clock,
@@ -65,10 +67,16 @@ export async function createCoreServices(adapters: Adapters): Promise<CoreServic
   };
 }
 
-async function loadDeviceId(database: Database, generateId: IdGenerator): Promise<string> {
-  const storedId = await database.read((connection) => getDeviceValue(connection, 'deviceId'));
-  if (storedId !== null) return storedId;
+/** iOS copies the database, but not the secure store, to a device that is set up from a backup. */
+async function loadDeviceId(
+  database: Database,
+  { secureStorage, generateId, reportError }: Adapters,
+): Promise<string> {
+  const storedId = await database.read((connection) => getDeviceValue(connection, DEVICE_ID_KEY));
+  const secureId = await secureStorage.getItem(DEVICE_ID_KEY).catch(() => storedId);
+  if (storedId !== null && storedId === secureId) return storedId;
   const deviceId = generateId();
-  await database.write((connection) => setDeviceValue(connection, 'deviceId', deviceId));
+  await secureStorage.setItem(DEVICE_ID_KEY, deviceId).catch(reportError);
+  await database.write((connection) => setDeviceValue(connection, DEVICE_ID_KEY, deviceId));
   return deviceId;
 }
