@@ -53,6 +53,12 @@ describe('auto-tagging', () => {
     expect(await getTagNamesAfterEdit(note, 'Call the plumber')).toEqual(['urgent', 'home']);
   });
 
+  it('removes its topic when the note no longer has a clear one', async () => {
+    const note = await device.addNote();
+    await getTagNamesAfterEdit(note, 'dentist');
+    expect(await getTagNamesAfterEdit(note, 'dentist, bank, laundry')).toEqual([]);
+  });
+
   it('does nothing when the setting is off', async () => {
     await device.settings.updateSettings({ isAutoTaggingEnabled: false });
     expect(await getTagNamesAfterEdit(await device.addNote(), TRAVEL_TEXT)).toEqual([]);

@@ -19,7 +19,20 @@ it.each([
 });
 
 it.each([
+  ['one specific term', '', 'refill Lexapro', 'health'],
+  ['the suffix of an unlisted drug', '', 'started candesartan', 'health'],
+  ['a heading', 'Weight', '82.4, 81.9, 81.3', 'health'],
+  ['a flight number', '', 'BA117 08:25', 'travel'],
+  ['an ingredient as the title', 'Salmon', 'lemon, dill, 12 min', 'food'],
+  ['the phrasing of an idea', '', 'alarm clock that donates money when you snooze', 'ideas'],
+])('finds the topic from %s', (_evidence, title, text, expectedName) => {
+  expect(getTagNames(title, text)).toEqual([expectedName]);
+});
+
+it.each([
   '',
+  'She said it was in the kitchen',
+  'dentist, buy stamps, email boss, water plants',
   'Call Sam back after 6',
   'No idea why it doesn’t work',
   'constructor __proto__',
@@ -32,6 +45,10 @@ it('abstains on a long note that mentions a topic in passing', () => {
   expect(
     getTagNames('', `${'We talked for hours by the river. '.repeat(20)}She is a dentist.`),
   ).toEqual([]);
+});
+
+it('abstains if the title names a kind of note that has no topic', () => {
+  expect(getTagNames('Playlist', 'Vienna, Africa')).toEqual([]);
 });
 
 it('puts a tag of the user first if the note mentions it', () => {

@@ -1,12 +1,12 @@
 import { extractContentWords, extractWords } from '../ai/words';
 import {
   findTagName,
+  isTopicName,
   MAX_AI_TAG_COUNT,
   type TagSuggestion,
   type Topic,
-  TOPICS,
 } from './tagSuggestions';
-import { scoreTopics } from './topicScores';
+import { selectTopics } from './topicSelection';
 import { TOPIC_VOCABULARIES } from './vocabulary/topicVocabularies';
 
 export interface ClassifierInput {
@@ -14,13 +14,6 @@ export interface ClassifierInput {
   text: string;
 }
 
-/** More than one typical term. */
-const MIN_TOPIC_SCORE = 3;
-/** With little evidence, the best topic must lead the next by this factor. */
-const MIN_LEAD_FACTOR = 1.3;
-/** A longer note mentions more words in passing, so it needs more evidence. */
-const MIN_SCORE_PER_ROOT_CHARACTER = 0.28;
-const MIN_SECONDARY_SHARE = 0.6;
 /** Bounds the time that one note takes on the JavaScript thread. */
 const SAMPLE_LENGTH = 12_000;
 const SAMPLE_PART_COUNT = 12;
@@ -54,19 +47,6 @@ function sampleText(text: string, maxLength: number): string {
   }).join('\n');
 }
 
-function selectTopics(title: string, text: string): Topic[] {
-  const [best, ...others] = scoreTopics(title, text);
-  const minScore = Math.max(MIN_TOPIC_SCORE, Math.sqrt(text.length) * MIN_SCORE_PER_ROOT_CHARACTER);
-  if (!best || best.score < minScore) return [];
-  // A list of unrelated errands has a little evidence for several topics.
-  const hasRival = others.some(({ score }) => score * MIN_LEAD_FACTOR > best.score);
-  if (hasRival && best.score < minScore * 2) return [];
-  const minSecondaryScore = Math.max(minScore * 2, best.score * MIN_SECONDARY_SHARE);
-  return [best, ...others.filter(({ score }) => score >= minSecondaryScore)].map(
-    ({ topic }) => topic,
-  );
-}
-
 function getTopicTagName(topic: Topic, existingNames: string[]): string {
   const names = [topic, ...TOPIC_VOCABULARIES[topic].aliases];
   return names.flatMap((name) => findTagName(existingNames, name) ?? [])[0] ?? topic;
@@ -78,7 +58,7 @@ function findMentionedNames(text: string, names: string[]): string[] {
   return names.filter(
     (name) =>
       textPhrase.includes(normalizePhrase(name)) &&
-      findTagName([...TOPICS], name) === undefined &&
+      !isTopicName(name) &&
       extractContentWords(name).join('').length > 1,
   );
 }

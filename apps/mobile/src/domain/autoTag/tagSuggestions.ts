@@ -40,18 +40,24 @@ export function findTagName(names: string[], name: string): string | undefined {
   return names.find((candidate) => getTagKey(candidate) === getTagKey(name));
 }
 
+export function isTopicName(name: string): boolean {
+  return findTagName([...TOPICS], name) !== undefined;
+}
+
 /**
  * Replaces the AI's earlier tags with `suggestions`. The user's own and dismissed tags never change.
- * Without suggestions the earlier tags stay, because another device's model may have set them.
+ * Without suggestions only the built-in topics are removed: a model may have set the other tags.
  */
 export function applyTagSuggestions(
   note: NoteSnapshot,
   suggestions: TagSuggestion[],
 ): NoteSnapshot {
-  if (suggestions.length === 0) return note;
   const bestSuggestions = suggestions.slice(0, MAX_AI_TAG_COUNT);
   const tags: NoteTag[] = note.tags.filter(
-    (tag) => tag.source === 'user' || tag.isDismissed || hasName(bestSuggestions, tag.name),
+    (tag) =>
+      tag.source === 'user' ||
+      tag.isDismissed ||
+      (suggestions.length === 0 ? !isTopicName(tag.name) : hasName(bestSuggestions, tag.name)),
   );
   for (const { name, category } of bestSuggestions) {
     if (!hasName(tags, name)) tags.push({ name, category, source: 'ai', isDismissed: false });
