@@ -2,13 +2,19 @@ import { stemmer } from 'stemmer';
 
 import { extractContentWords, extractWords, isUnspacedScript } from '../ai/words';
 import { normalizeSearchText } from '../search/searchText';
-import { CALENDAR_WORDS, GENERIC_WORDS, REQUEST_WORDS, SYNONYM_GROUPS } from './questionVocabulary';
+import {
+  CALENDAR_WORDS,
+  GENERIC_WORDS,
+  RELATED_WORD_GROUPS,
+  REQUEST_WORDS,
+  SYNONYM_GROUPS,
+} from './questionVocabulary';
 
 export interface WordForm {
   stem: string;
   /** The start that the word's inflected forms share, which is what the index is searched for. */
   prefix: string;
-  /** 1 for the question's own word, and less for a synonym. */
+  /** 1 for the question's own word, and less for a synonym or a related word. */
   weight: number;
 }
 
@@ -23,6 +29,7 @@ const GENERIC_TERM_WEIGHT = 0.3;
 /** High enough that one other word does not make a note relevant to a question about a name. */
 const PROPER_NOUN_WEIGHT = 3;
 const SYNONYM_WEIGHT = 0.7;
+const RELATED_WORD_WEIGHT = 0.6;
 /** A word this long also matches longer words, which covers compounds and other languages' endings. */
 const MIN_OPEN_PREFIX_LENGTH = 6;
 const CAPITALIZED_WORD_IN_SENTENCE = /[\p{Ll},] \p{Lu}\p{Ll}+/gu;
@@ -39,20 +46,21 @@ const MAX_SUFFIX_LENGTH = 12;
 
 /** Returns the words of `question` that are worth searching for, the most telling first. */
 export function parseQuestionTerms(question: string): QuestionTerm[] {
+  const normalizedQuestion = normalizeSearchText(question);
   const properNouns = extractWords(question.match(CAPITALIZED_WORD_IN_SENTENCE)?.join(' ') ?? '');
   const genericStems = new Set(GENERIC_WORDS.map((word) => stemmer(word)));
   const words = extractContentWords(question.replace(SPLIT_WORD, '$1$2')).filter(
     (word) => !REQUEST_WORDS.has(word),
   );
   // A quoted title, such as "Notes", can consist of words that are otherwise ignored.
-  const quotedPhrase = QUOTED_PHRASE.exec(normalizeSearchText(question))?.[1];
+  const quotedPhrase = QUOTED_PHRASE.exec(normalizedQuestion)?.[1];
   if (words.length === 0 && quotedPhrase) words.push(quotedPhrase);
   return [...new Map(words.map((word) => [stemmer(word), word]))]
     .map(([stem, word]) => {
       const isGeneric = genericStems.has(stem);
       const specificWeight =
         properNouns.includes(word) && !CALENDAR_WORDS.has(word) ? PROPER_NOUN_WEIGHT : 1;
-      const forms = [createWordForm(word, 1), ...findSynonymForms(stem)];
+      const forms = listWordForms(word, normalizedQuestion);
       return { forms, isGeneric, weight: isGeneric ? GENERIC_TERM_WEIGHT : specificWeight };
     })
     .sort((first, second) => second.weight - first.weight)
@@ -109,12 +117,23 @@ function countSpecificTerms(question: string): number {
   return parseQuestionTerms(question).filter((term) => !term.isGeneric).length;
 }
 
-function findSynonymForms(stem: string): WordForm[] {
-  return SYNONYM_GROUPS.filter((group) =>
-    group.some((word) => word[0] === stem[0] && stemmer(word) === stem),
-  )
-    .flatMap((group) => group.map((word) => createWordForm(word, SYNONYM_WEIGHT)))
-    .filter((form) => form.stem !== stem);
+/** Returns `word`, its synonyms and its related words, each once and in order of weight. */
+function listWordForms(word: string, normalizedQuestion: string): WordForm[] {
+  const stem = stemmer(word);
+  function matchesWord(entry: string): boolean {
+    return entry.includes(' ')
+      ? normalizedQuestion.includes(entry) && entry.split(' ').includes(word)
+      : entry[0] === stem[0] && stemmer(entry) === stem;
+  }
+  const synonyms = SYNONYM_GROUPS.filter((group) => group.some(matchesWord)).flat();
+  const relatedWords = RELATED_WORD_GROUPS.filter(([generalWord = '']) =>
+    matchesWord(generalWord),
+  ).flat();
+  return [
+    createWordForm(word, 1),
+    ...synonyms.map((synonym) => createWordForm(synonym, SYNONYM_WEIGHT)),
+    ...relatedWords.map((relatedWord) => createWordForm(relatedWord, RELATED_WORD_WEIGHT)),
+  ].filter((form, index, forms) => forms.findIndex((other) => other.stem === form.stem) === index);
 }
 
 function createWordForm(word: string, weight: number): WordForm {
