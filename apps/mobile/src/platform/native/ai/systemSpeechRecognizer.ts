@@ -9,6 +9,11 @@ import type { AudioSource, SpeechRecognizer, TranscriptListener } from '../../ai
 import type { DeviceInfo } from '../../deviceInfo';
 
 const SILENCE_ERROR_CODES: ExpoSpeechRecognitionErrorCode[] = ['no-speech', 'speech-timeout'];
+/** iOS sends no `end` event for a recognition that was aborted before it started. */
+const END_EVENT_TIMEOUT_MS = 1000;
+
+/** Events name no recognition, so the next one would take those after an abort or error as its own. */
+let previousRecognitionEnd: Promise<void> | undefined;
 
 export function createSystemSpeechRecognizer(platform: DeviceInfo['platform']): SpeechRecognizer {
   return {
@@ -25,6 +30,7 @@ export function createSystemSpeechRecognizer(platform: DeviceInfo['platform']): 
     async transcribeFile(source, listener) {
       const permission = await recognizer.requestMicrophonePermissionsAsync();
       if (!permission.granted) throw new AiError('microphoneDenied');
+      await previousRecognitionEnd;
       return listener.signal.aborted ? '' : runRecognition(source, listener);
     },
   };
@@ -54,6 +60,7 @@ function runRecognition(
       }),
       recognizer.addListener('error', ({ error, message }) => {
         removeListeners();
+        previousRecognitionEnd = waitForEndEvent();
         if (SILENCE_ERROR_CODES.includes(error)) resolve(finalText);
         else reject(new Error(`Speech recognition failed with code ${error}: ${message}`));
       }),
@@ -75,6 +82,7 @@ function runRecognition(
 
     function abortRecognition(): void {
       removeListeners();
+      previousRecognitionEnd = waitForEndEvent();
       recognizer.abort();
     }
 
@@ -82,5 +90,15 @@ function runRecognition(
       signal.removeEventListener('abort', abortRecognition);
       for (const subscription of subscriptions) subscription.remove();
     }
+  });
+}
+
+function waitForEndEvent(): Promise<void> {
+  return new Promise((resolve) => {
+    const subscription = recognizer.addListener('end', () => resolve());
+    setTimeout(() => {
+      subscription.remove();
+      resolve();
+    }, END_EVENT_TIMEOUT_MS);
   });
 }
