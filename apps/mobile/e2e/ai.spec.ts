@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 
+import { buildEnex, buildKeepJson, buildZip } from '../test/exchange/sourceBuilders';
 import {
   allowCloud,
   askQuestion,
@@ -8,6 +9,7 @@ import {
   getMagicSheet,
   setDeviceOutput,
 } from './support/aiDriver';
+import { chooseImportFiles, openImportExport } from './support/exchangeDriver';
 import { attachFiles, expectRecordingToPlay, recordVoiceMemo } from './support/mediaDriver';
 import { expect, test } from './support/serverFixtures';
 
@@ -131,16 +133,25 @@ test('without a model, Key sentences and Detect reminders still work', async ({ 
   await expect(sheet.getByRole('button', { name: /^Remind me/ })).toBeVisible();
 });
 
-test('a question is answered with a citation that opens the right note', async ({
+test('a question about imported notes is answered with a citation that opens the right note', async ({
   app,
   page,
   server,
 }) => {
   await allowCloud(app, server);
-  await app.addNotes([
-    LECTURE,
-    { title: 'Skye', text: 'Ferries from Mallaig at 09:40 and 14:10.' },
-  ]);
+  await openImportExport(app);
+  await chooseImportFiles(app, {
+    'takeout.zip': buildZip({
+      'Takeout/Keep/Skye.json': buildKeepJson({
+        title: 'Skye',
+        textContent: 'Ferries from Mallaig at 09:40 and 14:10.',
+      }),
+    }),
+    'Lectures.enex': buildEnex([{ title: LECTURE.title, content: LECTURE.text }]),
+    'Glasgow.md': 'The train leaves at 08:21.',
+  });
+  await expect(app.getText('Imported 3 notes')).toBeVisible();
+  await app.pressButton('View notes');
 
   await app.pressButton('Ask your notes');
   await getEngineSwitch(app).click();
@@ -149,4 +160,5 @@ test('a question is answered with a citation that opens the right note', async (
   await app.pressButton('Open Skye, source 1');
 
   await expect(app.titleInput).toHaveValue('Skye');
+  await expect(app.bodyEditor).toContainText('Ferries from Mallaig');
 });
