@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildReminder } from '../../test/support/builders';
+import { buildAttachment, buildReminder } from '../../test/support/builders';
 import { generateEmail, TEST_PASSWORD } from '../../test/support/testServer';
 import {
   openAccountScreen,
@@ -141,6 +141,17 @@ test('account management', async ({ app, page, request, server, captureScreen })
   await submitForm(app, { Email: generateEmail(), Password: TEST_PASSWORD }, 'Create account');
   await waitForText(app, 'Upload notes');
   await captureScreen('sync-account-switch');
+});
+
+test('unsynced files', async ({ app, server, captureScreen }) => {
+  await app.addNotes([{ title: 'Receipt', attachments: [buildAttachment()] }]);
+  await registerApp(app, server);
+  await openAccountScreen(app);
+  await waitForText(app, '1 file not synced yet');
+  await captureScreen('sync-files-waiting');
+  await app.pressButton('Delete account');
+  await waitForText(app, 'will be lost');
+  await captureScreen('sync-delete-account-files-waiting');
 });
 
 test('continue banner', async ({ app, secondApp, server, captureScreen }) => {

@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner';
 import { FormTextField } from '../../components/FormTextField';
 import { SmartphoneIcon, UserXIcon } from '../../components/icons';
 import { accountDeletionSchema } from '../../domain/account/accountForms';
+import { formatCount } from '../../domain/text';
 import { useServices } from '../../hooks/useServices';
 import { AccountForm } from './AccountForm';
 import { CURRENT_PASSWORD_FIELD_PROPS } from './fieldProps';
@@ -13,10 +14,12 @@ import { FormIntroduction } from './FormIntroduction';
 import { IconBadge } from './IconBadge';
 import { useCloseScreen } from './useCloseScreen';
 import { useFormSubmission } from './useFormSubmission';
+import { useUnsyncedFileCount } from './useUnsyncedFileCount';
 
 export function AccountDeletionScreen(): ReactElement {
   const { account, toasts } = useServices();
   const closeScreen = useCloseScreen();
+  const unsyncedFileCount = useUnsyncedFileCount();
   const form = useForm({
     resolver: zodResolver(accountDeletionSchema),
     defaultValues: { password: '' },
@@ -38,6 +41,12 @@ export function AccountDeletionScreen(): ReactElement {
         icon={SmartphoneIcon}
         message="Each device keeps its notes and the attachments that it has downloaded."
       />
+      {unsyncedFileCount > 0 && (
+        <Banner
+          tone="warning"
+          message={`${formatCount(unsyncedFileCount, 'file hasn’t', 'files haven’t')} synced yet. A file that no device has downloaded will be lost.`}
+        />
+      )}
       <FormTextField
         {...CURRENT_PASSWORD_FIELD_PROPS}
         control={form.control}

@@ -37,7 +37,7 @@ export function ContinueBanner({ style }: ContinueBannerProps): ReactElement | n
       >
         <SmartphoneIcon size={22} color={colours.accent} />
         <View style={styles.text}>
-          <AppText variant="calloutStrong" colour="accent" numberOfLines={1}>
+          <AppText variant="calloutStrong" colour="accent" numberOfLines={2}>
             {title}
           </AppText>
           <AppText variant="footnote" numberOfLines={1}>

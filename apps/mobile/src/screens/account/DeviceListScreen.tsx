@@ -1,22 +1,24 @@
 import { type ReactElement, useState } from 'react';
 
 import type { DeviceSession } from '../../api/accountRequests';
-import { AppButton } from '../../components/AppButton';
 import { ConfirmationDialog } from '../../components/ConfirmationDialog';
 import { EmptyListView } from '../../components/EmptyListView';
 import { ErrorView } from '../../components/ErrorView';
 import { GroupedSection } from '../../components/GroupedSection';
-import { CloudOffIcon, SmartphoneIcon, TabletIcon } from '../../components/icons';
+import { IconButton } from '../../components/IconButton';
+import { CloudOffIcon, LogOutIcon, SmartphoneIcon, TabletIcon } from '../../components/icons';
 import { LoadingView } from '../../components/LoadingView';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SettingsRow } from '../../components/SettingsRow';
 import { formatRelativeDateTime } from '../../domain/dateFormat';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useServices } from '../../hooks/useServices';
+import { useAppTheme } from '../../theme/useAppTheme';
 import { useDeviceSessions } from './useDeviceSessions';
 
 export function DeviceListScreen(): ReactElement {
   const { adapters, toasts } = useServices();
+  const { colours } = useAppTheme();
   const runAction = useActionRunner();
   const { sessions, errorMessage, reloadSessions, signOutDevice } = useDeviceSessions();
   const [selectedSession, setSelectedSession] = useState<DeviceSession | null>(null);
@@ -78,11 +80,10 @@ export function DeviceListScreen(): ReactElement {
               title={session.device.name}
               subtitle={`Last active: ${formatDateTime(session.lastActiveAt)}`}
               accessory={
-                <AppButton
-                  label="Sign out"
-                  aria-label={`Sign out ${session.device.name}`}
-                  variant="danger"
-                  size="small"
+                <IconButton
+                  icon={LogOutIcon}
+                  iconColour={colours.danger}
+                  label={`Sign out ${session.device.name}`}
                   onPress={() => setSelectedSession(session)}
                 />
               }

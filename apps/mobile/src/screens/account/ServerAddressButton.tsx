@@ -24,7 +24,7 @@ export function ServerAddressButton(): ReactElement {
       onPress={() => navigation.navigate('ServerAddress')}
     >
       <ServerIcon size={18} color={colours.secondaryText} />
-      <AppText variant="callout" numberOfLines={1} ellipsizeMode="middle" style={styles.address}>
+      <AppText variant="callout" style={styles.address}>
         {address}
       </AppText>
       <AppText variant="calloutStrong" colour="accent">
@@ -41,6 +41,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
     gap: spacing.sm,
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
     borderRadius: radii.md,
     backgroundColor: colours.fill,
   },

@@ -9,6 +9,7 @@ import {
   CloudCheckIcon,
   CloudOffIcon,
   DownloadIcon,
+  PaperclipIcon,
   RefreshCwIcon,
 } from '../../components/icons';
 import { SYNC_STATUS_LABELS, type SyncState, type SyncStatus } from '../../domain/sync/syncStatus';
@@ -17,6 +18,13 @@ import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
 import { IconBadge, type IconBadgeProps } from './IconBadge';
+import { useUnsyncedFileCount } from './useUnsyncedFileCount';
+
+interface SyncDescription {
+  badge: IconBadgeProps;
+  title: string;
+  detailLines: string[];
+}
 
 const STATUS_BADGES: Record<SyncStatus, IconBadgeProps> = {
   signedOut: { icon: CloudOffIcon },
@@ -30,7 +38,7 @@ const STATUS_BADGES: Record<SyncStatus, IconBadgeProps> = {
 export function SyncStatusCard(): ReactElement {
   const { sync } = useServices();
   const state = useStore(sync.store);
-  const { badge, title, detailLines } = describeSyncState(state);
+  const { badge, title, detailLines } = describeSyncState(state, useUnsyncedFileCount());
   const styles = useStyles();
   return (
     <View style={styles.card}>
@@ -57,17 +65,20 @@ export function SyncStatusCard(): ReactElement {
   );
 }
 
-function describeSyncState(state: SyncState): {
-  badge: IconBadgeProps;
-  title: string;
-  detailLines: string[];
-} {
+function describeSyncState(state: SyncState, unsyncedFileCount: number): SyncDescription {
   const { status, rejectedNoteIds } = state;
   if (status === 'upToDate' && rejectedNoteIds.length > 0) {
     return {
       badge: { icon: CloudAlertIcon, tone: 'warning' },
       title: `${formatCount(rejectedNoteIds.length, 'note')} not synced`,
-      detailLines: ['Everything else is up to date.'],
+      detailLines: ['Your other notes are up to date.'],
+    };
+  }
+  if (status === 'upToDate' && unsyncedFileCount > 0) {
+    return {
+      badge: { icon: PaperclipIcon },
+      title: `${formatCount(unsyncedFileCount, 'file')} not synced yet`,
+      detailLines: ['Your notes’ text is up to date. The files are listed in Transfers.'],
     };
   }
   return {
