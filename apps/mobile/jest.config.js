@@ -17,9 +17,12 @@ const ES_MODULE_PACKAGES = [
 module.exports = {
   testEnvironment: 'node',
   testTimeout: 60_000,
+  // The default leaves one core free, which runs the files serially on two cores.
+  maxWorkers: '100%',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.ts'],
   resolver: '<rootDir>/test/support/resolveModule.js',
+  globalSetup: '<rootDir>/test/support/globalSetup.ts',
   setupFilesAfterEnv: ['<rootDir>/test/support/setupAfterEnv.ts'],
   transform: {
     '\\.(m?js|tsx?)$': [

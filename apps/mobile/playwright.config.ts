@@ -43,6 +43,7 @@ export default defineConfig({
       use: { viewport, deviceScaleFactor: name === 'phone' ? 2 : 1 },
     })),
   ],
+  globalSetup: previewUrl ? undefined : './test/support/globalSetup.ts',
   webServer: previewUrl
     ? undefined
     : {

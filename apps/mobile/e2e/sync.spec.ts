@@ -37,17 +37,23 @@ test('acceptance 10: an offline edit reaches the other device within 10 s of rec
   await expect(app.getText('Up to date')).toBeVisible();
 });
 
-test('continues a note that was just edited on another device', async ({
+test('continues a note that is still open on another device, and makes no copy', async ({
   app,
   secondApp,
   server,
 }) => {
   await signInApp(secondApp, server, await registerApp(app, server));
-  await secondApp.addNotes([{ title: 'Essay', text: 'First paragraph' }]);
+  await app.addAndOpenNote({ title: 'Essay' });
+  await secondApp.pressButton('Continue from Browser preview: Essay');
 
-  await app.pressButton('Continue from Browser preview: Essay');
+  await app.typeBody('One');
+  await expect(secondApp.bodyEditor).toHaveText('One');
+  await app.typeBody(' two');
+  await expect(secondApp.bodyEditor).toHaveText('One two');
+  await secondApp.typeBody(' three');
 
-  await expect(app.bodyEditor).toHaveText('First paragraph');
+  await expect(app.bodyEditor).toHaveText('One two three');
+  expect(await app.page.evaluate(() => window.inkfold.services.notes.countNotes({}))).toBe(1);
 });
 
 test('signs another device out from the device list', async ({ app, secondApp, server }) => {

@@ -26,7 +26,7 @@ export function generateEmail() {
  * `settings` are environment variables.
  */
 export async function startTestServer(settings = {}) {
-  const binaryPath = process.env.SERVER_BINARY ?? (await buildServerBinary());
+  const binaryPath = await getServerBinary();
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'inkfold-test-media-'));
   const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres:///');
   databaseUrl.pathname = `/inkfold_test_${randomUUID().replaceAll('-', '')}`;
@@ -69,7 +69,8 @@ export async function startTestServer(settings = {}) {
 }
 
 /** Go relinks only if the sources changed. Each worker has its own file, so builds cannot race. */
-async function buildServerBinary() {
+export async function getServerBinary() {
+  if (process.env.SERVER_BINARY) return process.env.SERVER_BINARY;
   const workerId = process.env.JEST_WORKER_ID ?? process.env.TEST_PARALLEL_INDEX ?? 0;
   const binaryPath = join(SERVER_DIRECTORY, 'bin', `test-server-${workerId}`);
   await runCommand('go', ['build', '-buildvcs=false', '-o', binaryPath, './dev'], {

@@ -1,4 +1,9 @@
-import { createSignedInDevices, registerDevice, setUpTestServer } from '../support/signedInDevices';
+import {
+  createSignedInDevices,
+  registerDevice,
+  setUpTestServer,
+  signInDevice,
+} from '../support/signedInDevices';
 import { createTestDevice } from '../support/testDevice';
 import { TEST_PASSWORD } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
@@ -54,6 +59,15 @@ describe('signing in', () => {
     device.adapters.secureStorage = earlierInstall.adapters.secureStorage;
 
     expect((await device.restart()).account.isSignedIn()).toBe(false);
+  });
+
+  test('keeps a device signed in when a copy made from its system backup signs in', async () => {
+    const [device] = await createSignedInDevices(server, 1);
+    const restoredDevice = await createTestDevice({ sqlDriver: device.adapters.sqlDriver });
+
+    await signInDevice(restoredDevice, server, getSession(device).email);
+
+    expect(await device.account.listDeviceSessions()).toHaveLength(2);
   });
 
   test('shows a taken email under its field', async () => {

@@ -17,6 +17,7 @@ import {
   PULL_PATH,
   PUSH_PATH,
   recordPushes,
+  startLiveDevice,
 } from './syncTestHelpers';
 
 const server = setUpTestServer();
@@ -90,6 +91,7 @@ test('syncs 200 notes of 1 MB', async () => {
   // Private notes stay out of the search index, which would dominate the duration of this test.
   for (let index = 0; index < 20; index += 1)
     await addNumberedNotes(deviceA, 10, { text, isPrivate: true });
+  await startLiveDevice(deviceB);
 
   await syncDevices(deviceA, deviceB);
 
