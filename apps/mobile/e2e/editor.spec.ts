@@ -1,4 +1,4 @@
-import { drawStroke, sampleLine } from './support/canvasDriver';
+import { getDrawingPage, openNewDrawing } from './support/canvasDriver';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 2: a new note autosaves its title and bold text', async ({ app, page }) => {
@@ -84,9 +84,14 @@ test('saves the last keystrokes of a long note on Back', async ({ app }) => {
 
 test('saves the last keystroke when a link replaces the editor', async ({ app, page }) => {
   const note = await app.addAndOpenNote({ title: 'First' });
+  await page.evaluate(() => {
+    window.onmessage = ({ data }) =>
+      data.noteId && window.inkfold.services.noteOpener.openNote(data.noteId);
+  });
 
   await app.typeBody('last');
-  await page.evaluate(() => window.inkfold.services.noteOpener.openNote('missing'));
+  // Messages arrive in order, so this one directly follows the last keystroke's.
+  await app.bodyEditor.evaluate(() => parent.postMessage({ noteId: 'missing' }, '*'));
 
   await expect.poll(async () => JSON.stringify(await app.getStoredNote(note.id))).toContain('last');
 });
@@ -167,16 +172,20 @@ test('opens a private note only after the unlock', async ({ app, page }) => {
   await expect(app.bodyEditor).toHaveText('A quiet week');
 });
 
-test('hides the unsaved drawing of a private note after Close note', async ({ app, page }) => {
-  await app.addAndOpenNote({ title: 'Diary', isPrivate: true });
-  await app.pressButton('Draw');
-  await drawStroke(app, sampleLine([40, 40], [120, 90]));
-  await page.evaluate(() => window.inkfold.services.privacy.store.setState({ suspendedAt: 0 }));
+test('covers the canvas when another device makes its note private', async ({ app, page }) => {
+  const { id } = await openNewDrawing(app);
 
-  await app.pressButton('Close note');
-  await page.getByRole('button', { name: /^Keep/ }).click();
+  await page.evaluate(
+    (noteId) =>
+      window.inkfold.services.notes.updateNotes([noteId], 'sync', (note) => ({
+        ...note,
+        isPrivate: true,
+      })),
+    id,
+  );
 
   await expect(app.getText('This note is private')).toBeVisible();
+  await expect(getDrawingPage(app)).toBeHidden();
 });
 
 test('keeps the notes of a database that failed to open', async ({ app, page }) => {

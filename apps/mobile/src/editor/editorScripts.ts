@@ -4,8 +4,8 @@ import type { RichTextDocument } from '../domain/richText/richText';
 const EDITOR_ELEMENT = `document.querySelector('.ProseMirror')`;
 
 /** Below the autosave delay, so that a draft never looks saved while the page holds a change. */
-const MAX_THROTTLE_MS = 500;
-const JSON_CHARACTERS_PER_THROTTLE_MS = 1000;
+const THROTTLE_MS = 300;
+const MIN_THROTTLED_JSON_LENGTH = 50_000;
 
 /** The page also sends tentap's other messages. */
 export type PageMessage =
@@ -28,8 +28,9 @@ export const SET_UP_PAGE_SCRIPT = `{
     hasUnsentChange = false;
     const json = JSON.stringify({ type: 'document-changed', payload: editor.getJSON() });
     ReactNativeWebView.postMessage(json);
-    const delayMs = Math.min(${MAX_THROTTLE_MS}, json.length / ${JSON_CHARACTERS_PER_THROTTLE_MS});
-    throttleTimeout = setTimeout(sendChanges, delayMs);
+    if (json.length >= ${MIN_THROTTLED_JSON_LENGTH}) {
+      throttleTimeout = setTimeout(sendChanges, ${THROTTLE_MS});
+    }
   };
   editor.on('update', ({ transaction }) => {
     if (transaction.docChanged) hasUnsentChange = true;
