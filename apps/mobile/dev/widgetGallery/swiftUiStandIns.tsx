@@ -119,6 +119,7 @@ export const SWIFT_UI_STAND_INS = {
     fontWeight: weight ? 600 : 400,
   }),
   foregroundStyle: (color: string) => ({ color }),
+  layoutPriority: (priority: number) => (priority > 0 ? { flex: '0 1 auto' } : {}),
   lineLimit: (lineCount: number) => ({
     WebkitLineClamp: lineCount,
     wordBreak: lineCount === 1 ? 'break-all' : 'break-word',

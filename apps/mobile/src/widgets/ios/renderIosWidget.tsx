@@ -23,6 +23,7 @@ declare const {
   font,
   foregroundStyle,
   frame,
+  layoutPriority,
   lineLimit,
   multilineTextAlignment,
   padding,
@@ -52,6 +53,8 @@ export function renderIosWidget(
   const theme = props.themes[environment.colorScheme === 'dark' ? 'dark' : 'light'];
   const isLarge = environment.widgetFamily === 'systemLarge';
   const isMedium = environment.widgetFamily === 'systemMedium';
+  // A row's title takes its width before an excerpt, but not before a reminder's time.
+  const isRecentList = data.layout === 'list' && data.newNoteLink !== '';
   const palette =
     data.layout === 'list'
       ? { fill: theme.background, foreground: theme.secondaryText }
@@ -69,11 +72,12 @@ export function renderIosWidget(
     );
   }
 
-  function renderTitle(text: string, size: number): ReactElement {
+  function renderTitle(text: string, size: number, hasPriority?: boolean): ReactElement {
     const modifiers = [
       font({ size, weight: 'semibold' }),
       foregroundStyle(theme.text),
       lineLimit(1),
+      layoutPriority(hasPriority ? 1 : 0),
     ];
     return <Text modifiers={modifiers}>{text}</Text>;
   }
@@ -142,7 +146,7 @@ export function renderIosWidget(
       <Link key={index} destination={row.link}>
         {isMedium ? (
           <HStack spacing={0} modifiers={modifiers}>
-            {renderTitle(row.title, 13)}
+            {renderTitle(row.title, 13, isRecentList)}
             <Spacer minLength={12} />
             {detail}
           </HStack>
