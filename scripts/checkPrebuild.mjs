@@ -70,6 +70,10 @@ function checkAndroidProject() {
     '"android.intent.action.SEND"',
     '"android.intent.action.SEND_MULTIPLE"',
   );
+  assertFileContains(
+    `${mainDirectory}/res/values/strings.xml`,
+    '"share_into_scheme" translatable="false">inkfold<',
+  );
   // Without patches/react-native-android-widget, any app could read the widgets' bitmaps.
   assertFileContains(
     '../../node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidgetImageProvider.java',
@@ -94,6 +98,11 @@ function checkIosProject() {
     'ShareIntoViewController.swift in ',
     'ExpoWidgetsTarget.appex in ',
     'expo-sharing-extension.appex in ',
+  );
+  // The share extension crashes unless this value is a string.
+  assert.match(
+    readFileSync(join(projectDirectory, 'ios/expo-sharing-extension/Info.plist'), 'utf8'),
+    /<key>MainTargetUrlScheme<\/key>\s*<string>inkfold<\/string>/,
   );
   for (const target of ['Inkfold', 'ExpoWidgetsTarget', 'expo-sharing-extension']) {
     assertFileContains(`ios/${target}/${target}.entitlements`, APP_GROUP);
