@@ -23,13 +23,17 @@ test('Magic sheet on the device', async ({ app, captureScreen }) => {
   await expect(getMagicSheet(app)).toContainText('Cells release energy');
   await captureScreen('ai-summary-streaming');
   await app.pressButton('Stop');
+  await expect(getMagicSheet(app)).toContainText('Stopped');
   await captureScreen('ai-summary-stopped');
   await setDeviceOutput(app, SUMMARY);
   await app.pressButton('Summarise');
   await expect(app.getButton('Summarise again')).toBeVisible();
+  await expect(getMagicSheet(app)).toContainText('Lab report due');
   await captureScreen('ai-summary');
   await setDeviceOutput(app, `## Overview\n\n${SUMMARY}\n\n`.repeat(4));
   await app.pressButton('Summarise again');
+  await expect(getMagicSheet(app)).toContainText('Overview');
+  await expect(app.getButton('Summarise again')).toBeVisible();
   await captureScreen('ai-summary-long');
   await app.pressButton('Key sentences');
   await captureScreen('ai-key-sentences');
@@ -37,6 +41,7 @@ test('Magic sheet on the device', async ({ app, captureScreen }) => {
   await captureScreen('ai-detect-reminders');
   await setDeviceOutput(app, 'biology: study\nrespiration: study');
   await app.pressButton('Add tags');
+  await expect(app.getButton('Remove tag respiration')).toBeVisible();
   await captureScreen('ai-tags');
 });
 
@@ -53,31 +58,38 @@ test('transcription', async ({ app, captureScreen }) => {
   await app.pressButton('Transcribe');
   await captureScreen('ai-transcribe-choice');
   await app.pressButton('Transcribe recording');
+  await expect(getMagicSheet(app)).toContainText('Too long to transcribe');
   await captureScreen('ai-transcribe-too-long');
   await app.setSwitch('microphoneDenied');
   await app.page.getByRole('radio', { name: 'Recording 2' }).click();
   await app.pressButton('Transcribe recording');
+  await expect(getMagicSheet(app)).toContainText(/microphone/i);
   await captureScreen('ai-transcribe-denied');
   await setDeviceOutput(app, TRANSCRIPT, { isFinished: false, isSpeech: true });
   await app.page.getByRole('radio', { name: 'Recording 2' }).click();
   await app.pressButton('Transcribe recording');
+  await expect(getMagicSheet(app)).toContainText(TRANSCRIPT);
   await captureScreen('ai-transcribe-progress');
   await app.pressButton('Stop');
   await setDeviceOutput(app, `${TRANSCRIPT}.`, { isSpeech: true });
   await app.page.getByRole('radio', { name: 'Recording 2' }).click();
   await app.pressButton('Transcribe recording');
+  await expect(app.getButton('Transcribe again')).toBeVisible();
   await captureScreen('ai-transcript');
 });
 
 test('Magic sheet with cloud AI', async ({ app, server, captureScreen }) => {
   await openMagicSheet(app, 'Dolomites in June');
   await app.pressButton('Summarise');
+  await expect(getMagicSheet(app)).toContainText('AI unavailable on this device');
   await captureScreen('ai-unavailable');
   await allowCloud(app, server);
   await app.pressButton('Summarise');
+  await expect(app.getButton('Use cloud')).toBeVisible();
   await captureScreen('ai-cloud-offer');
   await app.setSwitch('offline');
   await app.pressButton('Use cloud');
+  await expect(app.getButton('Retry')).toBeVisible();
   await captureScreen('ai-offline');
   await app.setSwitch('offline', false);
   await app.pressButton('Ask about image');
@@ -97,6 +109,7 @@ test('Ask your notes', async ({ app, captureScreen }) => {
   await captureScreen('ai-ask-start');
   await askQuestion(app, 'Who won the World Cup?');
   await askQuestion(app, 'What do I need lemons for?');
+  await expect(app.getText('AI unavailable on this device')).toBeVisible();
   await captureScreen('ai-ask-passages');
   await app.pressButton('New chat');
   await setDeviceOutput(
@@ -104,9 +117,11 @@ test('Ask your notes', async ({ app, captureScreen }) => {
     'They’re for the **lemon risotto** [1], and they’re still on your grocery list [2].',
   );
   await askQuestion(app, 'What do I need lemons for?');
+  await expect(app.page.getByRole('button', { name: /source 1$/ })).toBeVisible();
   await captureScreen('ai-ask-answer');
   await setDeviceOutput(app, 'Glycolysis nets two ATP for each', { isFinished: false });
   await askQuestion(app, 'How much ATP does glycolysis make?');
+  await expect(app.getText('Glycolysis nets two ATP for each')).toBeVisible();
   await captureScreen('ai-ask-streaming');
 });
 
