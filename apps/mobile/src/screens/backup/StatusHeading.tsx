@@ -2,30 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import type { IconComponent } from '../../components/icons';
-import { radii, spacing } from '../../theme/tokens';
-import { useAppTheme } from '../../theme/useAppTheme';
+import { spacing } from '../../theme/tokens';
+import { IconBadge, type IconBadgeProps } from '../account/IconBadge';
 
-export interface StatusHeadingProps {
-  icon: IconComponent;
-  tone?: 'accent' | 'success' | 'danger';
+export interface StatusHeadingProps extends IconBadgeProps {
   title: string;
   message: string;
 }
 
-export function StatusHeading({
-  icon: Icon,
-  tone = 'accent',
-  title,
-  message,
-}: StatusHeadingProps): ReactElement {
-  const { colours } = useAppTheme();
+export function StatusHeading({ icon, tone, title, message }: StatusHeadingProps): ReactElement {
   return (
     <View aria-live="polite" style={styles.heading}>
-      <View style={[styles.badge, { backgroundColor: colours[`${tone}Tint`] }]}>
-        <Icon size={30} color={colours[tone]} />
-      </View>
-      <AppText role="heading" variant="sheetTitle" style={styles.text}>
+      <IconBadge icon={icon} tone={tone} />
+      <AppText role="heading" variant="sheetTitle" style={[styles.text, styles.title]}>
         {title}
       </AppText>
       <AppText variant="callout" colour="secondaryText" style={styles.text}>
@@ -37,6 +26,6 @@ export function StatusHeading({
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.lg },
-  badge: { marginBottom: spacing.sm, padding: spacing.lg, borderRadius: radii.pill },
+  title: { marginTop: spacing.sm },
   text: { maxWidth: '100%', textAlign: 'center' },
 });
