@@ -24,6 +24,20 @@ function readCentrePixel(app, attachment) {
   }, attachment);
 }
 
+function readStrokes(app, { strokesMediaId }) {
+  return app.page.evaluate(async (path) => {
+    const { fileStore } = window.inkfold.services.adapters;
+    const bytes = await fileStore.readBytes(path, 0, await fileStore.getSize(path));
+    return JSON.parse(new TextDecoder().decode(bytes)).strokes;
+  }, `media/${strokesMediaId}.json`);
+}
+
+function listDrafts(app) {
+  return app.page.evaluate(() =>
+    window.inkfold.services.adapters.fileStore.listFiles('drawing-drafts'),
+  );
+}
+
 test('a drawing is saved as a PNG and reopens for editing on a smaller screen', async ({
   app,
   page,
@@ -86,6 +100,25 @@ test('unsaved strokes survive a failed save, and leaving asks first', async ({ a
 
   await expect(getDrawingPage(app)).toBeHidden();
   expect((await app.getStoredNote(note.id)).attachments).toEqual([]);
+  await expect.poll(() => listDrafts(app)).toEqual([]);
+});
+
+test('an unsaved stylus stroke returns with its pressure after a crash', async ({ app }) => {
+  const note = await openNewDrawing(app);
+  await drawStroke(
+    app,
+    sampleLine([40, 100], [200, 160]).map((point) => [...point, 0.8]),
+  );
+  await expect.poll(() => listDrafts(app)).toHaveLength(1);
+
+  await app.launch(`/note/${note.id}`);
+  await app.pressButton('Draw');
+
+  await expect(getStrokePaths(app)).toHaveCount(1);
+  await app.pressButton('Save');
+  await expect.poll(() => listDrafts(app)).toEqual([]);
+  const [drawing] = (await app.getStoredNote(note.id)).attachments;
+  expect(await readStrokes(app, drawing)).toMatchObject([{ hasPressure: true }]);
 });
 
 test('closing a covered private note does not reveal its unsaved drawing', async ({
