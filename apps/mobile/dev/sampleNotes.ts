@@ -8,6 +8,7 @@ import type {
   Reminder,
   ReminderRepeat,
 } from '../src/domain/note/noteSnapshot';
+import { createUserReminder } from '../src/domain/reminder/reminderEdits';
 import { createDocument, createParagraph } from '../src/domain/richText/richText';
 import type { Services } from '../src/services/createServices';
 import { addNotes, type NoteFields } from './noteBuilder';
@@ -76,16 +77,8 @@ function buildSamples(now: number, picture: Attachment, recording: Attachment): 
     hour: number,
     repeat: ReminderRepeat = 'none',
   ): Reminder {
-    return {
-      id: crypto.randomUUID(),
-      fireAt: addDays(now, dayOffset).setHours(hour, 0, 0, 0),
-      repeat,
-      source: 'user',
-      status: 'scheduled',
-      sourceText: null,
-      isUserEdited: true,
-      snoozedUntil: null,
-    };
+    const fireAt = addDays(now, dayOffset).setHours(hour, 0, 0, 0);
+    return createUserReminder(crypto.randomUUID(), { fireAt, repeat });
   }
   return [
     {

@@ -8,7 +8,6 @@ interface TextPromptFormProps {
   label: string;
   confirmLabel: string;
   initialValue?: string;
-  isDestructive?: boolean;
   inputProps?: Partial<TextFieldProps>;
   /** A thrown `UserFacingError` is shown under the field, and the text is kept. */
   onSubmit: (text: string) => void | Promise<void>;
@@ -32,7 +31,6 @@ function TextPromptForm({
   label,
   confirmLabel,
   initialValue = '',
-  isDestructive,
   inputProps,
   onSubmit,
   onCancel,
@@ -71,7 +69,6 @@ function TextPromptForm({
       />
       <DialogButtons
         confirmLabel={confirmLabel}
-        isDestructive={isDestructive}
         isLoading={isSubmitting}
         onConfirm={() => void submitText()}
         onCancel={onCancel}
