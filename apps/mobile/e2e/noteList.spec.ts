@@ -162,6 +162,16 @@ test('a tablet edits beside the list and keeps the editor through a rotation', a
   await expect(app.titleInput).toBeFocused();
 });
 
+test('a phone in landscape opens the editor over the list', async ({ app, page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.addNotes([{ title: 'Draft' }]);
+
+  await getCards(app, 'Draft').click();
+
+  await expect(app.titleInput).toHaveValue('Draft');
+  await expect(getCards(app)).toHaveCount(0);
+});
+
 test('a tablet loads further pages until its grid is full', async ({ app, page }) => {
   await page.setViewportSize({ width: 1194, height: 1000 });
 

@@ -121,4 +121,6 @@ test('split view', async ({ app, page, captureScreen }) => {
   await getCards(app, 'Cell biology').click();
   await expect(app.bodyEditor).toContainText('Krebs cycle');
   await captureScreen('split-view');
+  await app.openTab('Calendar');
+  await captureScreen('split-view-calendar');
 });
