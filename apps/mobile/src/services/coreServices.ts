@@ -3,7 +3,6 @@ import { getDeviceValue, setDeviceValue } from '../database/deviceState';
 import { updateMediaReferences } from '../database/media/updateMediaReferences';
 import { updateReminderIndex } from '../database/reminders/updateReminderIndex';
 import { updateOutbox } from '../database/sync/updateOutbox';
-import type { IdGenerator } from '../domain/deriveId';
 import type { Adapters } from '../platform/adapters';
 import { createNoteOpener, type NoteOpener } from '../stores/noteOpener';
 import { createToastPresenter, type ToastPresenter } from '../stores/toastPresenter';

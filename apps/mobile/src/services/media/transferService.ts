@@ -28,7 +28,10 @@ export interface TransferList {
   unlistedCount: number;
 }
 
-export interface TransferService extends Pick<TransferQueue, 'store' | 'subscribe' | 'start'> {
+export interface TransferService extends Pick<
+  TransferQueue,
+  'store' | 'subscribe' | 'restartQueue' | 'start'
+> {
   /** Downloads the attachment, and a drawing's strokes, unless they are on this device. */
   ensureDownloaded(attachment: Attachment): Promise<void>;
   /** Resolves once both this device and the server have the attachment, even a `failed` one. */
@@ -76,6 +79,7 @@ export function createTransferService(
   return {
     store: queue.store,
     subscribe: queue.subscribe,
+    restartQueue: queue.restartQueue,
     start: queue.start,
     async ensureDownloaded(attachment) {
       for (const { id, path } of getAttachmentFiles(attachment)) {
