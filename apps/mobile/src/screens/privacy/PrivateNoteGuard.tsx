@@ -13,10 +13,7 @@ interface PrivateNoteGuardProps {
   children: ReactNode;
 }
 
-/**
- * The layout of a screen that opens from the editor. Its note can become locked meanwhile: another
- * device makes it private, or unsaved strokes keep the canvas open after "Close note".
- */
+/** The layout of a screen that opens from the editor. Another device can make its note private. */
 export function PrivateNoteGuard({ route, children }: PrivateNoteGuardProps): ReactElement {
   const { noteId } = route.params;
   const { notes } = useServices();
