@@ -45,5 +45,5 @@ const useStyles = createThemedStyles(({ colours }) => ({
     borderRadius: radii.md,
     backgroundColor: colours.fill,
   },
-  address: { flex: 1 },
+  address: { flex: 1, minWidth: 0 },
 }));

@@ -36,7 +36,7 @@ const STATUS_BADGES: Record<SyncStatus, IconBadgeProps> = {
 };
 
 export function SyncStatusCard(): ReactElement {
-  const { sync } = useServices();
+  const { sync, media } = useServices();
   const state = useStore(sync.store);
   const { badge, title, detailLines } = describeSyncState(state, useUnsyncedFileCount());
   const styles = useStyles();
@@ -59,7 +59,10 @@ export function SyncStatusCard(): ReactElement {
         size="small"
         icon={RefreshCwIcon}
         isLoading={state.status === 'syncing'}
-        onPress={() => void sync.syncNow()}
+        onPress={() => {
+          media.transfers.restartQueue();
+          void sync.syncNow();
+        }}
       />
     </View>
   );
