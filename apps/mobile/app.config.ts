@@ -40,6 +40,8 @@ const config: ExpoConfig = {
     },
     // Without it, Android delays reminders to save power.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // expo-screen-capture asks for it to detect screenshots, which Inkfold does not do.
+    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES'],
   },
   extra: {
     googleClientIds: {

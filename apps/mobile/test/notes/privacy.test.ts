@@ -81,3 +81,14 @@ it('still covers a note after the second of its two editors closes', async () =>
 
   expect(isCovered()).toBe(true);
 });
+
+it('blocks screen capture while a private note is open', async () => {
+  await device.privacy.unlockNote(note.id);
+  expect(device.adapters.privacy.isScreenCaptureBlocked).toBe(true);
+});
+
+it('allows screen capture again when the private note closes', async () => {
+  await device.privacy.unlockNote(note.id);
+  device.privacy.lockNote(note.id);
+  expect(device.adapters.privacy.isScreenCaptureBlocked).toBe(false);
+});

@@ -7,5 +7,6 @@ export function createPrivacyStandIns(): PrivacyAdapters {
       if (isSwitchEnabled('noScreenLock')) return 'noScreenLock';
       return isSwitchEnabled('unlockFails') ? 'refused' : 'unlocked';
     },
+    setScreenCaptureBlocked: async () => undefined,
   };
 }

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '../../domain/eventEmitter';
+import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
 import type { Timestamp } from '../../domain/note/noteSnapshot';
 import { UserFacingError } from '../../domain/userFacingError';
 import type { Adapters } from '../../platform/adapters';
@@ -30,7 +30,12 @@ const RESUME_WITHOUT_UNLOCK_MS = 30_000;
 const UNLOCK_PROMPT = 'Unlock your private note';
 const LOCKED_STATE: PrivacyState = { unlockedNoteIds: [], suspendedAt: null };
 
-export function createPrivacyService({ privacy, appLifecycle, clock }: Adapters): PrivacyService {
+export function createPrivacyService({
+  privacy,
+  appLifecycle,
+  clock,
+  reportError,
+}: Adapters): PrivacyService {
   const store = createStore<PrivacyState>(() => LOCKED_STATE);
 
   async function requestUnlock(promptMessage: string): Promise<boolean> {
@@ -54,6 +59,10 @@ export function createPrivacyService({ privacy, appLifecycle, clock }: Adapters)
     if (state === 'foreground' && isShortAbsence) store.setState({ suspendedAt: null });
   }
 
+  function updateScreenCapture({ unlockedNoteIds }: PrivacyState): void {
+    privacy.setScreenCaptureBlocked(unlockedNoteIds.length > 0).catch(reportError);
+  }
+
   return {
     store,
     requestUnlock,
@@ -73,6 +82,10 @@ export function createPrivacyService({ privacy, appLifecycle, clock }: Adapters)
     async resumeAccess() {
       if (await requestUnlock(UNLOCK_PROMPT)) store.setState({ suspendedAt: null });
     },
-    start: () => appLifecycle.subscribe(handleLifecycleChange),
+    start: () =>
+      combineSubscriptions([
+        appLifecycle.subscribe(handleLifecycleChange),
+        store.subscribe(updateScreenCapture),
+      ]),
   };
 }

@@ -1,4 +1,6 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Platform } from 'react-native';
 
 import type { PrivacyAdapters } from '../../privacy/privacyAdapters';
 
@@ -8,6 +10,10 @@ export function createPrivacyAdapters(): PrivacyAdapters {
       if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'noScreenLock';
       const { success } = await authenticateAsync({ promptMessage });
       return success ? 'unlocked' : 'refused';
+    },
+    async setScreenCaptureBlocked(isBlocked) {
+      if (Platform.OS !== 'android') return;
+      await (isBlocked ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
     },
   };
 }
