@@ -162,6 +162,18 @@ test('a tablet edits beside the list and keeps the editor through a rotation', a
   await expect(app.titleInput).toBeFocused();
 });
 
+test('the calendar’s day list stays readable beside the editor', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1194, height: 834 });
+  await app.addNotes([{ title: 'Draft' }]);
+  await app.openTab('Calendar');
+  const calendarRow = page.getByRole('button', { name: 'Note created at' });
+
+  await calendarRow.click();
+
+  await expect(app.titleInput).toBeVisible();
+  await expect.poll(async () => (await calendarRow.boundingBox()).width).toBeGreaterThan(250);
+});
+
 test('a phone in landscape opens the editor over the list', async ({ app, page }) => {
   await page.setViewportSize({ width: 844, height: 390 });
   await app.addNotes([{ title: 'Draft' }]);

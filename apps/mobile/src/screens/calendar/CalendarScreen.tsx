@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { ChevronLeftIcon, ChevronRightIcon } from '../../components/icons';
 import { LoadingView } from '../../components/LoadingView';
 import { TabScreenHeader } from '../../components/TabScreenHeader';
+import { useLayoutSize } from '../../components/useLayoutSize';
 import { getDayStart, getMonthRange } from '../../domain/calendar/monthGrid';
 import type { Timestamp } from '../../domain/note/noteSnapshot';
 import { useEditorNavigation } from '../../hooks/useEditorNavigation';
@@ -30,7 +31,10 @@ export function CalendarScreen(): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices().adapters;
   const { openNote } = useEditorNavigation();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width: windowWidth, height, fontScale } = useWindowDimensions();
+  const { size, onLayout } = useLayoutSize();
+  // Beside the editor pane, this screen is narrower than the window.
+  const width = size?.width ?? windowWidth;
   const { now, locale } = useReminderClock();
   const today = getDayStart(now);
   // Null follows the current day past midnight.
@@ -79,7 +83,7 @@ export function CalendarScreen(): ReactElement {
   );
   const visibleItems = hasFailed ? [] : (items ?? []);
   return (
-    <View style={styles.screen}>
+    <View onLayout={onLayout} style={styles.screen}>
       <TabScreenHeader title={monthName} titleSuffix={String(new Date(selectedDay).getFullYear())}>
         <IconButton
           variant="surface"
