@@ -67,7 +67,16 @@ func (h *handlers) ConfirmPasswordReset(c *gin.Context) {
 		respondError(c, err)
 		return
 	}
-	respondEmpty(c, http.StatusNoContent, h.Accounts.ResetPassword(c.Request.Context(), email, request.Code, request.NewPassword))
+	ctx := c.Request.Context()
+	if err := h.Accounts.ResetPassword(ctx, email, request.Code, request.NewPassword); err != nil {
+		respondError(c, err)
+		return
+	}
+	// The wrong passwords that led to the reset must not block the sign-in that follows it.
+	if err := h.Limiter.ResetAttempts(ctx, h.getPasswordLimit(), email); err != nil {
+		_ = c.Error(err)
+	}
+	c.Status(http.StatusNoContent)
 }
 
 // grantSession responds with the session that createSession grants for request.

@@ -44,6 +44,17 @@ func TestEmailedCodeResetsThePasswordAndRevokesEverySession(t *testing.T) {
 	client.Login(client.Email, newPassword).RequireStatus(http.StatusOK)
 }
 
+func TestResetLiftsTheSignInLimitThatWrongPasswordsExhausted(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t, testserver.Settings{"PASSWORD_ATTEMPTS_PER_HOUR": "1"})
+	client := server.RegisterUser()
+	client.Login(client.Email, "forgotten").RequireStatus(http.StatusTooManyRequests)
+
+	confirmReset(client, client.Email, obtainResetCode(t, server, client.Email), newPassword).RequireStatus(http.StatusNoContent)
+
+	client.Login(client.Email, newPassword).RequireStatus(http.StatusOK)
+}
+
 func TestResetCodeWorksOnce(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)

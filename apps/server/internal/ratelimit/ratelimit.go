@@ -49,8 +49,7 @@ func NewLimiter(client *redis.Client, namespace string) *Limiter {
 func (l *Limiter) ConsumeAttempt(ctx context.Context, limit Limit, subject string) error {
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
-	key := fmt.Sprintf("%s:%s:%x", l.namespace, limit.Name, sha256.Sum256([]byte(subject)))
-	result, err := l.limiter.Allow(ctx, key, redis_rate.Limit{Rate: limit.Count, Burst: limit.Count, Period: limit.Period})
+	result, err := l.limiter.Allow(ctx, l.formatKey(limit, subject), redis_rate.Limit{Rate: limit.Count, Burst: limit.Count, Period: limit.Period})
 	if err != nil {
 		return fmt.Errorf("%w: %w", ErrUnavailable, err)
 	}
@@ -58,4 +57,15 @@ func (l *Limiter) ConsumeAttempt(ctx context.Context, limit Limit, subject strin
 		return &ExceededError{RetryAfter: result.RetryAfter}
 	}
 	return nil
+}
+
+// ResetAttempts forgets the attempts of subject.
+func (l *Limiter) ResetAttempts(ctx context.Context, limit Limit, subject string) error {
+	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
+	defer cancel()
+	return l.limiter.Reset(ctx, l.formatKey(limit, subject))
+}
+
+func (l *Limiter) formatKey(limit Limit, subject string) string {
+	return fmt.Sprintf("%s:%s:%x", l.namespace, limit.Name, sha256.Sum256([]byte(subject)))
 }
