@@ -4,9 +4,9 @@ import (
 	"bytes"
 	"io"
 	"net/http"
-	"net/url"
 	"os"
 	"path/filepath"
+	"strings"
 	"syscall"
 	"testing"
 
@@ -29,25 +29,24 @@ func TestMain(m *testing.M) {
 	m.Run()
 }
 
-// restartableServer is a server process that keeps its port over restarts.
+// restartableServer is a server process behind a proxy, whose address lasts over restarts.
+// Reusing the port of the process would fail if another test bound it in between.
 type restartableServer struct {
 	*serverprocess.Process
 
 	t        *testing.T
 	settings testserver.Settings
+	proxy    *testserver.Proxy
 }
 
 func startServer(t *testing.T) (*restartableServer, *testserver.Client) {
 	t.Helper()
-	server := &restartableServer{t: t, settings: testserver.NewSettings(t)}
+	server := &restartableServer{t: t, settings: testserver.NewSettings(t), proxy: testserver.StartHTTPProxy(t)}
 	server.settings[runMainVariable] = "1"
 	server.startProcess()
 	// The test may have stopped the process already.
 	t.Cleanup(func() { _ = server.Stop(syscall.SIGKILL) })
-	serverURL, err := url.Parse(server.URL)
-	require.NoError(t, err)
-	server.settings["PORT"] = serverURL.Port()
-	client := testserver.NewClient(t, server.URL)
+	client := testserver.NewClient(t, server.proxy.URL)
 	client.Register("ada@inkfold.test", testserver.Password).RequireStatus(http.StatusCreated)
 	return server, client
 }
@@ -56,10 +55,13 @@ func (s *restartableServer) startProcess() {
 	var err error
 	s.Process, err = serverprocess.Start(s.t.Context(), os.Args[0], s.settings)
 	require.NoError(s.t, err)
+	s.proxy.SetTargetAddress(strings.TrimPrefix(s.URL, "http://"))
+	s.proxy.SetState(testserver.Forwarding)
 }
 
 func (s *restartableServer) killAndRestart() {
 	require.ErrorContains(s.t, s.Stop(syscall.SIGKILL), "killed")
+	s.proxy.SetState(testserver.Disconnecting)
 	s.startProcess()
 }
 

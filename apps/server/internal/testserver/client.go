@@ -19,6 +19,10 @@ import (
 // Password is the password of every account that RegisterUser creates.
 const Password = "correct horse battery"
 
+// httpClient waits for "100 Continue" as long as for any response. The default client sends the
+// body after 1 s, which a busy host can exceed.
+var httpClient = &http.Client{Transport: &http.Transport{ExpectContinueTimeout: WaitTimeout}}
+
 // Client calls the API as one device. It checks every response against the OpenAPI contract.
 type Client struct {
 	api.SessionGrant
@@ -110,7 +114,7 @@ func (c *Client) NewRequest(method, path string, body any) *http.Request {
 // SendRequest sends request and reads the whole response.
 func (c *Client) SendRequest(request *http.Request) Response {
 	c.t.Helper()
-	response, err := http.DefaultClient.Do(request)
+	response, err := httpClient.Do(request)
 	require.NoError(c.t, err)
 	defer response.Body.Close()
 	return readResponse(c.t, response)

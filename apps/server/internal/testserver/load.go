@@ -84,7 +84,7 @@ func (l *PushLoad) pushNotes(ctx context.Context) {
 
 func (l *PushLoad) attemptPush(operation samplenote.Object) bool {
 	request := l.client.NewRequest(http.MethodPost, "/sync/push", samplenote.NewPushRequest(l.client.DatabaseGeneration, operation))
-	response, err := http.DefaultClient.Do(request)
+	response, err := httpClient.Do(request)
 	if err != nil {
 		return false
 	}

@@ -25,14 +25,15 @@ const (
 	Unresponsive
 )
 
-// Proxy lets a test interrupt PostgreSQL or Redis for its own replicas only.
+// Proxy lets a test interrupt its own connections to a server without affecting other tests.
 type Proxy struct {
-	// URL replaces the real server's URL in a replica's settings.
+	// URL replaces the real server's URL.
 	URL string
 
-	mutex       sync.Mutex
-	state       ProxyState
-	connections []net.Conn
+	mutex         sync.Mutex
+	state         ProxyState
+	targetAddress string
+	connections   []net.Conn
 }
 
 // StartPostgresProxy runs a Proxy for databaseURL until the end of the test.
@@ -52,6 +53,19 @@ func StartRedisProxy(t *testing.T, redisURL string) *Proxy {
 	return startProxy(t, redisURL, options.Network, options.Addr)
 }
 
+// StartHTTPProxy runs a Proxy until the end of the test. SetTargetAddress names its server.
+func StartHTTPProxy(t *testing.T) *Proxy {
+	t.Helper()
+	return startProxy(t, "http://", "tcp", "")
+}
+
+// SetTargetAddress sets the address that new connections are forwarded to.
+func (p *Proxy) SetTargetAddress(address string) {
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	p.targetAddress = address
+}
+
 // SetState closes the open connections and applies state to new ones.
 func (p *Proxy) SetState(state ProxyState) {
 	p.mutex.Lock()
@@ -68,9 +82,11 @@ func startProxy(t *testing.T, targetURL, network, address string) *Proxy {
 	require.NoError(t, err)
 	listener := listenOnLoopback(t)
 	proxyURL.Host = listener.Addr().String()
-	proxy := &Proxy{URL: proxyURL.String()}
+	proxy := &Proxy{URL: proxyURL.String(), targetAddress: address}
 	t.Cleanup(func() { proxy.SetState(Disconnecting) })
-	dialTarget := func() (net.Conn, error) { return new(net.Dialer).DialContext(t.Context(), network, address) }
+	dialTarget := func(address string) (net.Conn, error) {
+		return new(net.Dialer).DialContext(t.Context(), network, address)
+	}
 	go func() {
 		for {
 			client, err := listener.Accept()
@@ -83,10 +99,10 @@ func startProxy(t *testing.T, targetURL, network, address string) *Proxy {
 	return proxy
 }
 
-func (p *Proxy) serveConnection(client net.Conn, dialTarget func() (net.Conn, error)) {
+func (p *Proxy) serveConnection(client net.Conn, dialTarget func(address string) (net.Conn, error)) {
 	defer client.Close()
 	p.mutex.Lock()
-	state := p.state
+	state, targetAddress := p.state, p.targetAddress
 	p.connections = append(p.connections, client)
 	p.mutex.Unlock()
 
@@ -95,7 +111,7 @@ func (p *Proxy) serveConnection(client net.Conn, dialTarget func() (net.Conn, er
 	case Unresponsive:
 		_, _ = io.Copy(io.Discard, client)
 	case Forwarding:
-		target, err := dialTarget()
+		target, err := dialTarget(targetAddress)
 		if err != nil {
 			return
 		}
