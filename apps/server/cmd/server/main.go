@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"runtime"
 	"syscall"
 	"time"
 
@@ -17,7 +18,12 @@ import (
 	"inkfold/server/internal/mail"
 )
 
+// heapBallastBytes acts as a minimum heap size, for which Go has no setting. The live heap is about
+// 3 MB, so the collector would otherwise run several times during each large push or pull.
+const heapBallastBytes = 16 << 20
+
 func main() {
+	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
 	var logLevel slog.LevelVar
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: &logLevel}))
 	if err := runServer(logger, &logLevel); err != nil {

@@ -3,6 +3,7 @@ package database_test
 import (
 	"testing"
 
+	"github.com/pressly/goose/v3"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
@@ -10,6 +11,7 @@ import (
 	"inkfold/server/dev/scratchdb"
 	"inkfold/server/internal/database"
 	"inkfold/server/internal/testserver"
+	"inkfold/server/migrations"
 )
 
 func TestReplicasThatStartTogetherMigrateOnce(t *testing.T) {
@@ -26,6 +28,27 @@ func TestReplicasThatStartTogetherMigrateOnce(t *testing.T) {
 	require.NoError(t, replicas.Wait())
 	var rowCount int
 	require.NoError(t, pool.QueryRowContext(t.Context(), "SELECT count(*) FROM server_state").Scan(&rowCount))
+	assert.Equal(t, 1, rowCount)
+}
+
+func TestUpgradeFromTheFirstSchemaKeepsMediaFilesInUse(t *testing.T) {
+	t.Parallel()
+	pool, err := database.Connect(t.Context(), testserver.NewSettings(t)["DATABASE_URL"], 2)
+	require.NoError(t, err)
+	defer pool.Close()
+	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files)
+	require.NoError(t, err)
+	_, err = provider.UpTo(t.Context(), 1)
+	require.NoError(t, err)
+	_, err = pool.ExecContext(t.Context(), `
+		INSERT INTO users VALUES (gen_random_uuid(), 'ada@inkfold.test', '', 0, now());
+		INSERT INTO media_files SELECT id, gen_random_uuid(), '2000-01-01' FROM users`)
+	require.NoError(t, err)
+
+	require.NoError(t, database.Migrate(t.Context(), pool))
+
+	var rowCount int
+	require.NoError(t, pool.QueryRowContext(t.Context(), "SELECT count(*) FROM media_files WHERE unreferenced_since IS NULL").Scan(&rowCount))
 	assert.Equal(t, 1, rowCount)
 }
 

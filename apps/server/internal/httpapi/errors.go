@@ -55,6 +55,7 @@ var errorMappings = slices.Concat(aiErrorMappings, []errorMapping{
 	{notesync.ErrServerOutdated, http.StatusConflict, api.ErrorCodeServerOutdated},
 	{notesync.ErrUserDeleted, http.StatusUnauthorized, api.ErrorCodeUnauthorized},
 	{notesync.ErrNoteTooLarge, http.StatusRequestEntityTooLarge, api.ErrorCodeNoteTooLarge},
+	{notesync.ErrResultsTooLarge, http.StatusRequestEntityTooLarge, api.ErrorCodePayloadTooLarge},
 	{media.ErrNotFound, http.StatusNotFound, api.ErrorCodeNotFound},
 	{syscall.ENOSPC, http.StatusInsufficientStorage, api.ErrorCodeStorageFull},
 	{ratelimit.ErrUnavailable, http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable},

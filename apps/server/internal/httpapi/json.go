@@ -1,8 +1,8 @@
 package httpapi
 
 import (
+	"bytes"
 	"errors"
-	"io"
 	"reflect"
 
 	"github.com/gin-gonic/gin"
@@ -11,7 +11,11 @@ import (
 	"inkfold/server/internal/validation"
 )
 
-const jsonContentType = "application/json; charset=utf-8"
+const (
+	jsonContentType = "application/json; charset=utf-8"
+	// maxPreallocatedBytes bounds the memory that a Content-Length header reserves before the body arrives.
+	maxPreallocatedBytes = 1 << 20
+)
 
 // bindJSON decodes the body into target, a pointer to a generated type, after validating it against
 // the schema with that type's name. On failure it responds with the error and returns false.
@@ -30,11 +34,12 @@ func (h *handlers) bindJSON(c *gin.Context, target any) bool {
 }
 
 func readBody(c *gin.Context) ([]byte, error) {
-	body, err := io.ReadAll(c.Request.Body)
-	if err != nil {
+	var body bytes.Buffer
+	body.Grow(int(min(c.Request.ContentLength, maxPreallocatedBytes)) + bytes.MinRead)
+	if _, err := body.ReadFrom(c.Request.Body); err != nil {
 		return nil, errors.Join(errUnreadableBody, err)
 	}
-	return body, nil
+	return body.Bytes(), nil
 }
 
 // respondJSON differs from gin.Context.JSON in that it encodes a nil slice as [].

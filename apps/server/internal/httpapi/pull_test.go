@@ -2,7 +2,6 @@ package httpapi_test
 
 import (
 	"net/http"
-	"strings"
 	"sync"
 	"testing"
 
@@ -51,11 +50,10 @@ func TestPullPageEndsAtTheRequestedCount(t *testing.T) {
 
 func TestPullPageEndsAfterFourMebibytes(t *testing.T) {
 	t.Parallel()
-	client := testserver.Start(t).RegisterUser()
-	for range 2 {
-		client.PushSnapshot(samplenote.NewSnapshot("", strings.Repeat("x", 2<<20)), 0)
-	}
-	client.PushSnapshot(newSnapshot(), 0)
+	server := testserver.Start(t)
+	client := server.RegisterUser()
+	client.PushOperations(newOperations(3)...)
+	setSnapshotBytes(t, server, 2<<20)
 
 	page := client.PullPage(0)
 

@@ -89,6 +89,7 @@ func TestInvalidOperationIsRejectedByFieldAndBlocksNoOther(t *testing.T) {
 		{"snapshot.body", withField("body", newNestedBody(49))},
 		{"snapshot.body.type", withField("body", jsontext.Value(`{"type":"doc","type":"doc","content":[]}`))},
 		{"snapshot.body.content.0.content.0.text", withField("body", samplenote.NewSnapshot("", "a\x00b")["body"])},
+		{"snapshot", withField("a\x00", true)},
 		{"snapshot.extra" + strings.Repeat(".0", 254), withField("extra", jsontext.Value(strings.Repeat("[", 5000)+strings.Repeat("]", 5000)))},
 	}
 

@@ -5,6 +5,7 @@ import (
 	"cmp"
 	"fmt"
 	"net/http"
+	"strconv"
 
 	"github.com/gin-gonic/gin"
 	"github.com/go-json-experiment/json/jsontext"
@@ -16,7 +17,7 @@ import (
 
 const (
 	defaultPageLimit = 500
-	pageBufferBytes  = 32 << 10
+	pageBufferBytes  = 128 << 10
 )
 
 // pushRequest is api.PushRequest with undecoded operations, so that each is validated on its own.
@@ -26,7 +27,7 @@ type pushRequest struct {
 	Operations         []jsontext.Value `json:"operations"`
 }
 
-// pushResponse is api.PushResponse with each result as its concrete generated type.
+// pushResponse is api.PushResponse with each result as a concrete value.
 type pushResponse struct {
 	Results []any `json:"results"`
 }
@@ -37,26 +38,21 @@ func (h *handlers) PushNotes(c *gin.Context) {
 		respondError(c, err)
 		return
 	}
-	response := pushResponse{Results: make([]any, len(request.Operations))}
-	var operations []notesync.Operation
-	var requestIndexes []int
-	for index, data := range request.Operations {
-		operation, err := notesync.ParseOperation(h.validator, data)
-		if err != nil {
-			_, body := describeError(err)
-			response.Results[index] = api.RejectedResult{Status: api.RejectedResultStatusRejected, Error: body}
-			continue
+	operations, parseErrors := notesync.ParseOperations(h.validator, request.Operations)
+	validOperations := make([]notesync.Operation, 0, len(operations))
+	for index, operation := range operations {
+		if parseErrors[index] == nil {
+			validOperations = append(validOperations, operation)
 		}
-		operations = append(operations, operation)
-		requestIndexes = append(requestIndexes, index)
 	}
-	results, err := h.Notes.PushNotes(c.Request.Context(), getPrincipal(c).UserID, *request.DatabaseGeneration, operations)
+	results, err := h.Notes.PushNotes(c.Request.Context(), getPrincipal(c).UserID, *request.DatabaseGeneration, validOperations)
 	if err != nil {
 		respondError(c, err)
 		return
 	}
-	for index, result := range results {
-		response.Results[requestIndexes[index]] = toPushResult(result)
+	response := pushResponse{Results: make([]any, len(operations))}
+	for index, operation := range operations {
+		response.Results[index] = toPushResult(results[operation.Note.ID], parseErrors[index])
 	}
 	respondJSON(c, http.StatusOK, response)
 }
@@ -83,25 +79,34 @@ func (h *handlers) PullNotes(c *gin.Context, params api.PullNotesParams) {
 	respondPage(c, page)
 }
 
-// respondPage writes an api.PullResponse. It copies each snapshot as stored, because a JSON encoder
-// would parse it again, which costs more than the rest of the pull.
+// respondPage writes an api.PullResponse.
 func respondPage(c *gin.Context, page notesync.Page) {
 	c.Header("Content-Type", jsonContentType)
 	output := bufio.NewWriterSize(c.Writer, pageBufferBytes)
 	defer output.Flush()
 	fmt.Fprintf(output, `{"cursor":%d,"hasMore":%t,"notes":[`, page.Cursor, page.HasMore)
-	separator := ""
-	for _, note := range page.Notes {
-		if note.Snapshot == nil {
-			note.Snapshot = []byte("null")
+	for index, note := range page.Notes {
+		buffer := output.AvailableBuffer()
+		if index > 0 {
+			buffer = append(buffer, ',')
 		}
-		// Quoting fails only for invalid UTF-8, which PostgreSQL does not store.
-		deviceID, _ := jsontext.AppendQuote(nil, note.DeviceID)
-		fmt.Fprintf(output, `%s{"noteId":"%s","sequenceNumber":%d,"version":%d,"updatedAt":%d,"deviceId":%s,"snapshot":%s}`,
-			separator, note.ID, note.SequenceNumber, note.Version, note.UpdatedAt, deviceID, note.Snapshot)
-		separator = ","
+		// A write fails only if the client has disconnected.
+		_, _ = output.Write(appendStoredNote(buffer, note))
 	}
 	fmt.Fprint(output, "]}")
+}
+
+// appendStoredNote appends the JSON of an api.StoredNote. It copies the snapshot as stored, because
+// a JSON encoder would parse it again, which costs more than the rest of a pull.
+func appendStoredNote(buffer []byte, note notesync.Note) []byte {
+	// Quoting fails only for invalid UTF-8, which PostgreSQL does not store.
+	buffer, _ = jsontext.AppendQuote(append(buffer, `{"noteId":`...), note.ID)
+	buffer, _ = jsontext.AppendQuote(append(buffer, `,"deviceId":`...), note.DeviceID)
+	buffer = strconv.AppendInt(append(buffer, `,"sequenceNumber":`...), note.SequenceNumber, 10)
+	buffer = strconv.AppendInt(append(buffer, `,"version":`...), note.Version, 10)
+	buffer = strconv.AppendInt(append(buffer, `,"updatedAt":`...), note.UpdatedAt, 10)
+	buffer = append(append(buffer, `,"snapshot":`...), note.Snapshot...)
+	return append(buffer, '}')
 }
 
 func readPushRequest(c *gin.Context) (pushRequest, error) {
@@ -130,24 +135,17 @@ func readPushRequest(c *gin.Context) (pushRequest, error) {
 	}
 }
 
-func toPushResult(result notesync.Result) any {
+func toPushResult(result notesync.Result, parseErr error) any {
+	if parseErr != nil {
+		_, body := describeError(parseErr)
+		return api.RejectedResult{Status: api.RejectedResultStatusRejected, Error: body}
+	}
 	if result.IsStale {
-		return api.StaleResult{Status: api.StaleResultStatusStale, Note: toStoredNote(result.StoredNote)}
+		return gin.H{"status": api.StaleResultStatusStale, "note": jsontext.Value(appendStoredNote(nil, result.StoredNote))}
 	}
 	return api.AcceptedResult{
 		Status:          api.AcceptedResultStatusAccepted,
 		SequenceNumber:  result.SequenceNumber,
 		MissingMediaIds: result.MissingMediaIDs,
-	}
-}
-
-func toStoredNote(note notesync.Note) api.StoredNote {
-	return api.StoredNote{
-		NoteID:         note.ID,
-		SequenceNumber: note.SequenceNumber,
-		Version:        note.Version,
-		UpdatedAt:      note.UpdatedAt,
-		DeviceID:       note.DeviceID,
-		Snapshot:       note.Snapshot,
 	}
 }

@@ -75,6 +75,20 @@ func TestTrashIsPurged30DaysAfterTheServerReceivedTheTrashing(t *testing.T) {
 	assert.Equal(t, api.LiveEvent{Type: api.LiveEventTypeChanged, SequenceNumber: 3}, connection.ReadEvent())
 }
 
+func TestTrashingANoteAgainRestartsItsRetention(t *testing.T) {
+	t.Parallel()
+	server, client := startIdleServer(t)
+	snapshot := newTrashedSnapshot()
+	client.PushSnapshot(snapshot, 0)
+	server.AdvanceClock(29 * day)
+	// An offline device coalesces the restore and the second trashing into one operation.
+	client.PushSnapshot(snapshot.With("trashedAt", 1), 1)
+
+	runCleanupAfter(t, server, 29*day)
+
+	assert.False(t, isPurged(client))
+}
+
 func TestRestoringANoteCancelsItsPurge(t *testing.T) {
 	t.Parallel()
 	server, client := startIdleServer(t)
@@ -98,6 +112,7 @@ func TestMediaFileIsKeptOnlyWhileANoteOfItsOwnerRefersToIt(t *testing.T) {
 	client.PushOperations(samplenote.NewOperation(original, 1).With("snapshot", nil))
 	lateSnapshot := newSnapshotWithAttachment(samplenote.NewAttachment(unusedID))
 	server.RegisterUser().PushSnapshot(lateSnapshot, 0)
+	runCleanupAfter(t, server, 0)
 
 	runCleanupAfter(t, server, 31*day)
 
@@ -111,14 +126,32 @@ func TestMediaFileIsDeleted30DaysAfterItsLastReferenceEnds(t *testing.T) {
 	t.Parallel()
 	server, client := startIdleServer(t)
 	mediaID := client.UploadMedia([]byte("photo"))
-	client.PushSnapshot(newSnapshotWithAttachment(samplenote.NewAttachment(mediaID)).With("state", "trashed"), 0)
-	runCleanupAfter(t, server, 40*day)
+	snapshot := newSnapshotWithAttachment(samplenote.NewAttachment(mediaID))
+	client.PushSnapshot(snapshot, 0)
+	server.AdvanceClock(40 * day)
+	client.PushOperations(samplenote.NewOperation(snapshot, 1).With("snapshot", nil))
+	runCleanupAfter(t, server, 0)
 	runCleanupAfter(t, server, 29*day)
 	client.DownloadMedia(mediaID).RequireStatus(http.StatusOK)
 
 	runCleanupAfter(t, server, day)
 
 	client.DownloadMedia(mediaID).RequireStatus(http.StatusNotFound)
+}
+
+func TestBriefReferenceRestartsTheRetentionOfAMediaFile(t *testing.T) {
+	t.Parallel()
+	server, client := startIdleServer(t)
+	mediaID := client.UploadMedia([]byte("photo"))
+	runCleanupAfter(t, server, 0)
+	server.AdvanceClock(29 * day)
+	snapshot := newSnapshotWithAttachment(samplenote.NewAttachment(mediaID))
+	client.PushSnapshot(snapshot, 0)
+	client.PushOperations(samplenote.NewOperation(snapshot, 1).With("snapshot", nil))
+
+	runCleanupAfter(t, server, 2*day)
+
+	client.DownloadMedia(mediaID).RequireStatus(http.StatusOK)
 }
 
 func TestIncompleteUploadIsDeletedAfterADay(t *testing.T) {

@@ -16,23 +16,34 @@ const (
 	incompleteUploadRetention = 24 * time.Hour
 )
 
-// DeleteUnreferencedFiles deletes the files that no note has referred to for 30 days.
+// markFilesStatement sets unreferenced_since of the files that lost their last reference, and
+// clears it for those that have one again.
+const markFilesStatement = `
+	UPDATE media_files SET unreferenced_since = CASE WHEN NOT is_referenced THEN ?::timestamptz END
+	FROM (
+		SELECT user_id, id, referenced.id IS NOT NULL AS is_referenced
+		FROM media_files
+		LEFT JOIN (SELECT DISTINCT user_id, jsonb_array_elements_text(media_ids)::uuid AS id FROM notes) AS referenced
+			USING (user_id, id)
+	) AS files
+	WHERE media_files.user_id = files.user_id AND media_files.id = files.id
+		AND is_referenced = (unreferenced_since IS NOT NULL)`
+
+// DeleteUnreferencedFiles marks the files that no note refers to, and deletes those marked 30 days ago.
 func (s *Store) DeleteUnreferencedFiles(ctx context.Context) error {
 	db := s.db.WithContext(ctx)
-	cutoff := db.NowFunc().Add(-unreferencedRetention)
+	if err := db.Exec(markFilesStatement, db.NowFunc()).Error; err != nil {
+		return fmt.Errorf("mark unreferenced media files: %w", err)
+	}
+	isExpired := gorm.Expr("unreferenced_since <= ?", db.NowFunc().Add(-unreferencedRetention))
 	var files []mediaFile
-	err := db.Raw(`
-		SELECT user_id, id FROM media_files WHERE last_referenced_at <= ?
-		EXCEPT
-		SELECT user_id, jsonb_array_elements_text(media_ids)::uuid FROM notes`, cutoff).
-		Find(&files).Error
-	if err != nil {
-		return fmt.Errorf("find unreferenced media files: %w", err)
+	if err := db.Where(isExpired).Find(&files).Error; err != nil {
+		return fmt.Errorf("find expired media files: %w", err)
 	}
 	for _, file := range files {
 		err := db.Transaction(func(tx *gorm.DB) error {
-			// A note write or an upload since the query has moved last_referenced_at past the cutoff.
-			result := tx.Where("last_referenced_at <= ?", cutoff).Delete(&file)
+			// A note write or an upload since the query has cleared the mark.
+			result := tx.Where(isExpired).Delete(&file)
 			if result.Error != nil || result.RowsAffected == 0 {
 				return result.Error
 			}

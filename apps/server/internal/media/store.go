@@ -35,9 +35,9 @@ const (
 var ErrNotFound = errors.New("the user has no media file with this id")
 
 type mediaFile struct {
-	UserID           string `gorm:"primaryKey"`
-	ID               string `gorm:"primaryKey"`
-	LastReferencedAt time.Time
+	UserID            string `gorm:"primaryKey"`
+	ID                string `gorm:"primaryKey"`
+	UnreferencedSince *time.Time
 }
 
 // Store keeps each file at <directory>/<user id>/<media id>.
@@ -71,7 +71,7 @@ func (s *Store) SaveFile(ctx context.Context, userID, mediaID string, content io
 		return fmt.Errorf("write media file %s: %w", mediaID, err)
 	}
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		row := mediaFile{UserID: userID, ID: mediaID, LastReferencedAt: tx.NowFunc()}
+		row := mediaFile{UserID: userID, ID: mediaID}
 		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil {
 			return err
 		}
@@ -103,9 +103,9 @@ func (s *Store) RemoveUserFiles(userID string) error {
 	return nil
 }
 
-// TouchFiles restarts the retention period of the user's files in mediaIDs, and returns the set of
+// MarkFilesReferenced cancels the deletion of the user's files in mediaIDs, and returns the set of
 // those ids that are stored.
-func TouchFiles(db *gorm.DB, userID string, mediaIDs []string) (map[string]bool, error) {
+func MarkFilesReferenced(db *gorm.DB, userID string, mediaIDs []string) (map[string]bool, error) {
 	isStored := map[string]bool{}
 	if len(mediaIDs) == 0 {
 		return isStored, nil
@@ -113,9 +113,9 @@ func TouchFiles(db *gorm.DB, userID string, mediaIDs []string) (map[string]bool,
 	var files []mediaFile
 	err := db.Model(&files).Clauses(clause.Returning{}).
 		Where("user_id = ? AND id = ANY(?)", userID, database.ToArray(mediaIDs)).
-		Update("last_referenced_at", db.NowFunc()).Error
+		Update("unreferenced_since", nil).Error
 	if err != nil {
-		return nil, fmt.Errorf("touch %d media files: %w", len(mediaIDs), err)
+		return nil, fmt.Errorf("mark %d media files as referenced: %w", len(mediaIDs), err)
 	}
 	for _, file := range files {
 		isStored[file.ID] = true

@@ -20,39 +20,31 @@ type Page struct {
 // PullNotes returns up to limit notes whose sequence number is above since.
 func (s *Service) PullNotes(ctx context.Context, userID, generation string, since int64, limit int) (Page, error) {
 	db := s.db.WithContext(ctx)
-	state, err := readSyncState(db, userID)
+	lastSequenceNumber, err := readSequenceNumber(db, userID, generation)
 	if err != nil {
 		return Page{}, err
 	}
-	if err := state.checkGeneration(generation); err != nil {
-		return Page{}, err
-	}
-	if since > state.UserSequenceNumber {
+	if since > lastSequenceNumber {
 		return Page{}, &validation.Error{Field: "since", Reason: "the server has not issued this cursor"}
 	}
 	page := Page{Cursor: since}
-	if since == state.UserSequenceNumber {
+	if since == lastSequenceNumber {
 		return page, nil
 	}
-	page.Notes = make([]Note, 0, min(int64(limit), state.UserSequenceNumber-since))
-	err = db.Raw(`
-		SELECT id, sequence_number, version, updated_at, device_id, snapshot
-		FROM (
-			SELECT *, sum(snapshot_bytes) OVER (ORDER BY sequence_number) - snapshot_bytes AS preceding_bytes
-			FROM notes
-			WHERE user_id = ? AND sequence_number > ?
-			ORDER BY sequence_number
-			LIMIT ?
-		) AS candidates
-		WHERE preceding_bytes < ?
-		ORDER BY sequence_number`, userID, since, limit, maxPageBytes).
-		Find(&page.Notes).Error
+	candidates := db.Table("notes").
+		Select("*, sum(snapshot_bytes) OVER (ORDER BY sequence_number ROWS UNBOUNDED PRECEDING) AS total_bytes").
+		Where("user_id = ? AND sequence_number > ?", userID, since).
+		Order("sequence_number").
+		Limit(limit)
+	page.Notes, err = readNotes(db.Table("(?) AS candidates", candidates).
+		Where("total_bytes - snapshot_bytes < ?", maxPageBytes).
+		Order("sequence_number"))
 	if err != nil {
 		return Page{}, fmt.Errorf("read notes of user %s after %d: %w", userID, since, err)
 	}
 	if len(page.Notes) > 0 {
 		page.Cursor = page.Notes[len(page.Notes)-1].SequenceNumber
-		page.HasMore = page.Cursor < state.UserSequenceNumber
+		page.HasMore = page.Cursor < lastSequenceNumber
 	}
 	return page, nil
 }

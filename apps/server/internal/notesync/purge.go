@@ -37,7 +37,7 @@ func (s *Service) PurgeTrash(ctx context.Context) error {
 		tombstone := Operation{
 			ID:                 uuid.NewString(),
 			BaseSequenceNumber: row.SequenceNumber,
-			Note:               Note{ID: row.ID, Version: row.Version + 1, UpdatedAt: now.UnixMilli(), DeviceID: purgeDeviceID},
+			Note:               Note{ID: row.ID, Version: row.Version + 1, UpdatedAt: now.UnixMilli(), DeviceID: purgeDeviceID, Snapshot: "null"},
 		}
 		_, err := s.PushNotes(ctx, row.UserID, generation, []Operation{tombstone})
 		if err != nil && !errors.Is(err, ErrUserDeleted) {

@@ -103,6 +103,9 @@ func findUnstorableValue(value any, depth int) *Error {
 		}
 	case map[string]any:
 		for name, member := range value {
+			if strings.ContainsRune(name, 0) {
+				return &Error{Reason: "a property name contains a NUL character"}
+			}
 			if err := findUnstorableValue(member, depth+1); err != nil {
 				return &Error{Field: joinPath(name, err.Field), Reason: err.Reason}
 			}
