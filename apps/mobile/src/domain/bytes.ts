@@ -21,3 +21,13 @@ export function splitBytes(bytes: Uint8Array, sliceLength: number): Uint8Array[]
     bytes.subarray(index * sliceLength, (index + 1) * sliceLength),
   );
 }
+
+export function concatenateBytes(parts: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}

@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from './utils/yieldToEventLoop';
+
 /** Connects a long task to its progress bar and Cancel button. */
 export interface TaskContext {
   signal: AbortSignal;
@@ -28,7 +30,7 @@ export function createTaskContext(
     async reportProgress(progress) {
       if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
         onStatusChange({ progress });
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await yieldToEventLoop();
         sliceStartTime = performance.now();
       }
       assertNotAborted(signal);

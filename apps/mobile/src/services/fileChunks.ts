@@ -1,4 +1,4 @@
-import { splitBytes } from '../domain/bytes';
+import { concatenateBytes, splitBytes } from '../domain/bytes';
 import type { TaskContext } from '../domain/taskContext';
 import type { FileStore } from '../platform/fileStore';
 
@@ -58,14 +58,8 @@ export function createBufferedWriter(fileStore: FileStore, path: string): Buffer
   let bufferedLength = 0;
 
   async function flush(): Promise<void> {
-    const bytes = new Uint8Array(bufferedLength);
-    let offset = 0;
-    for (const chunk of chunks.splice(0)) {
-      bytes.set(chunk, offset);
-      offset += chunk.length;
-    }
     bufferedLength = 0;
-    await fileStore.appendBytes(path, bytes);
+    await fileStore.appendBytes(path, concatenateBytes(chunks.splice(0)));
   }
 
   return {

@@ -11,12 +11,12 @@ import type { Timestamp } from '../note/noteSnapshot';
 import type { TimeRange } from '../reminder/occurrences';
 
 /** A day is identified by the time at which it starts. */
-export function getDayStart(time: Timestamp | Date): Timestamp {
-  return startOfDay(time).getTime();
+export function getDayStart(time: Timestamp | Date, dayOffset = 0): Timestamp {
+  return startOfDay(addDays(time, dayOffset)).getTime();
 }
 
 export function getDayRange(time: Timestamp): TimeRange {
-  return { start: getDayStart(time), end: getDayStart(addDays(time, 1)) };
+  return { start: getDayStart(time), end: getDayStart(time, 1) };
 }
 
 export function getMonthRange(time: Timestamp): TimeRange {
@@ -39,5 +39,5 @@ export function listMonthWeeks(
 }
 
 function listDays(firstDay: Date, dayCount: number): Timestamp[] {
-  return Array.from({ length: dayCount }, (_, index) => getDayStart(addDays(firstDay, index)));
+  return Array.from({ length: dayCount }, (_, index) => getDayStart(firstDay, index));
 }

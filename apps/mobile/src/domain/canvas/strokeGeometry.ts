@@ -1,11 +1,8 @@
+import { clampNumber } from '../utils/clampNumber';
 import type { Position, Rectangle, Stroke, StrokePoint } from './stroke';
 
 /** Full pressure widens a pen stroke to one and a half times its width. */
 const MAX_RADIUS_RATIO = 0.75;
-
-export function clampNumber(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
-}
 
 /** The bounds of the stroke's centre line. */
 export function getStrokeBounds({ points }: Stroke): Rectangle {

@@ -1,5 +1,6 @@
+import { clampNumber } from '../utils/clampNumber';
 import { type Position, type Rectangle, type Size, UNITS_PER_POINT } from './stroke';
-import { clampNumber, expandRectangle, getMaxRadius, uniteRectangles } from './strokeGeometry';
+import { expandRectangle, getMaxRadius, uniteRectangles } from './strokeGeometry';
 import type { StrokeShape } from './strokeShape';
 
 /** `x` and `y` are the top left corner of the visible part, as fractions of the page. */

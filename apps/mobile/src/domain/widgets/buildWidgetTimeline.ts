@@ -1,7 +1,5 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
-
 import { CALENDAR_LINK } from '../appLinks';
+import { getDayStart } from '../calendar/monthGrid';
 import type { LocaleSettings } from '../dateFormat';
 import type { Timestamp } from '../note/noteSnapshot';
 import { buildWidgetData, type WidgetSource } from './buildWidgetData';
@@ -15,10 +13,6 @@ const EXPIRED_DATA: WidgetData = {
   message: { icon: 'bell', title: 'Open Inkfold', detail: 'Tap to update your reminders.' },
 };
 
-export function getDayStart(now: Timestamp, dayOffset: number): Timestamp {
-  return startOfDay(addDays(now, dayOffset)).getTime();
-}
-
 /** Returns today's entry and, for a reminder widget, one for each of the next midnights. */
 export function buildWidgetTimeline(
   source: WidgetSource,
@@ -27,7 +21,7 @@ export function buildWidgetTimeline(
   futureDayCount: number,
 ): WidgetTimeline {
   const timeline: WidgetTimeline = [
-    { startTime: getDayStart(now, 0), data: buildWidgetData(source, now, locale) },
+    { startTime: getDayStart(now), data: buildWidgetData(source, now, locale) },
   ];
   if (source.type === 'pinned' || source.type === 'recent' || futureDayCount === 0) return timeline;
 

@@ -6,6 +6,7 @@ import {
   splitAdtsFrames,
 } from '../../domain/audio/adts';
 import { buildM4aHeader } from '../../domain/audio/m4aHeader';
+import { concatenateBytes } from '../../domain/bytes';
 import type { FileStore } from '../fileStore';
 import type { ExportedRecording } from './audioRecorder';
 
@@ -56,14 +57,4 @@ async function* readPayloads(fileStore: FileStore, path: string): AsyncGenerator
     yield payloads;
     offset += endOffset;
   }
-}
-
-function concatenateBytes(parts: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
 }

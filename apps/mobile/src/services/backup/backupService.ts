@@ -1,8 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { hasPrivateNotes } from '../../database/notes/hasPrivateNotes';
 import type { BackupConfig, BackupSummary } from '../../domain/backup/backupConfig';
-import type { TaskContext } from '../../domain/taskContext';
-import type { NoteRepository } from '../notes/noteRepository';
 import { loadBackupConfigStore } from './backupConfigStore';
 import type { BackupContext, BackupDependencies } from './backupContext';
 import { loadBackupKeys, replaceBackupKeys } from './backupKeys';
@@ -28,7 +27,7 @@ const UNLOCK_PROMPT = 'Backups include your private notes';
 export async function createBackupService(
   dependencies: BackupDependencies,
 ): Promise<BackupService> {
-  const { adapters, notes, privacy } = dependencies;
+  const { adapters, database, privacy } = dependencies;
   const configStore = await loadBackupConfigStore(adapters.settingsStorage);
   const operations = createOperationRunner(adapters);
   const context: BackupContext = { ...dependencies, configStore, operations };
@@ -42,7 +41,7 @@ export async function createBackupService(
     async setPassphrase(passphrase) {
       const isSet = await operations.runOperation('passphrase', async (task) => {
         // Whoever sets the passphrase can restore the private notes on a device of their own.
-        const needsUnlock = await hasPrivateNotes(notes, task);
+        const needsUnlock = await database.read(hasPrivateNotes);
         if (needsUnlock && !(await privacy.requestUnlock(UNLOCK_PROMPT))) return false;
         task.setLabel('Creating your key…');
         await replaceBackupKeys(adapters, passphrase, task);
@@ -69,12 +68,4 @@ export async function createBackupService(
       }
     },
   };
-}
-
-async function hasPrivateNotes(notes: NoteRepository, task: TaskContext): Promise<boolean> {
-  for await (const batch of notes.iterateNotes()) {
-    if (batch.some((note) => note.isPrivate)) return true;
-    await task.reportProgress(0);
-  }
-  return false;
 }

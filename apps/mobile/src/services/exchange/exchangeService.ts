@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { hasPrivateNotes } from '../../database/exchange/hasPrivateNotes';
+import { hasPrivateNotes } from '../../database/notes/hasPrivateNotes';
 import type { Unsubscribe } from '../../domain/eventEmitter';
 import { createTaskContext, type TaskContext } from '../../domain/taskContext';
 import { UserFacingError } from '../../domain/userFacingError';

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getAttachmentPath } from '../../domain/note/mediaPaths';
 import type { Attachment } from '../../domain/note/noteSnapshot';
 import { UserFacingError } from '../../domain/userFacingError';
+import { clampNumber } from '../../domain/utils/clampNumber';
 import type { PlaybackSession, PlayerStatus } from '../../platform/media/audioPlayer';
 import type { CoreServices } from '../coreServices';
 
@@ -102,7 +103,7 @@ export function createPlaybackService({
       else session?.play();
     },
     async seekTo(requestedPositionMs) {
-      const positionMs = Math.max(0, Math.min(requestedPositionMs, store.getState().durationMs));
+      const positionMs = clampNumber(requestedPositionMs, 0, store.getState().durationMs);
       store.setState({ positionMs });
       await session?.seekTo(positionMs);
     },

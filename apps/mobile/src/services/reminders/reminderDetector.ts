@@ -13,6 +13,7 @@ import {
 import { findChangedSentences } from '../../domain/reminderDetection/sentences';
 import type { DetectionOptions } from '../../domain/reminderDetection/timeExpression';
 import { createTaskQueue } from '../../domain/taskQueue';
+import { yieldToEventLoop } from '../../domain/utils/yieldToEventLoop';
 import type { CoreServices } from '../coreServices';
 import { announceReminders } from './announceReminders';
 
@@ -113,7 +114,7 @@ async function detectChangedPhrases(
   let batchLength = 0;
   for (const sentence of findChangedSentences(text, otherText)) {
     if (batchLength >= BATCH_TEXT_LENGTH) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       batchLength = 0;
     }
     phrases.push(...detectPhrases(sentence, options));

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { selectRecentPreviews } from '../../database/widgets/selectRecentPreviews';
+import { getDayStart } from '../../domain/calendar/monthGrid';
 import type { Unsubscribe } from '../../domain/eventEmitter';
 import { buildNotePreview, type NotePreview } from '../../domain/note/notePreview';
 import type { Timestamp } from '../../domain/note/noteSnapshot';
@@ -12,7 +13,7 @@ import {
   RECENT_NOTE_COUNT,
   type WidgetSource,
 } from '../../domain/widgets/buildWidgetData';
-import { buildWidgetTimeline, getDayStart } from '../../domain/widgets/buildWidgetTimeline';
+import { buildWidgetTimeline } from '../../domain/widgets/buildWidgetTimeline';
 import {
   WIDGET_TYPES,
   type WidgetTimeline,
@@ -78,7 +79,7 @@ export function createWidgetService(dependencies: WidgetDependencies): WidgetSer
     }
     const lastDay = getDayStart(now, host.futureDayCount);
     const { end } = getReminderPeriod(type, lastDay, deviceInfo.getLocaleSettings());
-    const occurrences = await reminders.listOccurrences({ start: getDayStart(now, 0), end });
+    const occurrences = await reminders.listOccurrences({ start: getDayStart(now), end });
     return { type, occurrences, maxRowCount: host.maxRowCount };
   }
 

@@ -1,6 +1,7 @@
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import type { Timestamp } from '../../../domain/note/noteSnapshot';
+import { clampNumber } from '../../../domain/utils/clampNumber';
 import type { FileStore } from '../../../platform/fileStore';
 import { createBufferedWriter } from '../../fileChunks';
 
@@ -23,7 +24,7 @@ export function createZipWriter(fileStore: FileStore, archivePath: string): ZipW
   });
 
   function addEntry(entry: ZipDeflate | ZipPassThrough, modifiedAt: Timestamp): void {
-    entry.mtime = Math.min(Math.max(modifiedAt, MIN_ZIP_TIME), MAX_ZIP_TIME);
+    entry.mtime = clampNumber(modifiedAt, MIN_ZIP_TIME, MAX_ZIP_TIME);
     zip.add(entry);
   }
 

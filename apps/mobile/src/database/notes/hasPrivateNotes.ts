@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 
 import type { Connection } from '../database';
-import { selectPreviews } from '../notes/noteQueries';
-import { noteContentsTable } from '../notes/noteSchema';
+import { selectPreviews } from './noteQueries';
+import { noteContentsTable } from './noteSchema';
 
 export async function hasPrivateNotes(connection: Connection): Promise<boolean> {
   const previews = await selectPreviews(connection, {
