@@ -1,11 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { getAttachmentFiles, getNoteFiles } from '../../src/domain/media/mediaFile';
+import { getNoteFiles } from '../../src/domain/media/mediaFile';
 import { createGoogleDriveClient } from '../../src/services/backup/drive/googleDriveClient';
 import { CLIENT_ID, REFRESH_TOKEN } from '../fakes/backup/driveServer';
-import { buildAttachment, buildReminder } from '../support/builders';
+import { buildReminder } from '../support/builders';
 import { registerDevice } from '../support/signedInDevices';
+import { createStoredAttachment, readLastSharedFile } from '../support/storedData';
 import { createTestDevice } from '../support/testDevice';
 
 export const PASSPHRASE = 'plum kettle orbit moss';
@@ -34,18 +35,6 @@ export async function createDriveDevice(server, { driveServer, ...deviceOptions 
   await device.backup.connectDrive();
   await device.backup.setPassphrase(PASSPHRASE);
   return device;
-}
-
-/** Writes random bytes as the attachment's files. */
-export async function createStoredAttachment(device, fields = {}) {
-  const attachment = buildAttachment(fields);
-  for (const { id, path, sizeBytes } of getAttachmentFiles(attachment)) {
-    await device.adapters.fileStore.writeBytes(
-      path,
-      randomBytes(id === attachment.id ? sizeBytes : 500),
-    );
-  }
-  return attachment;
 }
 
 export async function addNoteWithAttachment(device, attachmentFields = {}) {
@@ -100,7 +89,7 @@ export async function saveBackupBytes(device) {
   if (!device.backup.configStore.getState().hasPassphrase)
     await device.backup.setPassphrase(PASSPHRASE);
   await device.backup.saveBackupFile();
-  return readFile(new URL(device.adapters.outputs.sharedFiles.at(-1).uri));
+  return readLastSharedFile(device);
 }
 
 export async function openBackupBytes({ backup, adapters: { fileStore } }, bytes) {

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 
-import { getAttachmentPath } from '../../src/domain/note/mediaPaths';
 import { getPlainText } from '../../src/domain/richText/richText';
+import { getAllNotes, readLastSharedFile } from '../support/storedData';
 import { createTestDevice } from '../support/testDevice';
 
 /** `contents` maps each file name to its text or bytes. */
@@ -22,7 +21,7 @@ export async function runImport(contents, existingDevice = null) {
   device.adapters.documentPicker.nextFiles = await writePickedFiles(device, contents);
   await device.exchange.importNotes();
   const { outcome, report } = device.exchange.store.getState().result;
-  const notes = await listStoredNotes(device);
+  const notes = await listNotesByTitle(device);
   return {
     device,
     outcome,
@@ -36,19 +35,13 @@ export async function runImport(contents, existingDevice = null) {
 /** Resolves to the bytes of the ZIP that reached the share sheet. */
 export async function runExport(device, options = undefined) {
   await device.exchange.exportNotes(options);
-  return readFile(new URL(device.adapters.outputs.sharedFiles.at(-1).uri));
+  return readLastSharedFile(device);
 }
 
-export async function listStoredNotes(device) {
-  const notes = [];
-  for await (const batch of device.notes.iterateNotes()) notes.push(...batch);
-  return notes.sort(
+export async function listNotesByTitle(device) {
+  return (await getAllNotes(device)).sort(
     (first, second) => first.title.localeCompare(second.title) || first.id.localeCompare(second.id),
   );
-}
-
-export async function readAttachment({ adapters }, attachment) {
-  return readFile(new URL(await adapters.fileStore.resolveUri(getAttachmentPath(attachment))));
 }
 
 export function formatItems(note) {

@@ -10,7 +10,7 @@ import { EXPORT_DIRECTORY } from '../../src/services/exchange/export/writeExport
 import { buildAttachment, buildReminder } from '../support/builders';
 import { addPrivateNoteWithConflictCopy, PRIVATE_TEXT } from '../support/privateNotes';
 import { createTestDevice } from '../support/testDevice';
-import { formatItems, listStoredNotes, runExport, runImport } from './exchangeSupport';
+import { formatItems, listNotesByTitle, runExport, runImport } from './exchangeSupport';
 
 function readZipTexts(zip) {
   return Object.fromEntries(
@@ -96,7 +96,7 @@ test('importing an export on another device gives the same notes and files', asy
 
   expect(imported.skippedItems).toEqual([]);
   expect(imported.notes.map(removeDeviceFields)).toEqual(
-    (await listStoredNotes(device)).map(removeDeviceFields),
+    (await listNotesByTitle(device)).map(removeDeviceFields),
   );
   for (const { id, path } of imported.notes.flatMap((note) =>
     note.attachments.flatMap(getAttachmentFiles),

@@ -2,7 +2,8 @@ import { randomBytes } from 'node:crypto';
 
 import { SKIP_REASONS } from '../../src/domain/exchange/skipReasons';
 import { isSupportedDocument } from '../../src/domain/richText/richTextSchema';
-import { formatItems, readAttachment, runImport } from './exchangeSupport';
+import { readAttachment } from '../support/storedData';
+import { formatItems, runImport } from './exchangeSupport';
 import { buildEnex, buildEnexResource } from './sourceBuilders';
 
 const importEnexNote = (note) => runImport({ 'notebook.enex': buildEnex([note]) });

@@ -1,5 +1,6 @@
 import { SKIP_REASONS } from '../../src/domain/exchange/skipReasons';
-import { formatItems, readAttachment, runImport } from './exchangeSupport';
+import { readAttachment } from '../support/storedData';
+import { formatItems, runImport } from './exchangeSupport';
 import { buildKeepJson, buildZip } from './sourceBuilders';
 
 const importKeepNote = (fields) => runImport({ 'note.json': buildKeepJson(fields) });

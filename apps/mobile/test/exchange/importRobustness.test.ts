@@ -2,8 +2,9 @@ import { randomBytes } from 'node:crypto';
 
 import { MAX_IMPORT_FILE_BYTES, MAX_ZIP_ENTRY_COUNT } from '../../src/domain/exchange/importLimits';
 import { SKIP_REASONS } from '../../src/domain/exchange/skipReasons';
+import { readAttachment } from '../support/storedData';
 import { createTestDevice } from '../support/testDevice';
-import { readAttachment, runImport, writePickedFiles } from './exchangeSupport';
+import { runImport, writePickedFiles } from './exchangeSupport';
 import { buildEnex, buildEnexResource, buildKeepJson, buildZip } from './sourceBuilders';
 
 const SOURCES = {

@@ -1,5 +1,5 @@
 import { createSignedInDevices, setUpTestServer, syncDevices } from '../support/signedInDevices';
-import { listStoredNotes, runImport } from './exchangeSupport';
+import { listNotesByTitle, runImport } from './exchangeSupport';
 import { buildKeepJson } from './sourceBuilders';
 
 const SOURCES = {
@@ -22,7 +22,7 @@ test('importing the same files on two devices gives one set of notes', async () 
 
   await syncDevices(phone, tablet, phone);
 
-  expect(await listStoredNotes(phone)).toMatchObject(EXPECTED_NOTES);
+  expect(await listNotesByTitle(phone)).toMatchObject(EXPECTED_NOTES);
 });
 
 test('notes that were deleted forever can be imported and synced again', async () => {
@@ -35,5 +35,5 @@ test('notes that were deleted forever can be imported and synced again', async (
   await runImport(SOURCES, phone);
   await syncDevices(phone, tablet);
 
-  expect(await listStoredNotes(tablet)).toMatchObject(EXPECTED_NOTES);
+  expect(await listNotesByTitle(tablet)).toMatchObject(EXPECTED_NOTES);
 });

@@ -1,5 +1,6 @@
 import { MAX_ATTACHMENT_BYTES } from '../../src/domain/note/noteLimits';
 import { createTestDevice } from '../support/testDevice';
+import { waitForToast } from '../support/waitForToast';
 import { waitUntil } from '../support/waitUntil';
 import { writePickedFiles } from './exchangeSupport';
 
@@ -7,12 +8,6 @@ async function waitForOpenedNote(device) {
   const getNoteId = () => device.noteOpener.store.getState().requestedNoteId;
   await waitUntil(() => expect(getNoteId()).not.toBeNull());
   return device.notes.getNote(getNoteId());
-}
-
-function waitForToast(device, expectedText) {
-  return waitUntil(() =>
-    expect(device.toasts.store.getState().toast?.message).toContain(expectedText),
-  );
 }
 
 test('opens a note with the text and link that started the app', async () => {

@@ -2,6 +2,7 @@ import { MAX_RECORDING_DURATION_MS } from '../../src/domain/media/recording';
 import { STATUS_POLL_INTERVAL_MS } from '../../src/services/media/recorderService';
 import { buildAttachment } from '../support/builders';
 import { createTestDevice } from '../support/testDevice';
+import { waitForToast } from '../support/waitForToast';
 import { waitUntil } from '../support/waitUntil';
 import { getAttachments, readAttachment, readStoredFile, startRecording } from './mediaBuilders';
 
@@ -22,10 +23,6 @@ function waitForRecording(durationMs) {
     expect(await getAttachments(device, note.id)).toMatchObject([{ kind: 'audio', durationMs }]);
     expect(await device.adapters.fileStore.listFiles('captures')).toEqual([]);
   });
-}
-
-function waitForToast(text) {
-  return waitUntil(() => expect(device.toasts.store.getState().toast?.message).toContain(text));
 }
 
 it('attaches a recording without its paused time', async () => {
@@ -56,7 +53,7 @@ it('stops and saves at 60 minutes', async () => {
   jest.advanceTimersByTime(STATUS_POLL_INTERVAL_MS);
 
   await waitForRecording(MAX_RECORDING_DURATION_MS);
-  await waitForToast('60 minutes');
+  await waitForToast(device, '60 minutes');
 });
 
 it('saves once when Stop is pressed twice', async () => {
@@ -135,7 +132,7 @@ describe('interruptions', () => {
     device = (await device.restart()).start();
 
     await waitForRecording(8_000);
-    await waitForToast('interrupted recording');
+    await waitForToast(device, 'interrupted recording');
   });
 
   it.each([
@@ -160,7 +157,7 @@ describe('interruptions', () => {
     await startRecording(device, note.id, 8_000);
     device.adapters.disk.isFull = true;
     await recorder.stopRecording();
-    await waitForToast('Free some space');
+    await waitForToast(device, 'Free some space');
 
     device.adapters.disk.isFull = false;
     device.adapters.appLifecycle.setState('foreground');
