@@ -2,6 +2,7 @@ import { buildReminder } from '../support/builders';
 import { addPrivateNoteWithConflictCopy, PRIVATE_TEXT } from '../support/privateNotes';
 import { createTestDevice } from '../support/testDevice';
 import {
+  addNoteWithReminder,
   deliverNotifications,
   flushBackgroundWork,
   getNotifier,
@@ -17,18 +18,9 @@ beforeEach(async () => {
   notifier = getNotifier(device);
 });
 
-async function addNoteWithReminder(time, reminderFields = {}) {
-  const note = await device.addNote({
-    title: 'Vet',
-    reminders: [buildReminder({ fireAt: parseTime(time), ...reminderFields })],
-  });
-  await flushBackgroundWork();
-  return note;
-}
-
 describe('scheduling', () => {
   test('a notification shows the note’s title and the source phrase', async () => {
-    await addNoteWithReminder('01-13 10:00', { sourceText: 'Booster tomorrow at 10' });
+    await addNoteWithReminder(device, '01-13 10:00', { sourceText: 'Booster tomorrow at 10' });
 
     expect(notifier.scheduled).toMatchObject([{ title: 'Vet', body: 'Booster tomorrow at 10' }]);
   });
@@ -41,14 +33,14 @@ describe('scheduling', () => {
     async (_change, now, expectedTimes) => {
       device.adapters.clock.setTime(parseTime(now));
 
-      await addNoteWithReminder('01-13 08:00', { repeat: 'daily' });
+      await addNoteWithReminder(device, '01-13 08:00', { repeat: 'daily' });
 
       expect((await listScheduledTimes(device)).slice(0, 3)).toEqual(expectedTimes);
     },
   );
 
   test('monthly on the 31st uses a short month’s last day and returns to the 31st', async () => {
-    await addNoteWithReminder('01-31 09:00', { repeat: 'monthly' });
+    await addNoteWithReminder(device, '01-31 09:00', { repeat: 'monthly' });
 
     expect((await listScheduledTimes(device)).slice(0, 5)).toEqual([
       '01-31 09:00',
@@ -100,7 +92,7 @@ describe('scheduling', () => {
   );
 
   test('trashing a note cancels its notifications', async () => {
-    const note = await addNoteWithReminder('01-13 10:00');
+    const note = await addNoteWithReminder(device, '01-13 10:00');
 
     await device.noteActions.moveNotes([note.id], 'trashed');
 
@@ -108,7 +100,7 @@ describe('scheduling', () => {
   });
 
   test('deleting a note forever cancels its notifications', async () => {
-    const note = await addNoteWithReminder('01-13 10:00');
+    const note = await addNoteWithReminder(device, '01-13 10:00');
 
     await device.noteActions.deleteForever([note.id]);
 
@@ -116,7 +108,7 @@ describe('scheduling', () => {
   });
 
   test('archiving a note keeps its notifications', async () => {
-    const note = await addNoteWithReminder('01-13 10:00');
+    const note = await addNoteWithReminder(device, '01-13 10:00');
 
     await device.noteActions.moveNotes([note.id], 'archived');
 
@@ -136,7 +128,7 @@ describe('scheduling', () => {
   });
 
   test('a notification that the system delivers late is not cancelled', async () => {
-    await addNoteWithReminder('01-13 10:00');
+    await addNoteWithReminder(device, '01-13 10:00');
     device.adapters.clock.setTime(parseTime('01-13 10:05'));
 
     await device.reminders.reconcileNotifications();
@@ -146,7 +138,7 @@ describe('scheduling', () => {
 
   test('a refused notification blocks no other and is tried again', async () => {
     jest.spyOn(notifier, 'scheduleNotification').mockRejectedValueOnce(new Error('refused'));
-    await addNoteWithReminder('01-13 10:00', { repeat: 'daily' });
+    await addNoteWithReminder(device, '01-13 10:00', { repeat: 'daily' });
     expect(notifier.scheduled).toHaveLength(59);
 
     await device.reminders.reconcileNotifications();
@@ -163,7 +155,7 @@ describe('scheduling', () => {
   });
 
   test('Undo restores a deleted reminder', async () => {
-    const note = await addNoteWithReminder('01-13 10:00');
+    const note = await addNoteWithReminder(device, '01-13 10:00');
     const undoDeletion = await device.reminders.dismissReminder(note.id, note.reminders[0]);
 
     await undoDeletion();
@@ -178,87 +170,21 @@ describe('permission', () => {
     await flushBackgroundWork();
     expect(notifier.promptCount).toBe(0);
 
-    await addNoteWithReminder('01-13 10:00');
-    await addNoteWithReminder('01-14 10:00');
+    await addNoteWithReminder(device, '01-13 10:00');
+    await addNoteWithReminder(device, '01-14 10:00');
 
     expect(notifier.promptCount).toBe(1);
   });
 
   test('a reminder that was kept after a denial is scheduled once settings allow it', async () => {
     notifier.promptResult = 'denied';
-    await addNoteWithReminder('01-13 10:00');
+    await addNoteWithReminder(device, '01-13 10:00');
     expect(device.reminders.permissionStore.getState().permission).toBe('denied');
 
     notifier.permission = 'granted';
     device.adapters.appLifecycle.setState('foreground');
 
     expect(await listScheduledTimes(device)).toEqual(['01-13 10:00']);
-  });
-});
-
-describe('responses', () => {
-  async function respondAt(time, action) {
-    const [notification] = await deliverNotifications(device, time);
-    notifier.sendResponse({ ...notification, action });
-    await flushBackgroundWork();
-  }
-
-  test('a tap opens the note', async () => {
-    const note = await addNoteWithReminder('01-13 10:00');
-
-    await respondAt('01-13 10:00', 'open');
-
-    expect(device.noteOpener.store.getState().requestedNoteId).toBe(note.id);
-  });
-
-  test('a tap opens the note from a cold start', async () => {
-    const note = await addNoteWithReminder('01-13 10:00');
-    device.stop();
-    await respondAt('01-13 10:00', 'open');
-
-    const launchedDevice = (await device.restart()).start();
-    await flushBackgroundWork();
-
-    expect(launchedDevice.noteOpener.store.getState().requestedNoteId).toBe(note.id);
-  });
-
-  test('a tap on the notification of a deleted note explains it', async () => {
-    notifier.sendResponse({ noteId: 'deleted', reminderId: 'deleted', action: 'open' });
-    await flushBackgroundWork();
-
-    expect(device.toasts.store.getState().toast.message).toBe('This note has been deleted.');
-  });
-
-  test('Snooze fires again in ten minutes', async () => {
-    await addNoteWithReminder('01-13 10:00');
-
-    await respondAt('01-13 12:30', 'snooze');
-
-    expect(await listScheduledTimes(device)).toEqual(['01-13 12:40']);
-  });
-
-  test('Snooze does not shift later repeats', async () => {
-    await addNoteWithReminder('01-13 10:00', { repeat: 'daily' });
-
-    await respondAt('01-13 10:00', 'snooze');
-
-    expect((await listScheduledTimes(device)).slice(0, 2)).toEqual(['01-13 10:10', '01-14 10:00']);
-  });
-
-  test('Done removes a single reminder from its card', async () => {
-    const note = await addNoteWithReminder('01-13 10:00');
-
-    await respondAt('01-13 10:00', 'done');
-
-    expect(await device.notes.getPreviews([note.id])).toMatchObject([{ reminders: [] }]);
-  });
-
-  test('Done keeps the next occurrence of a repeating reminder', async () => {
-    await addNoteWithReminder('01-13 10:00', { repeat: 'weekly' });
-
-    await respondAt('01-13 10:00', 'done');
-
-    expect((await listScheduledTimes(device))[0]).toBe('01-20 10:00');
   });
 });
 
@@ -277,7 +203,9 @@ describe('private notes', () => {
   });
 
   test('making a note private replaces its pending notification', async () => {
-    const note = await addNoteWithReminder('01-13 10:00', { sourceText: 'Booster tomorrow at 10' });
+    const note = await addNoteWithReminder(device, '01-13 10:00', {
+      sourceText: 'Booster tomorrow at 10',
+    });
 
     await device.notes.editNote(note.id, (storedNote) => ({ ...storedNote, isPrivate: true }));
     await flushBackgroundWork();

@@ -2,6 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 
 import { lightFormat } from 'date-fns/lightFormat';
 
+import { buildReminder } from '../support/builders';
+
 /** Reads "MM-dd HH:mm" as a local time in 2027. */
 export function parseTime(text) {
   return new Date(`2027-${text.replace(' ', 'T')}`).getTime();
@@ -30,4 +32,13 @@ export async function deliverNotifications(device, time) {
   await flushBackgroundWork();
   device.adapters.clock.setTime(parseTime(time));
   return getNotifier(device).deliverDueNotifications(parseTime(time));
+}
+
+export async function addNoteWithReminder(device, time, reminderFields = {}) {
+  const note = await device.addNote({
+    title: 'Vet',
+    reminders: [buildReminder({ fireAt: parseTime(time), ...reminderFields })],
+  });
+  await flushBackgroundWork();
+  return note;
 }
