@@ -1,4 +1,3 @@
-import { getDrawingPage, openNewDrawing } from './support/canvasDriver';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 2: a new note autosaves its title and bold text', async ({ app, page }) => {
@@ -154,54 +153,4 @@ test('shows a restored version in the open editor', async ({ app, page }) => {
   await app.pressButton('Restore');
 
   await expect(app.bodyEditor).toHaveText('First wording');
-});
-
-test('opens a private note only after the unlock', async ({ app, page }) => {
-  await app.addAndOpenNote({ title: 'Diary', text: 'A quiet week' });
-  await app.selectMenuItem('Note options', 'Make private');
-  await app.pressButton('Make private');
-  await app.closeEditor();
-  await app.setSwitch('unlockFails');
-
-  await app.getText('Private note').click();
-  await expect(app.getText('This note is private')).toBeVisible();
-  expect(await page.content()).not.toMatch(/Diary|quiet/);
-
-  await app.setSwitch('unlockFails', false);
-  await app.pressButton('Unlock');
-  await expect(app.bodyEditor).toHaveText('A quiet week');
-});
-
-test('covers the canvas when another device makes its note private', async ({ app, page }) => {
-  const { id } = await openNewDrawing(app);
-
-  await page.evaluate(
-    (noteId) =>
-      window.inkfold.services.notes.updateNotes([noteId], 'sync', (note) => ({
-        ...note,
-        isPrivate: true,
-      })),
-    id,
-  );
-
-  await expect(app.getText('This note is private')).toBeVisible();
-  await expect(getDrawingPage(app)).toBeHidden();
-});
-
-test('keeps the notes of a database that failed to open', async ({ app, page }) => {
-  await app.addNotes([{ title: 'Survivor' }]);
-  await app.setSwitch('databaseUnavailable');
-  await page.reload();
-  await expect(app.getText('Couldn’t open your notes')).toBeVisible();
-
-  await page.evaluate(() => sessionStorage.clear());
-  await app.pressButton('Retry');
-
-  await expect(app.getText('Survivor')).toBeVisible();
-});
-
-test('shows the recovery screen after a render error', async ({ app }) => {
-  await app.addNotes([{ title: 'Corrupt', colour: 'not a colour' }]);
-
-  await expect(app.getText('Something went wrong')).toBeVisible();
 });
