@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-export const PASSPHRASE = 'plum kettle orbit moss';
+const PASSPHRASE = 'plum kettle orbit moss';
 
 /** Lowers the iteration count for new passphrases; a restore reads it from the backup. */
 export async function openBackupScreen(app, iterationCount = 1000) {

@@ -15,7 +15,7 @@ export function buildKeepJson(fields = {}) {
   );
 }
 
-export function buildEnexNote({ title = 'Allotment', content = '', elements = '' } = {}) {
+function buildEnexNote({ title = 'Allotment', content = '', elements = '' } = {}) {
   return `<note>
     <title>${title}</title>
     <content><![CDATA[<?xml version="1.0" encoding="UTF-8"?>

@@ -7,7 +7,7 @@ import { openMemorySqlDriver } from './memorySqlDriver';
 import { createNodeFileStore } from './nodeFileStore';
 
 /** Tuesday 12 January 2027, 09:00 local time. */
-export const TEST_START_TIME = new Date(2027, 0, 12, 9).getTime();
+const TEST_START_TIME = new Date(2027, 0, 12, 9).getTime();
 
 export async function createCoreFakes({
   deviceName = 'Test phone',

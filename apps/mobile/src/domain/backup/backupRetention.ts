@@ -1,4 +1,4 @@
-export const RETAINED_BACKUP_COUNT = 5;
+const RETAINED_BACKUP_COUNT = 5;
 
 /**
  * Returns the backups to delete after a new one with `newNoteCount` notes was verified.

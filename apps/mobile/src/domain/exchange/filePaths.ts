@@ -2,6 +2,10 @@ export function getBaseName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
 
+export function getDirectory(path: string): string {
+  return path.slice(0, -getBaseName(path).length);
+}
+
 export function removeExtension(path: string): string {
   return path.replace(/\.[^./]*$/, '');
 }

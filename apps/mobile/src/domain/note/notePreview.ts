@@ -5,7 +5,7 @@ import { CONFLICT_COPY_SUFFIX } from './noteCopy';
 import type { Attachment, ChecklistItem, NoteSnapshot, NoteTag, Reminder } from './noteSnapshot';
 import type { NoteStyle } from './noteStyle';
 
-export const PRIVATE_NOTE_TITLE = 'Private note';
+const PRIVATE_NOTE_TITLE = 'Private note';
 
 export interface PreviewLimits {
   excerptLength: number;

@@ -76,7 +76,7 @@ function applyChange(
   );
 }
 
-/** `phrase` is null if the text of `ownReminders` is gone. */
+/** `phrase` is null if the text of `ownReminders` was removed. */
 function resolvePhrase(
   reminders: Reminder[],
   ownReminders: Reminder[],

@@ -1,5 +1,5 @@
-export const AUTOSAVE_DELAY_MS = 800;
-export const AUTOSAVE_MAX_DELAY_MS = 5000;
+const AUTOSAVE_DELAY_MS = 800;
+const AUTOSAVE_MAX_DELAY_MS = 5000;
 
 export interface AutosaveTimer {
   /** Restarts the short delay. The maximum delay counts from the first call since the last save. */

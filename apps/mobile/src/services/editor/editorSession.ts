@@ -48,7 +48,7 @@ export interface EditorSession {
 
 export type EditorDependencies = Pick<CoreServices, 'notes' | 'toasts' | 'adapters'>;
 
-export const SAVE_RETRY_DELAY_MS = 5000;
+const SAVE_RETRY_DELAY_MS = 5000;
 const SAVE_FAILURE_MESSAGE = 'Your text is still here. Free some storage, then try again.';
 
 export function createEditorSession(

@@ -1,4 +1,4 @@
-import { getBaseName } from '../../../domain/exchange/filePaths';
+import { getDirectory } from '../../../domain/exchange/filePaths';
 import { MAX_NOTE_SOURCE_BYTES } from '../../../domain/exchange/importLimits';
 import type { AttachmentLocation, ParsedNote } from '../../../domain/exchange/parsedNote';
 import { parseKeepNotes } from '../../../domain/exchange/parseKeepNotes';
@@ -86,8 +86,4 @@ export function createNoteReader(
       recordSourceError(report, file.path, error);
     }
   };
-}
-
-function getDirectory(path: string): string {
-  return path.slice(0, -getBaseName(path).length);
 }
