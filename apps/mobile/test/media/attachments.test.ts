@@ -2,6 +2,7 @@ import { readFile, rm } from 'node:fs/promises';
 
 import { MAX_ATTACHMENT_BYTES } from '../../src/domain/note/noteLimits';
 import { buildAttachment } from '../support/builders';
+import { readAttachment } from '../support/storedData';
 import { createTestDevice } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 import {
@@ -9,7 +10,6 @@ import {
   createPickedFile,
   getAttachments,
   listMediaFiles,
-  readAttachment,
   readStrokes,
   saveDrawing,
 } from './mediaBuilders';

@@ -1,7 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readFile, truncate } from 'node:fs/promises';
+import { truncate } from 'node:fs/promises';
 
-import { getAttachmentPath, getStrokesPath } from '../../src/domain/note/mediaPaths';
+import { getStrokesPath } from '../../src/domain/note/mediaPaths';
+import { readStoredFile } from '../support/storedData';
 
 /** Returns a picked file outside the media directory. A large `sizeBytes` gives a sparse file. */
 export async function createPickedFile(
@@ -46,14 +47,6 @@ export async function getAttachments(device, noteId) {
 
 export async function getTransfer(device, attachment) {
   return (await device.media.transfers.getTransfers([attachment]))[0];
-}
-
-export async function readStoredFile(device, path) {
-  return readFile(new URL(await device.adapters.fileStore.resolveUri(path)));
-}
-
-export function readAttachment(device, attachment) {
-  return readStoredFile(device, getAttachmentPath(attachment));
 }
 
 export async function readStrokes(device, drawing) {

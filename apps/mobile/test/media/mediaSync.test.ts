@@ -1,13 +1,12 @@
 import { randomBytes } from 'node:crypto';
 
 import { createSignedInDevices, setUpTestServer, syncDevices } from '../support/signedInDevices';
+import { readAttachment, readStoredFile } from '../support/storedData';
 import { waitUntil } from '../support/waitUntil';
 import {
   attachFile,
   getAttachments,
   getTransfer,
-  readAttachment,
-  readStoredFile,
   readStrokes,
   saveDrawing,
   startRecording,

@@ -1,10 +1,11 @@
 import { MAX_RECORDING_DURATION_MS } from '../../src/domain/media/recording';
 import { STATUS_POLL_INTERVAL_MS } from '../../src/services/media/recorderService';
 import { buildAttachment } from '../support/builders';
+import { readAttachment, readStoredFile } from '../support/storedData';
 import { createTestDevice } from '../support/testDevice';
 import { waitForToast } from '../support/waitForToast';
 import { waitUntil } from '../support/waitUntil';
-import { getAttachments, readAttachment, readStoredFile, startRecording } from './mediaBuilders';
+import { getAttachments, startRecording } from './mediaBuilders';
 
 const MAX_ATTACHMENTS = Array.from({ length: 30 }, () => buildAttachment());
 

@@ -12,9 +12,10 @@ import {
   setUpTestServer,
   syncDevices,
 } from '../support/signedInDevices';
+import { readAttachment } from '../support/storedData';
 import { createTestDevice } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
-import { attachFile, getTransfer, listMediaFiles, readAttachment } from './mediaBuilders';
+import { attachFile, getTransfer, listMediaFiles } from './mediaBuilders';
 
 const CONTENT = randomBytes(500_000);
 const server = setUpTestServer();

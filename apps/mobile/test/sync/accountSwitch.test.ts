@@ -1,19 +1,19 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { attachFile, readAttachment } from '../media/mediaBuilders';
+import { attachFile } from '../media/mediaBuilders';
 import {
   registerDevice,
   setUpTestServer,
   signInDevice,
   syncDevices,
 } from '../support/signedInDevices';
+import { getAllNotes, readAttachment } from '../support/storedData';
 import { createTestDevice } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 import {
   countRequests,
   createSharedNote,
   describeNotes,
-  getAllNotes,
   interceptNextRequest,
   PULL_PATH,
   PUSH_PATH,

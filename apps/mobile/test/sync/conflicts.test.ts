@@ -4,11 +4,11 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { buildAttachment } from '../support/builders';
 import { setUpTestServer, syncDevices } from '../support/signedInDevices';
+import { getAllNotes } from '../support/storedData';
 import {
   createSharedNote,
   describeNotes,
   dropRequest,
-  getAllNotes,
   getText,
   interceptRequests,
   PUSH_PATH,

@@ -3,12 +3,12 @@ import { createDocumentFromText } from '../../src/domain/richText/richText';
 import { AUTO_TAG_DELAY_MS } from '../../src/services/ai/noteTagging';
 import { attachFile } from '../media/mediaBuilders';
 import { setUpTestServer, syncDevices } from '../support/signedInDevices';
+import { getAllNotes } from '../support/storedData';
 import { waitUntil } from '../support/waitUntil';
 import {
   countRequests,
   createSharedNote,
   describeNotes,
-  getAllNotes,
   installFakeTimeouts,
   PUSH_PATH,
   setFields,

@@ -12,7 +12,8 @@ import { addUserTag } from '../../src/domain/tag/noteTags';
 import { tagNote } from '../../src/services/ai/noteTagging';
 import { buildAttachment } from '../support/builders';
 import { syncDevices } from '../support/signedInDevices';
-import { createSharedNote, dropRequest, dropResponse, getAllNotes } from './syncTestHelpers';
+import { getAllNotes } from '../support/storedData';
+import { createSharedNote, dropRequest, dropResponse } from './syncTestHelpers';
 
 const TOKEN_PATTERN = /<\d+>/g;
 /** Gives auto-tagging a topic and reminder detection a time. */

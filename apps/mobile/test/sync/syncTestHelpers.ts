@@ -4,6 +4,7 @@ import { getContentText } from '../../src/domain/note/note';
 import { createDocumentFromText } from '../../src/domain/richText/richText';
 import { createNetworkError } from '../fakes/sync/createSyncFakes';
 import { createSignedInDevices, syncDevices } from '../support/signedInDevices';
+import { getAllNotes } from '../support/storedData';
 import { waitUntil } from '../support/waitUntil';
 
 export const PUSH_PATH = '/sync/push';
@@ -29,13 +30,6 @@ export async function getText(device, noteId) {
   return getContentText(await device.notes.getNote(noteId));
 }
 
-/** Sorted by id. */
-export async function getAllNotes(device) {
-  const notes = [];
-  for await (const batch of device.notes.iterateNotes()) notes.push(...batch);
-  return notes;
-}
-
 /** Returns "title: text" for every note, sorted. */
 export async function describeNotes(device) {
   return (await getAllNotes(device)).map((note) => `${note.title}: ${getContentText(note)}`).sort();
@@ -45,6 +39,10 @@ export function addNumberedNotes(device, noteCount, fields = {}) {
   return device.addNotes(
     Array.from({ length: noteCount }, (_, index) => ({ title: `Note ${index}`, ...fields })),
   );
+}
+
+export function getSession(device) {
+  return device.account.store.getState().session;
 }
 
 export function getSyncState(device) {
