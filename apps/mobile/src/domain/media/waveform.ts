@@ -1,3 +1,5 @@
+import { clampNumber } from '../utils/clampNumber';
+
 const WAVEFORM_PEAK_COUNT = 96;
 
 /** Sound this far below the loudest level is drawn as silence. */
@@ -10,7 +12,7 @@ export function convertDecibelsToLevel(
   decibels: number,
   rangeDecibels = MAX_RANGE_DECIBELS,
 ): number {
-  return Math.min(1, Math.max(0, 1 + decibels / rangeDecibels));
+  return clampNumber(1 + decibels / rangeDecibels, 0, 1);
 }
 
 /** Returns `count` values, each the mean of an equal share of `values`; zeros if there are none. */

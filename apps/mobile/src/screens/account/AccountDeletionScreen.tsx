@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { Banner } from '../../components/Banner';
 import { FormTextField } from '../../components/FormTextField';
+import { IconBadge } from '../../components/IconBadge';
 import { SmartphoneIcon, UserXIcon } from '../../components/icons';
 import { accountDeletionSchema } from '../../domain/account/accountForms';
 import { formatCount } from '../../domain/text';
@@ -11,7 +12,6 @@ import { useServices } from '../../hooks/useServices';
 import { AccountForm } from './AccountForm';
 import { CURRENT_PASSWORD_FIELD_PROPS } from './fieldProps';
 import { FormIntroduction } from './FormIntroduction';
-import { IconBadge } from './IconBadge';
 import { useCloseScreen } from './useCloseScreen';
 import { useFormSubmission } from './useFormSubmission';
 import { useUnsyncedFileCount } from './useUnsyncedFileCount';

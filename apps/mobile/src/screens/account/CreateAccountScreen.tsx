@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormTextField } from '../../components/FormTextField';
+import { IconBadge } from '../../components/IconBadge';
 import { UserPlusIcon } from '../../components/icons';
 import { registrationSchema } from '../../domain/account/accountForms';
 import { useServices } from '../../hooks/useServices';
@@ -10,7 +11,6 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { AccountForm } from './AccountForm';
 import { EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS, NEXT_KEY_PROPS } from './fieldProps';
 import { FormIntroduction } from './FormIntroduction';
-import { IconBadge } from './IconBadge';
 import { ServerAddressButton } from './ServerAddressButton';
 import { useCloseScreen } from './useCloseScreen';
 import { useFormSubmission } from './useFormSubmission';

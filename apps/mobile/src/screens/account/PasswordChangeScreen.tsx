@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormTextField } from '../../components/FormTextField';
+import { IconBadge } from '../../components/IconBadge';
 import { KeyRoundIcon } from '../../components/icons';
 import { passwordChangeSchema } from '../../domain/account/accountForms';
 import { useServices } from '../../hooks/useServices';
@@ -13,7 +14,6 @@ import {
   NEXT_KEY_PROPS,
 } from './fieldProps';
 import { FormIntroduction } from './FormIntroduction';
-import { IconBadge } from './IconBadge';
 import { useCloseScreen } from './useCloseScreen';
 import { useFormSubmission } from './useFormSubmission';
 

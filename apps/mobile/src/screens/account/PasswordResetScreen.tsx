@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormTextField } from '../../components/FormTextField';
+import { IconBadge } from '../../components/IconBadge';
 import { KeyRoundIcon } from '../../components/icons';
 import { resetRequestSchema } from '../../domain/account/accountForms';
 import { useServices } from '../../hooks/useServices';
@@ -10,7 +11,6 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { AccountForm } from './AccountForm';
 import { EMAIL_FIELD_PROPS } from './fieldProps';
 import { FormIntroduction } from './FormIntroduction';
-import { IconBadge } from './IconBadge';
 import { ResetCodeForm } from './ResetCodeForm';
 import { useFormSubmission } from './useFormSubmission';
 

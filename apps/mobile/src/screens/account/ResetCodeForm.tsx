@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { AppButton } from '../../components/AppButton';
 import { FormTextField } from '../../components/FormTextField';
+import { IconBadge } from '../../components/IconBadge';
 import { MailIcon } from '../../components/icons';
 import { resetConfirmationSchema } from '../../domain/account/accountForms';
 import { useActionRunner } from '../../hooks/useActionRunner';
@@ -11,7 +12,6 @@ import { useServices } from '../../hooks/useServices';
 import { AccountForm } from './AccountForm';
 import { NEW_PASSWORD_FIELD_PROPS, NEXT_KEY_PROPS } from './fieldProps';
 import { FormIntroduction } from './FormIntroduction';
-import { IconBadge } from './IconBadge';
 import { useCloseScreen } from './useCloseScreen';
 import { useFormSubmission } from './useFormSubmission';
 

@@ -5,13 +5,13 @@ import { useForm, useWatch } from 'react-hook-form';
 import { AppButton } from '../../components/AppButton';
 import { Banner } from '../../components/Banner';
 import { FormTextField } from '../../components/FormTextField';
+import { IconBadge } from '../../components/IconBadge';
 import { LockOpenIcon, ServerIcon } from '../../components/icons';
 import { serverAddressSchema } from '../../domain/account/accountForms';
 import { isEncryptedUrl, parseServerUrl } from '../../domain/account/serverUrl';
 import { useServices } from '../../hooks/useServices';
 import { AccountForm } from './AccountForm';
 import { FormIntroduction } from './FormIntroduction';
-import { IconBadge } from './IconBadge';
 import { useCloseScreen } from './useCloseScreen';
 import { useFormSubmission } from './useFormSubmission';
 

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
+import { IconBadge, type IconBadgeProps } from '../../components/IconBadge';
 import {
   CloudAlertIcon,
   CloudCheckIcon,
@@ -17,7 +18,6 @@ import { formatCount } from '../../domain/text';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
-import { IconBadge, type IconBadgeProps } from './IconBadge';
 import { useUnsyncedFileCount } from './useUnsyncedFileCount';
 
 interface SyncDescription {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { IconBadge, type IconBadgeProps } from '../../components/IconBadge';
 import { spacing } from '../../theme/tokens';
-import { IconBadge, type IconBadgeProps } from '../account/IconBadge';
 
 export interface StatusHeadingProps extends IconBadgeProps {
   title: string;

@@ -4,6 +4,7 @@ import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import { formatDuration } from '../../domain/quantityFormat';
+import { clampNumber } from '../../domain/utils/clampNumber';
 import { MIN_TOUCH_TARGET, spacing } from '../../theme/tokens';
 import { Waveform } from './Waveform';
 
@@ -31,7 +32,7 @@ export function SeekSlider({
   const [drag, setDrag] = useState<{ originX: number; pageX: number } | null>(null);
   const shownMs =
     drag && size
-      ? Math.min(1, Math.max(0, (drag.pageX - drag.originX) / size.width)) * durationMs
+      ? clampNumber((drag.pageX - drag.originX) / size.width, 0, 1) * durationMs
       : positionMs;
   const timeStyle = [styles.time, { color: colour }];
 

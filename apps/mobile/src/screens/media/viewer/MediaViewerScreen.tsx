@@ -9,6 +9,7 @@ import { ShareIcon, Trash2Icon, XIcon } from '../../../components/icons';
 import { useLayoutSize } from '../../../components/useLayoutSize';
 import type { Attachment, NoteSnapshot } from '../../../domain/note/noteSnapshot';
 import { formatByteCount } from '../../../domain/quantityFormat';
+import { clampNumber } from '../../../domain/utils/clampNumber';
 import { useAttachmentTransfers } from '../../../hooks/useAttachmentTransfers';
 import { useNoteQuery } from '../../../hooks/useNoteQuery';
 import { useServices } from '../../../hooks/useServices';
@@ -76,7 +77,7 @@ function MediaViewer({
   const [selectedIndex, setSelectedIndex] = useState(() =>
     attachments.findIndex(({ id }) => id === initialId),
   );
-  const currentIndex = Math.min(Math.max(0, selectedIndex), attachments.length - 1);
+  const currentIndex = clampNumber(selectedIndex, 0, attachments.length - 1);
   const attachment = attachments[currentIndex];
   if (!attachment) return null;
   const hasSeveral = attachments.length > 1;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconComponent } from '../../components/icons';
-import { radii } from '../../theme/tokens';
-import { useAppTheme } from '../../theme/useAppTheme';
+import { radii } from '../theme/tokens';
+import { useAppTheme } from '../theme/useAppTheme';
+import type { IconComponent } from './icons';
 
 export interface IconBadgeProps {
   icon: IconComponent;
