@@ -16,7 +16,7 @@ import type { CoreServices } from '../coreServices';
 import type { AccountStore } from './accountStore';
 import { throwFormError } from './formErrors';
 import { throwIfUnreachable } from './serverAddress';
-import { revokeSession } from './sessionRevocation';
+import { endServerSession } from './sessionRevocation';
 
 interface SignInRequest {
   email: string;
@@ -98,7 +98,7 @@ export function createAuthenticationActions(
       const { pendingSwitch } = store.getState();
       store.setState({ pendingSwitch: null });
       if (pendingSwitch)
-        await revokeSession(adapters, pendingSwitch.session).catch(adapters.reportError);
+        await endServerSession(adapters, pendingSwitch.session).catch(adapters.reportError);
     },
     sendResetCode: (email) => sendFormRequest((http) => requestPasswordReset(http, email)),
     async resetPassword(request) {
@@ -108,7 +108,7 @@ export function createAuthenticationActions(
     async signOut() {
       const { session } = store.getState();
       await saveSession(null);
-      if (session) await revokeSession(adapters, session).catch(adapters.reportError);
+      if (session) await endServerSession(adapters, session).catch(adapters.reportError);
     },
   };
 }

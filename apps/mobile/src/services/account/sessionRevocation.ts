@@ -8,7 +8,7 @@ type PendingRevocation = Omit<SessionCredentials, 'accessToken'>;
 const PENDING_REVOCATION_KEY = 'pendingRevocation';
 
 /** Ends a session on the server. If the request fails, `sendPendingRevocation` repeats it. */
-export async function revokeSession(
+export async function endServerSession(
   adapters: Adapters,
   { serverUrl, refreshToken }: PendingRevocation,
 ): Promise<void> {
