@@ -15,7 +15,7 @@ import {
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SettingsRow } from '../../components/SettingsRow';
 import { formatServerUrl } from '../../domain/account/serverUrl';
-import { formatRelativeDateTime } from '../../domain/dateFormat';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
 import type { AccountSession } from '../../services/account/accountStore';
 import { RejectedNotesSection } from './RejectedNotesSection';
@@ -28,13 +28,10 @@ interface AccountOverviewProps {
 
 export function AccountOverview({ session }: AccountOverviewProps): ReactElement {
   const navigation = useNavigation();
-  const { sync, adapters } = useServices();
+  const { sync } = useServices();
   const lastPulledAt = useStore(sync.store, (state) => state.lastPulledAt);
-  const locale = adapters.deviceInfo.getLocaleSettings();
-  const lastSyncText =
-    lastPulledAt === null
-      ? 'Never'
-      : formatRelativeDateTime(lastPulledAt, adapters.clock.now(), locale);
+  const { formatDateTime } = useDateFormatter();
+  const lastSyncText = lastPulledAt === null ? 'Never' : formatDateTime(lastPulledAt);
 
   return (
     <ScrollScreen>

@@ -10,14 +10,15 @@ import { CloudOffIcon, LogOutIcon, SmartphoneIcon, TabletIcon } from '../../comp
 import { LoadingView } from '../../components/LoadingView';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SettingsRow } from '../../components/SettingsRow';
-import { formatRelativeDateTime } from '../../domain/dateFormat';
 import { useActionRunner } from '../../hooks/useActionRunner';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { useDeviceSessions } from './useDeviceSessions';
 
 export function DeviceListScreen(): ReactElement {
-  const { adapters, toasts } = useServices();
+  const { toasts } = useServices();
+  const { formatDateTime } = useDateFormatter();
   const { colours } = useAppTheme();
   const runAction = useActionRunner();
   const { sessions, errorMessage, reloadSessions, signOutDevice } = useDeviceSessions();
@@ -34,14 +35,6 @@ export function DeviceListScreen(): ReactElement {
     );
   }
   if (sessions === null) return <LoadingView />;
-
-  function formatDateTime(time: number): string {
-    return formatRelativeDateTime(
-      time,
-      adapters.clock.now(),
-      adapters.deviceInfo.getLocaleSettings(),
-    );
-  }
 
   async function confirmSignOut({ id, device }: DeviceSession): Promise<void> {
     setSelectedSession(null);

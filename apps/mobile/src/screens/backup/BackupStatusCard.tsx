@@ -15,12 +15,12 @@ import {
 import { getBackupErrorMessage } from '../../domain/backup/backupErrors';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useBackupOperation } from '../../hooks/useBackupOperation';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
 import { BackupProgress } from './BackupProgress';
 import { StatusHeading, type StatusHeadingProps } from './StatusHeading';
-import { useDateFormatter } from './useDateFormatter';
 import { useDriveAccess } from './useDriveAccess';
 
 const HEADINGS = {

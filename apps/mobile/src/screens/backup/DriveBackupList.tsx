@@ -11,9 +11,9 @@ import {
 } from '../../domain/backup/backupErrors';
 import { formatByteCount } from '../../domain/quantityFormat';
 import { formatCount } from '../../domain/text';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
 import type { DriveBackup } from '../../services/backup/driveCatalog';
-import { useDateFormatter } from './useDateFormatter';
 import { useDriveAccess } from './useDriveAccess';
 
 interface DriveBackupListProps {

@@ -12,9 +12,9 @@ import { type BackupFrequency, getNextBackupTime } from '../../domain/backup/bac
 import { formatBackupSummary, formatSkippedAttachments } from '../../domain/backup/backupText';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useBackupOperation } from '../../hooks/useBackupOperation';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/tokens';
-import { useDateFormatter } from './useDateFormatter';
 
 const FREQUENCY_OPTIONS: SegmentOption<BackupFrequency>[] = [
   { value: 'off', label: 'Off' },

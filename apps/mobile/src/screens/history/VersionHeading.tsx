@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
-import { formatRelativeDateTime } from '../../domain/dateFormat';
 import type { NoteVersionSummary, VersionReason } from '../../domain/history/noteVersion';
-import { useServices } from '../../hooks/useServices';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 
 const REASON_LABELS: Record<VersionReason, string> = {
   edit: 'Before your edit',
@@ -13,10 +12,10 @@ const REASON_LABELS: Record<VersionReason, string> = {
 };
 
 export function VersionHeading({ version }: { version: NoteVersionSummary }): ReactElement {
-  const { clock, deviceInfo } = useServices().adapters;
+  const { formatDateTime } = useDateFormatter();
   return (
     <AppText variant="calloutStrong">
-      {formatRelativeDateTime(version.replacedAt, clock.now(), deviceInfo.getLocaleSettings())}
+      {formatDateTime(version.replacedAt)}
       <AppText
         variant="footnote"
         colour="secondaryText"

@@ -1,6 +1,6 @@
-import { formatRelativeDateTime, formatRelativeDay } from '../../domain/dateFormat';
-import type { Timestamp } from '../../domain/note/noteSnapshot';
-import { useServices } from '../../hooks/useServices';
+import { formatRelativeDateTime, formatRelativeDay } from '../domain/dateFormat';
+import type { Timestamp } from '../domain/note/noteSnapshot';
+import { useServices } from './useServices';
 
 interface DateFormatter {
   formatDay(time: Timestamp): string;
