@@ -1,5 +1,5 @@
-import { formatCount } from '../domain/text';
 import { UserFacingError } from '../domain/userFacingError';
+import { formatCount } from '../domain/utils/text';
 import type { ApiSchemas } from './apiTypes';
 
 export type ApiErrorCode =

@@ -1,6 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import { createTaskQueue } from '../domain/taskQueue';
+import { createTaskQueue } from '../domain/utils/taskQueue';
 import type { SqlDriver, SqlValue } from '../platform/sqlDriver';
 import { applyMigrations } from './applyMigrations';
 import { MIGRATIONS } from './migrations';

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { createCoalescedTask } from '../domain/coalescedTask';
-import type { Unsubscribe } from '../domain/eventEmitter';
+import { createCoalescedTask } from '../domain/utils/coalescedTask';
+import type { Unsubscribe } from '../domain/utils/eventEmitter';
 import { useServices } from './useServices';
 
 export interface NoteQueryResult<Data> {

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../domain/eventEmitter';
+import type { Unsubscribe } from '../domain/utils/eventEmitter';
 
 export interface NetworkState {
   isOnline: boolean;

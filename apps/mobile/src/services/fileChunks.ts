@@ -1,5 +1,5 @@
-import { concatenateBytes, splitBytes } from '../domain/bytes';
-import type { TaskContext } from '../domain/taskContext';
+import { concatenateBytes, splitBytes } from '../domain/utils/bytes';
+import type { TaskContext } from '../domain/utils/taskContext';
 import type { FileStore } from '../platform/fileStore';
 
 export interface FileRange {

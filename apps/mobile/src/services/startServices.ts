@@ -1,4 +1,4 @@
-import { combineSubscriptions, type Unsubscribe } from '../domain/eventEmitter';
+import { combineSubscriptions, type Unsubscribe } from '../domain/utils/eventEmitter';
 import { startDraftCleanup } from './canvas/drawingDraft';
 import type { Services } from './createServices';
 

@@ -2,8 +2,8 @@ import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PageRange } from '../database/notes/noteQueries';
-import { createCoalescedTask } from '../domain/coalescedTask';
 import type { NotePreview } from '../domain/note/notePreview';
+import { createCoalescedTask } from '../domain/utils/coalescedTask';
 import type { ErrorReporter } from '../platform/coreAdapters';
 
 export const NOTE_PAGE_SIZE = 20;

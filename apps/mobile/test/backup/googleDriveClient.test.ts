@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { createTaskContext } from '../../src/domain/taskContext';
+import { createTaskContext } from '../../src/domain/utils/taskContext';
 import { TRANSFER_CHUNK_BYTES } from '../../src/services/backup/drive/resumableUpload';
 import { buildError, startDriveServer } from '../fakes/backup/driveServer';
 import { createTestDevice } from '../support/testDevice';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { createEventEmitter } from '../../src/domain/eventEmitter';
+import { createEventEmitter } from '../../src/domain/utils/eventEmitter';
 import { openMemorySqlDriver } from './memorySqlDriver';
 import { createNodeFileStore } from './nodeFileStore';
 

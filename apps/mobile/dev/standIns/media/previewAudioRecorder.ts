@@ -1,5 +1,5 @@
 import { MAX_RECORDING_DURATION_MS } from '../../../src/domain/media/recording';
-import { createTaskQueue } from '../../../src/domain/taskQueue';
+import { createTaskQueue } from '../../../src/domain/utils/taskQueue';
 import type { FileStore } from '../../../src/platform/fileStore';
 import type { AudioRecorder, RecordingSession } from '../../../src/platform/media/audioRecorder';
 import { isSwitchEnabled } from '../../previewSwitches';

@@ -8,7 +8,7 @@ import type {
 } from '../../domain/history/noteVersion';
 import { getContentText, getNoteText, isTextBlank } from '../../domain/note/note';
 import type { NoteSnapshot, NoteText, Timestamp } from '../../domain/note/noteSnapshot';
-import { truncateText } from '../../domain/text';
+import { truncateText } from '../../domain/utils/text';
 import type { Connection } from '../database';
 import { splitIntoBatches } from '../sqlExpressions';
 

@@ -2,7 +2,7 @@ import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { NotePreview } from '../../domain/note/notePreview';
 import { parseSearchTerms } from '../../domain/search/searchText';
-import { countCodePoints } from '../../domain/text';
+import { countCodePoints } from '../../domain/utils/text';
 import type { Connection } from '../database';
 import { isOneOf } from '../sqlExpressions';
 import type { PageRange } from './noteQueries';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countCodePoints, countUtf8Bytes } from '../text';
+import { countCodePoints, countUtf8Bytes } from '../utils/text';
 import { parseServerUrl } from './serverUrl';
 
 export const MIN_PASSWORD_LENGTH = 8;

@@ -1,10 +1,7 @@
+import { throwIfAborted } from '../utils/abortSignal';
 import { AiError } from './aiError';
 
 export const IDLE_TIMEOUT_MS = 30_000;
-
-export function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error('The AI task was aborted');
-}
 
 /**
  * Runs `task`, and aborts it if `signal` aborts or if `timeoutMs` pass without a call to

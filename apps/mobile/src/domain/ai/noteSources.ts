@@ -1,6 +1,6 @@
 import { getContentText } from '../note/note';
 import type { Attachment, NoteSnapshot } from '../note/noteSnapshot';
-import { formatCount } from '../text';
+import { formatCount } from '../utils/text';
 
 /** 30 minutes, and the rest of the second that the recorder's timer shows as 30:00. */
 const MAX_TRANSCRIPTION_MS = 30 * 60_000 + 999;

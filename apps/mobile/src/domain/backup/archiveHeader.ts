@@ -1,6 +1,6 @@
 import { SHA256, WordArray } from 'crypto-es';
 
-import { areBytesEqual, convertWordsToBytes, createDataView } from '../bytes';
+import { areBytesEqual, convertWordsToBytes, createDataView } from '../utils/bytes';
 import { BackupError } from './backupErrors';
 import type { KeyParameters } from './keyDerivation';
 

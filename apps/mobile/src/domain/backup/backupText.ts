@@ -1,5 +1,5 @@
 import { formatByteCount } from '../quantityFormat';
-import { formatCount } from '../text';
+import { formatCount } from '../utils/text';
 import type { BackupSummary } from './backupConfig';
 
 /** "128 notes · 14 attachments · 42 MB". */

@@ -1,6 +1,6 @@
 import { pbkdf2Sync, randomBytes } from 'node:crypto';
 
-import { createTaskContext } from '../taskContext';
+import { createTaskContext } from '../utils/taskContext';
 import { deriveMasterKey, PBKDF2_ITERATION_COUNT } from './keyDerivation';
 
 const salt = randomBytes(16);

@@ -1,7 +1,7 @@
 import { HmacSHA256, SHA256, SHA256Algo, WordArray } from 'crypto-es';
 
-import { convertWordsToBytes } from '../bytes';
-import type { TaskContext } from '../taskContext';
+import { convertWordsToBytes } from '../utils/bytes';
+import type { TaskContext } from '../utils/taskContext';
 
 export const PBKDF2_ITERATION_COUNT = 600_000;
 export const SALT_BYTES = 16;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countCodePoints } from '../text';
+import { countCodePoints } from '../utils/text';
 import { normalizePassphrase } from './keyDerivation';
 
 export const MIN_PASSPHRASE_LENGTH = 10;

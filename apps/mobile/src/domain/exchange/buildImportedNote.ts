@@ -5,7 +5,7 @@ import { MAX_TAG_NAME_LENGTH } from '../note/noteLimits';
 import type { NoteSnapshot, NoteTag, Timestamp } from '../note/noteSnapshot';
 import { createUserReminder } from '../reminder/reminderEdits';
 import { getTagKey, normalizeTagName } from '../tag/noteTags';
-import { truncateText } from '../text';
+import { truncateText } from '../utils/text';
 import { buildImportedText } from './buildImportedText';
 import type { ParsedNote } from './parsedNote';
 

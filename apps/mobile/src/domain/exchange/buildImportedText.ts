@@ -11,7 +11,7 @@ import { MAX_TITLE_LENGTH } from '../note/noteLimits';
 import type { NoteText } from '../note/noteSnapshot';
 import { spellOutLinks } from '../richText/links';
 import { createDocument, getPlainText } from '../richText/richText';
-import { truncateText } from '../text';
+import { truncateText } from '../utils/text';
 import type { ParsedNote } from './parsedNote';
 
 /** A longer line is prose, which would lose its formatting as a checklist item. */

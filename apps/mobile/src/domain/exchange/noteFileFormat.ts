@@ -4,7 +4,7 @@ import { sanitizeFileName } from '../media/fileTypes';
 import { getContentText } from '../note/note';
 import type { Attachment, NoteSnapshot, NoteState } from '../note/noteSnapshot';
 import { isDocumentBlank } from '../richText/richText';
-import { truncateText } from '../text';
+import { truncateText } from '../utils/text';
 import { getPathKey } from './filePaths';
 import { formatFrontMatter } from './frontMatter';
 

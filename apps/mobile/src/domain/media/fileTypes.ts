@@ -1,7 +1,7 @@
 import mimeTypes from 'mime/lite';
 
 import type { Attachment } from '../note/noteSnapshot';
-import { countUtf8Bytes, truncateText } from '../text';
+import { countUtf8Bytes, truncateText } from '../utils/text';
 
 const UNKNOWN_MIME = 'application/octet-stream';
 /** Other image types, such as PSD or camera RAW, have no decoder on one of the platforms. */

@@ -6,7 +6,7 @@ import { getContentText, setNoteState } from '../note/note';
 import { markAccepted, markDismissed } from '../reminder/reminderEdits';
 import { createDocumentFromText } from '../richText/richText';
 import { addUserTag, dismissTag } from '../tag/noteTags';
-import { countCodePoints } from '../text';
+import { countCodePoints } from '../utils/text';
 import { mergeNoteSnapshots } from './mergeNoteSnapshots';
 
 const replaceBody = (note, text) => ({ ...note, body: createDocumentFromText(text) });

@@ -1,5 +1,5 @@
 import { deriveId } from '../deriveId';
-import { truncateText } from '../text';
+import { truncateText } from '../utils/text';
 import { MAX_TITLE_LENGTH } from './noteLimits';
 import type { NoteSnapshot } from './noteSnapshot';
 

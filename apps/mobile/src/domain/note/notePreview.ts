@@ -1,6 +1,6 @@
 import { getPlainText } from '../richText/richText';
 import { getVisibleTags } from '../tag/noteTags';
-import { truncateText } from '../text';
+import { truncateText } from '../utils/text';
 import { CONFLICT_COPY_SUFFIX } from './noteCopy';
 import type { Attachment, ChecklistItem, NoteSnapshot, NoteTag, Reminder } from './noteSnapshot';
 import type { NoteStyle } from './noteStyle';

@@ -1,6 +1,6 @@
 import type { RichTextNode } from '../richText/richText';
-import { countCodePoints, countUtf8Bytes } from '../text';
 import { UserFacingError } from '../userFacingError';
+import { countCodePoints, countUtf8Bytes } from '../utils/text';
 import {
   MAX_ATTACHMENT_COUNT,
   MAX_BODY_DEPTH,

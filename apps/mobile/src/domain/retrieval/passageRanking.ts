@@ -1,7 +1,7 @@
 import { splitIntoChunks } from '../ai/chunking';
 import { getPreviewHeading, type NotePreview } from '../note/notePreview';
 import type { NoteColour } from '../note/noteStyle';
-import { countUtf8Bytes } from '../text';
+import { countUtf8Bytes } from '../utils/text';
 import { matchTerm, type QuestionTerm } from './questionTerms';
 
 /** A note's row in the search index. Both texts start with the title line and have the same offsets. */

@@ -1,7 +1,7 @@
 import { MAX_TAG_NAME_LENGTH } from '../note/noteLimits';
 import type { NoteSnapshot, NoteTag } from '../note/noteSnapshot';
-import { countCodePoints } from '../text';
 import { UserFacingError } from '../userFacingError';
+import { countCodePoints } from '../utils/text';
 
 /** Tags with the same key are one tag. */
 export function getTagKey(name: string): string {

@@ -1,5 +1,5 @@
 import type { Timestamp } from '../../domain/note/noteSnapshot';
-import type { TaskContext } from '../../domain/taskContext';
+import type { TaskContext } from '../../domain/utils/taskContext';
 
 export type DriveFileKind = 'archive' | 'media';
 

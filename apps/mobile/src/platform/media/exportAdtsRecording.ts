@@ -6,7 +6,7 @@ import {
   splitAdtsFrames,
 } from '../../domain/audio/adts';
 import { buildM4aHeader } from '../../domain/audio/m4aHeader';
-import { concatenateBytes } from '../../domain/bytes';
+import { concatenateBytes } from '../../domain/utils/bytes';
 import type { FileStore } from '../fileStore';
 import type { ExportedRecording } from './audioRecorder';
 

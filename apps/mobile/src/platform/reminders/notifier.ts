@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../../domain/eventEmitter';
 import type { Timestamp } from '../../domain/note/noteSnapshot';
+import type { Unsubscribe } from '../../domain/utils/eventEmitter';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 

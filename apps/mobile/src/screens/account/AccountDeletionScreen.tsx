@@ -7,7 +7,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { IconBadge } from '../../components/IconBadge';
 import { SmartphoneIcon, UserXIcon } from '../../components/icons';
 import { accountDeletionSchema } from '../../domain/account/accountForms';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/utils/text';
 import { useServices } from '../../hooks/useServices';
 import { AccountForm } from './AccountForm';
 import { CURRENT_PASSWORD_FIELD_PROPS } from './fieldProps';

@@ -6,7 +6,7 @@ import { GroupedSection } from '../../components/GroupedSection';
 import { CloudAlertIcon } from '../../components/icons';
 import { SettingsRow } from '../../components/SettingsRow';
 import { getPreviewHeading } from '../../domain/note/notePreview';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/utils/text';
 import { useEditorNavigation } from '../../hooks/useEditorNavigation';
 import { useNoteQuery } from '../../hooks/useNoteQuery';
 import { useServices } from '../../hooks/useServices';

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { ConfirmationDialog } from '../../components/ConfirmationDialog';
 import { LogOutIcon } from '../../components/icons';
 import { SettingsRow } from '../../components/SettingsRow';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/utils/text';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useServices } from '../../hooks/useServices';
 

@@ -14,7 +14,7 @@ import {
   RefreshCwIcon,
 } from '../../components/icons';
 import { SYNC_STATUS_LABELS, type SyncState, type SyncStatus } from '../../domain/sync/syncStatus';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/utils/text';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';

@@ -10,7 +10,7 @@ import {
   getBackupErrorMessage,
 } from '../../domain/backup/backupErrors';
 import { formatByteCount } from '../../domain/quantityFormat';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/utils/text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
 import type { DriveBackup } from '../../services/backup/driveCatalog';

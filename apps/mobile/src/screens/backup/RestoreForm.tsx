@@ -11,7 +11,7 @@ import {
   getBackupErrorCode,
   getBackupErrorMessage,
 } from '../../domain/backup/backupErrors';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/utils/text';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { useServices } from '../../hooks/useServices';
 import type { RestoreSummary } from '../../services/backup/restore/restoreBackup';

@@ -18,7 +18,7 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { SettingsRow } from '../../components/SettingsRow';
 import { MAX_IMPORT_FILE_BYTES } from '../../domain/exchange/importLimits';
 import { formatByteCount } from '../../domain/quantityFormat';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/utils/text';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useNoteQuery } from '../../hooks/useNoteQuery';
 import { useServices } from '../../hooks/useServices';

@@ -1,4 +1,4 @@
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/utils/text';
 import type { ExchangeResult, ImportResult } from '../../services/exchange/exchangeState';
 import type { ExportReport } from '../../services/exchange/export/writeExportFile';
 

@@ -9,7 +9,7 @@ import { CloudCheckIcon, CloudUploadIcon, WifiOffIcon } from '../../components/i
 import { LoadingView } from '../../components/LoadingView';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { formatByteCount } from '../../domain/quantityFormat';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/utils/text';
 import { useNoteQuery } from '../../hooks/useNoteQuery';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';

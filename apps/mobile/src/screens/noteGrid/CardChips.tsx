@@ -13,7 +13,7 @@ import {
 import { TagChip, type TagChipProps } from '../../components/TagChip';
 import { getDaysUntilPurge } from '../../domain/note/note';
 import type { NotePreview } from '../../domain/note/notePreview';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/utils/text';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';

@@ -7,7 +7,7 @@ import type { NoteSnapshot } from '../../domain/note/noteSnapshot';
 import { getActiveReminders } from '../../domain/reminder/activeReminders';
 import { isUpcoming } from '../../domain/reminder/occurrences';
 import { listSuggestions } from '../../domain/reminder/reminderDisplay';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/utils/text';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, shadows, spacing } from '../../theme/tokens';

@@ -20,7 +20,7 @@ import { TabScreenHeader } from '../../components/TabScreenHeader';
 import type { PageRange } from '../../database/notes/noteQueries';
 import type { SearchSort } from '../../database/notes/searchQueries';
 import { parseSearchTerms } from '../../domain/search/searchText';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/utils/text';
 import { useEditorNavigation } from '../../hooks/useEditorNavigation';
 import { usePagedNotes } from '../../hooks/usePagedNotes';
 import { useServices } from '../../hooks/useServices';

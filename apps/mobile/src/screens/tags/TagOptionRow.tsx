@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { CheckIcon } from '../../components/icons';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/utils/text';
 import { getTagColour } from '../../theme/notePalettes';
 import { radii, spacing } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';

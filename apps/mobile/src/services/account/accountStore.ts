@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SessionCredentials } from '../../api/authorizedClient';
 import type { SessionGrant } from '../../api/authRequests';
-import { createTaskQueue } from '../../domain/taskQueue';
+import { createTaskQueue } from '../../domain/utils/taskQueue';
 import type { CoreServices } from '../coreServices';
 
 export type AccountSession = SessionGrant & SessionCredentials;

@@ -10,8 +10,8 @@ import {
 import { createHttpClient } from '../../api/httpClient';
 import { selectCheckpoint } from '../../database/sync/syncCheckpoint';
 import { sanitizeText } from '../../domain/note/noteValidation';
-import { truncateText } from '../../domain/text';
 import { UserFacingError } from '../../domain/userFacingError';
+import { truncateText } from '../../domain/utils/text';
 import type { CoreServices } from '../coreServices';
 import type { AccountStore } from './accountStore';
 import { throwFormError } from './formErrors';

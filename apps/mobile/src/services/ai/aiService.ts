@@ -1,4 +1,4 @@
-import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
+import { combineSubscriptions, type Unsubscribe } from '../../domain/utils/eventEmitter';
 import type { AiDependencies } from './aiDependencies';
 import { type AskNotesService, createAskNotesService } from './askNotesService';
 import { createDeviceEngine } from './deviceEngine';

@@ -1,8 +1,8 @@
 import type { EngineKind } from '../../domain/ai/engineChoice';
-import type { Unsubscribe } from '../../domain/eventEmitter';
 import { sanitizeText } from '../../domain/note/noteValidation';
 import { removeCitationMarkers } from '../../domain/retrieval/citations';
 import { formatPassage, type Passage } from '../../domain/retrieval/passageRanking';
+import type { Unsubscribe } from '../../domain/utils/eventEmitter';
 import type { AiDependencies } from './aiDependencies';
 import type { EngineSelector } from './engineSelector';
 import { wasDeletedOrMadePrivate } from './magicService';

@@ -1,11 +1,11 @@
 import { selectNoteIdsWithUnreadImages } from '../../database/ai/imageQueries';
 import { setAttachmentText } from '../../domain/ai/aiResults';
 import { isImage } from '../../domain/ai/noteSources';
-import { createCoalescedTask } from '../../domain/coalescedTask';
-import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
 import { getAttachmentPath } from '../../domain/note/mediaPaths';
 import type { NoteChange } from '../../domain/note/noteChange';
 import type { Attachment } from '../../domain/note/noteSnapshot';
+import { createCoalescedTask } from '../../domain/utils/coalescedTask';
+import { combineSubscriptions, type Unsubscribe } from '../../domain/utils/eventEmitter';
 import type { AiDependencies } from './aiDependencies';
 import { reportUnexpectedError } from './aiFailure';
 import { readImageText } from './attachmentFiles';

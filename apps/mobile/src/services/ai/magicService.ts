@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../../domain/eventEmitter';
 import type { NoteChange } from '../../domain/note/noteChange';
+import type { Unsubscribe } from '../../domain/utils/eventEmitter';
 import type { AiDependencies } from './aiDependencies';
 import type { MagicRequest, MagicTaskRunner } from './magicTasks';
 import { createRunList, type RunList, type RunState } from './runList';

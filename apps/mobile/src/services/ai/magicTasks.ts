@@ -1,7 +1,6 @@
 import { AiError } from '../../domain/ai/aiError';
 import { addResult, listResults } from '../../domain/ai/aiResults';
 import type { EngineKind } from '../../domain/ai/engineChoice';
-import { throwIfAborted } from '../../domain/ai/idleTimeout';
 import {
   describeSummarySources,
   formatNoteForModel,
@@ -10,6 +9,7 @@ import {
 } from '../../domain/ai/noteSources';
 import type { AiResult, Attachment, NoteSnapshot } from '../../domain/note/noteSnapshot';
 import { sanitizeText } from '../../domain/note/noteValidation';
+import { throwIfAborted } from '../../domain/utils/abortSignal';
 import type { AiDependencies } from './aiDependencies';
 import type { AiEngine } from './aiEngine';
 import type { EngineSelector } from './engineSelector';

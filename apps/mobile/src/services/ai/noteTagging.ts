@@ -1,11 +1,11 @@
-import { throwIfAborted } from '../../domain/ai/idleTimeout';
 import { formatNoteForModel, getFullText } from '../../domain/ai/noteSources';
 import { classifyNote } from '../../domain/autoTag/classifyNote';
 import { applyTagSuggestions } from '../../domain/autoTag/tagSuggestions';
-import type { Unsubscribe } from '../../domain/eventEmitter';
 import type { NoteChange } from '../../domain/note/noteChange';
 import type { NoteSnapshot } from '../../domain/note/noteSnapshot';
-import { createTaskQueue } from '../../domain/taskQueue';
+import { throwIfAborted } from '../../domain/utils/abortSignal';
+import type { Unsubscribe } from '../../domain/utils/eventEmitter';
+import { createTaskQueue } from '../../domain/utils/taskQueue';
 import type { AiDependencies } from './aiDependencies';
 import type { AiEngine } from './aiEngine';
 import { reportUnexpectedError } from './aiFailure';

@@ -1,8 +1,8 @@
 import { ApiError, type ApiErrorCode } from '../../api/apiError';
 import { AiError } from '../../domain/ai/aiError';
-import { throwIfAborted } from '../../domain/ai/idleTimeout';
 import { isImage, isRecording, isTooLongToTranscribe } from '../../domain/ai/noteSources';
 import type { Attachment, NoteSnapshot } from '../../domain/note/noteSnapshot';
+import { throwIfAborted } from '../../domain/utils/abortSignal';
 import type { AiDependencies } from './aiDependencies';
 import type { AiEngine } from './aiEngine';
 import { reportUnexpectedError } from './aiFailure';

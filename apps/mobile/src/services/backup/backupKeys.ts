@@ -8,7 +8,7 @@ import {
   type KeyParameters,
   SALT_BYTES,
 } from '../../domain/backup/keyDerivation';
-import type { TaskContext } from '../../domain/taskContext';
+import type { TaskContext } from '../../domain/utils/taskContext';
 import type { Adapters } from '../../platform/adapters';
 import type { BackupContext } from './backupContext';
 

@@ -1,6 +1,6 @@
 import { isBackupDue } from '../../domain/backup/backupConfig';
-import { createCoalescedTask } from '../../domain/coalescedTask';
-import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
+import { createCoalescedTask } from '../../domain/utils/coalescedTask';
+import { combineSubscriptions, type Unsubscribe } from '../../domain/utils/eventEmitter';
 import type { NetworkState } from '../../platform/networkMonitor';
 import type { BackupContext } from './backupContext';
 import { runDriveBackup } from './driveActions';

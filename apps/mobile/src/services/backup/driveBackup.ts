@@ -2,7 +2,7 @@ import type { MediaEntry } from '../../domain/backup/archiveRecords';
 import type { BackupSummary } from '../../domain/backup/backupConfig';
 import { BackupError } from '../../domain/backup/backupErrors';
 import { getBackupFileName } from '../../domain/backup/backupFileName';
-import { createSubtask, splitTaskBySize, type TaskContext } from '../../domain/taskContext';
+import { createSubtask, splitTaskBySize, type TaskContext } from '../../domain/utils/taskContext';
 import type { DriveClient, DriveFile } from '../../platform/backup/driveClient';
 import { createArchiveCipher, openArchiveFile } from './archive/archiveCipher';
 import { writeArchive } from './archive/archiveWriter';

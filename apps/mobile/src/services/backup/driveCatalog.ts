@@ -1,4 +1,4 @@
-import { truncateText } from '../../domain/text';
+import { truncateText } from '../../domain/utils/text';
 import type { DriveClient, DriveFile } from '../../platform/backup/driveClient';
 
 /** Stored unencrypted beside an archive, so that backups can be listed without a passphrase. */

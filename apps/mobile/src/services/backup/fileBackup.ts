@@ -1,6 +1,6 @@
 import type { BackupSummary } from '../../domain/backup/backupConfig';
 import { getBackupFileName } from '../../domain/backup/backupFileName';
-import { createSubtask, splitTaskBySize, type TaskContext } from '../../domain/taskContext';
+import { createSubtask, splitTaskBySize, type TaskContext } from '../../domain/utils/taskContext';
 import { TEMPORARY_DIRECTORY } from '../../platform/fileStore';
 import { writeArchive } from './archive/archiveWriter';
 import { createMediaCipher } from './archive/mediaCipher';

@@ -1,7 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createTaskContext, type TaskContext, type TaskStatus } from '../../domain/taskContext';
-import { createTaskQueue } from '../../domain/taskQueue';
+import {
+  createTaskContext,
+  type TaskContext,
+  type TaskStatus,
+} from '../../domain/utils/taskContext';
+import { createTaskQueue } from '../../domain/utils/taskQueue';
 import type { CoreAdapters } from '../../platform/coreAdapters';
 import { TEMPORARY_DIRECTORY } from '../../platform/fileStore';
 

@@ -1,7 +1,7 @@
 import { applyJournal, serializeJournalEntry } from '../../domain/canvas/draftJournal';
 import { deriveId } from '../../domain/deriveId';
-import type { Unsubscribe } from '../../domain/eventEmitter';
-import { createTaskQueue } from '../../domain/taskQueue';
+import type { Unsubscribe } from '../../domain/utils/eventEmitter';
+import { createTaskQueue } from '../../domain/utils/taskQueue';
 import type { CoreServices } from '../coreServices';
 import { readTextFile } from '../fileChunks';
 import type { DrawingSession } from './drawingSession';

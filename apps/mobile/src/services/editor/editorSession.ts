@@ -6,8 +6,6 @@ import {
   convertToBody,
   convertToChecklist,
 } from '../../domain/checklist/checklistConversion';
-import { createCoalescedTask } from '../../domain/coalescedTask';
-import { combineSubscriptions } from '../../domain/eventEmitter';
 import { getNoteText } from '../../domain/note/note';
 import type { NoteChange } from '../../domain/note/noteChange';
 import { MAX_TITLE_LENGTH } from '../../domain/note/noteLimits';
@@ -15,8 +13,10 @@ import type { NoteSnapshot, NoteText } from '../../domain/note/noteSnapshot';
 import { NoteLimitError, serializeNote } from '../../domain/note/noteValidation';
 import { splitTitleInput } from '../../domain/note/splitTitleInput';
 import { createDocumentFromText } from '../../domain/richText/richText';
-import { truncateText } from '../../domain/text';
 import { getUserMessage } from '../../domain/userFacingError';
+import { createCoalescedTask } from '../../domain/utils/coalescedTask';
+import { combineSubscriptions } from '../../domain/utils/eventEmitter';
+import { truncateText } from '../../domain/utils/text';
 import type { CoreServices } from '../coreServices';
 import { createAutosaveTimer } from './autosaveTimer';
 import { writeDraft } from './writeDraft';

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { hasPrivateNotes } from '../../database/notes/hasPrivateNotes';
-import type { Unsubscribe } from '../../domain/eventEmitter';
-import { createTaskContext, type TaskContext } from '../../domain/taskContext';
 import { UserFacingError } from '../../domain/userFacingError';
+import type { Unsubscribe } from '../../domain/utils/eventEmitter';
+import { createTaskContext, type TaskContext } from '../../domain/utils/taskContext';
 import type { PickedFile } from '../../platform/documentPicker';
 import type { ExchangeDependencies, ExchangeResult, ExchangeState } from './exchangeState';
 import { EXPORT_DIRECTORY, writeExportFile } from './export/writeExportFile';

@@ -1,4 +1,4 @@
-import type { TaskStatus } from '../../domain/taskContext';
+import type { TaskStatus } from '../../domain/utils/taskContext';
 import type { CoreServices } from '../coreServices';
 import type { MediaService } from '../media/mediaService';
 import type { ExportReport } from './export/writeExportFile';

@@ -1,10 +1,10 @@
-import { createCoalescedTask } from '../../domain/coalescedTask';
-import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
 import { linkWebAddresses } from '../../domain/html/linkWebAddresses';
 import { convertLinesToBlocks, splitIntoLines } from '../../domain/html/textLines';
 import { MAX_TITLE_LENGTH } from '../../domain/note/noteLimits';
 import { createDocument } from '../../domain/richText/richText';
-import { truncateText } from '../../domain/text';
+import { createCoalescedTask } from '../../domain/utils/coalescedTask';
+import { combineSubscriptions, type Unsubscribe } from '../../domain/utils/eventEmitter';
+import { truncateText } from '../../domain/utils/text';
 import type { IncomingShare } from '../../platform/exchange/exchangeAdapters';
 import type { ExchangeDependencies } from './exchangeState';
 

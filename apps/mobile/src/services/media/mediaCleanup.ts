@@ -3,11 +3,11 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { getDeviceValue, setDeviceValue } from '../../database/deviceState';
 import { selectMediaPaths } from '../../database/media/mediaQueries';
 import { deleteUnreferencedRows } from '../../database/media/mediaWrites';
-import { createCoalescedTask } from '../../domain/coalescedTask';
-import type { Unsubscribe } from '../../domain/eventEmitter';
 import { getRemovedFiles } from '../../domain/media/mediaFile';
 import { MEDIA_DIRECTORY } from '../../domain/note/mediaPaths';
 import type { Timestamp } from '../../domain/note/noteSnapshot';
+import { createCoalescedTask } from '../../domain/utils/coalescedTask';
+import type { Unsubscribe } from '../../domain/utils/eventEmitter';
 import type { CoreServices } from '../coreServices';
 
 /** Outlasts the Undo of a removal, and keeps the directory scan away from the app's start. */

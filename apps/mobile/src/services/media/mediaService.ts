@@ -1,8 +1,8 @@
-import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
 import { sanitizeFileName } from '../../domain/media/fileTypes';
 import { getAttachmentPath } from '../../domain/note/mediaPaths';
 import type { Attachment } from '../../domain/note/noteSnapshot';
 import { UserFacingError } from '../../domain/userFacingError';
+import { combineSubscriptions, type Unsubscribe } from '../../domain/utils/eventEmitter';
 import { TEMPORARY_DIRECTORY } from '../../platform/fileStore';
 import type { AccountService } from '../account/accountService';
 import type { CoreServices } from '../coreServices';

@@ -5,12 +5,12 @@ import {
   type PendingRecording,
   selectPendingRecordings,
 } from '../../database/media/pendingRecordings';
-import type { Unsubscribe } from '../../domain/eventEmitter';
 import { ATTACHMENT_COUNT_LIMIT_TEXT, hasMaxAttachments } from '../../domain/media/attachment';
 import { MAX_RECORDING_DURATION_MS } from '../../domain/media/recording';
 import { convertDecibelsToLevel } from '../../domain/media/waveform';
-import { createTaskQueue } from '../../domain/taskQueue';
 import { UserFacingError } from '../../domain/userFacingError';
+import type { Unsubscribe } from '../../domain/utils/eventEmitter';
+import { createTaskQueue } from '../../domain/utils/taskQueue';
 import type { RecordingSession } from '../../platform/media/audioRecorder';
 import type { CoreServices } from '../coreServices';
 import { requirePermission } from './mediaPermissions';

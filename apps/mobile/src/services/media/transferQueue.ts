@@ -1,18 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { selectMediaFiles, selectPendingMediaIds } from '../../database/media/mediaQueries';
-import { createCoalescedTask } from '../../domain/coalescedTask';
-import {
-  combineSubscriptions,
-  createEventEmitter,
-  type Unsubscribe,
-} from '../../domain/eventEmitter';
 import { hasMediaChange } from '../../domain/media/mediaFile';
 import {
   type Connectivity,
   MAX_METERED_DOWNLOAD_BYTES,
 } from '../../domain/media/transferDescription';
 import { getUserMessage, UserFacingError } from '../../domain/userFacingError';
+import { createCoalescedTask } from '../../domain/utils/coalescedTask';
+import {
+  combineSubscriptions,
+  createEventEmitter,
+  type Unsubscribe,
+} from '../../domain/utils/eventEmitter';
 import { createRetryTimer } from '../sync/retryTimer';
 import { MediaNotUploadedError, type TransferDependencies, transferFile } from './transferFile';
 

@@ -16,11 +16,11 @@ import {
   selectSearchResults,
 } from '../../database/notes/searchQueries';
 import { isOneOf, splitIntoBatches } from '../../database/sqlExpressions';
-import { createEventEmitter, type Unsubscribe } from '../../domain/eventEmitter';
 import { createBlankNote } from '../../domain/note/note';
 import type { ChangeOrigin, NoteChange } from '../../domain/note/noteChange';
 import type { NotePreview } from '../../domain/note/notePreview';
 import type { NoteSnapshot } from '../../domain/note/noteSnapshot';
+import { createEventEmitter, type Unsubscribe } from '../../domain/utils/eventEmitter';
 import type { Clock } from '../../platform/clock';
 import { createNoteTransaction, type NoteTransaction, type NoteWriteHook } from './noteTransaction';
 

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
 import type { Timestamp } from '../../domain/note/noteSnapshot';
 import { UserFacingError } from '../../domain/userFacingError';
+import { combineSubscriptions, type Unsubscribe } from '../../domain/utils/eventEmitter';
 import type { Adapters } from '../../platform/adapters';
 import type { LifecycleState } from '../../platform/appLifecycle';
 

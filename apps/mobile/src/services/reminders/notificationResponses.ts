@@ -1,9 +1,9 @@
 import { formatTime } from '../../domain/dateFormat';
-import type { Unsubscribe } from '../../domain/eventEmitter';
 import type { Reminder } from '../../domain/note/noteSnapshot';
 import { getActiveReminders } from '../../domain/reminder/activeReminders';
 import { getSnoozeEnd, markDone, updateReminder } from '../../domain/reminder/reminderEdits';
 import { UserFacingError } from '../../domain/userFacingError';
+import type { Unsubscribe } from '../../domain/utils/eventEmitter';
 import type { NotificationResponse } from '../../platform/reminders/notifier';
 import type { CoreServices } from '../coreServices';
 

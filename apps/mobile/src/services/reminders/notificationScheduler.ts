@@ -2,15 +2,15 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createCoalescedTask } from '../../domain/coalescedTask';
 import { deriveId } from '../../domain/deriveId';
-import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
 import type { NoteChange } from '../../domain/note/noteChange';
 import { buildNotePreview, getPreviewHeading } from '../../domain/note/notePreview';
 import type { NoteSnapshot, Reminder } from '../../domain/note/noteSnapshot';
 import { getActiveReminders } from '../../domain/reminder/activeReminders';
 import type { ReminderOccurrence, TimeRange } from '../../domain/reminder/occurrences';
 import { describeOccurrence } from '../../domain/reminder/reminderDisplay';
+import { createCoalescedTask } from '../../domain/utils/coalescedTask';
+import { combineSubscriptions, type Unsubscribe } from '../../domain/utils/eventEmitter';
 import type {
   NotificationContent,
   NotificationPermission,

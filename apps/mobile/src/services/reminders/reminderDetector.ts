@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '../../domain/eventEmitter';
 import type { NoteChange } from '../../domain/note/noteChange';
 import { detectPhrases, type TimePhrase } from '../../domain/reminderDetection/detectPhrases';
 import { findPhraseChanges } from '../../domain/reminderDetection/phraseChanges';
@@ -12,7 +11,8 @@ import {
 } from '../../domain/reminderDetection/reconcileReminders';
 import { findChangedSentences } from '../../domain/reminderDetection/sentences';
 import type { DetectionOptions } from '../../domain/reminderDetection/timeExpression';
-import { createTaskQueue } from '../../domain/taskQueue';
+import type { Unsubscribe } from '../../domain/utils/eventEmitter';
+import { createTaskQueue } from '../../domain/utils/taskQueue';
 import { yieldToEventLoop } from '../../domain/utils/yieldToEventLoop';
 import type { CoreServices } from '../coreServices';
 import { announceReminders } from './announceReminders';

@@ -1,4 +1,4 @@
-import { combineSubscriptions } from '../../domain/eventEmitter';
+import { combineSubscriptions } from '../../domain/utils/eventEmitter';
 import type { CoreServices } from '../coreServices';
 import { startResponseHandling } from './notificationResponses';
 import { createNotificationScheduler, type NotificationScheduler } from './notificationScheduler';

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
 import type { NoteChange } from '../../domain/note/noteChange';
 import { buildNotePreview, getPreviewHeading } from '../../domain/note/notePreview';
 import type { NoteSnapshot } from '../../domain/note/noteSnapshot';
+import { combineSubscriptions, type Unsubscribe } from '../../domain/utils/eventEmitter';
 import type { SyncDependencies } from './syncRunner';
 
 /** How long after its last edit on another device a note is offered. */

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
+import { combineSubscriptions, type Unsubscribe } from '../../domain/utils/eventEmitter';
 import type { NetworkState } from '../../platform/networkMonitor';
 import { sendPendingRevocation } from '../account/sessionRevocation';
 import { createLiveConnection, type LiveEvent } from './liveConnection';

@@ -1,8 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { requeueRejectedNotes } from '../../database/sync/outboxWrites';
-import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
 import type { SyncState } from '../../domain/sync/syncStatus';
+import { combineSubscriptions, type Unsubscribe } from '../../domain/utils/eventEmitter';
 import { createHandoffService, type HandoffService } from './handoffService';
 import type { SyncTransactionHooks } from './syncContext';
 import { createSyncRunner, type SyncDependencies, SYNCING } from './syncRunner';

@@ -2,11 +2,11 @@ import isEqual from 'fast-deep-equal';
 
 import { selectRecentPreviews } from '../../database/widgets/selectRecentPreviews';
 import { getDayStart } from '../../domain/calendar/monthGrid';
-import type { Unsubscribe } from '../../domain/eventEmitter';
 import { buildNotePreview, type NotePreview } from '../../domain/note/notePreview';
 import type { Timestamp } from '../../domain/note/noteSnapshot';
-import { createTaskQueue } from '../../domain/taskQueue';
 import { UserFacingError } from '../../domain/userFacingError';
+import type { Unsubscribe } from '../../domain/utils/eventEmitter';
+import { createTaskQueue } from '../../domain/utils/taskQueue';
 import {
   getReminderPeriod,
   type PinnedSource,

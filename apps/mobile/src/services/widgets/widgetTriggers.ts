@@ -1,6 +1,6 @@
 import { getDayStart } from '../../domain/calendar/monthGrid';
-import { combineSubscriptions, type Unsubscribe } from '../../domain/eventEmitter';
 import type { NoteChange } from '../../domain/note/noteChange';
+import { combineSubscriptions, type Unsubscribe } from '../../domain/utils/eventEmitter';
 import { WIDGET_TYPES, type WidgetType } from '../../domain/widgets/widgetData';
 import type { CoreServices } from '../coreServices';
 

@@ -1,4 +1,4 @@
-import { createEventEmitter } from '../../../src/domain/eventEmitter';
+import { createEventEmitter } from '../../../src/domain/utils/eventEmitter';
 
 export function createExchangeFakes() {
   const arrivals = createEventEmitter();

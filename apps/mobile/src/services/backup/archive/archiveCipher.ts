@@ -10,8 +10,8 @@ import {
 } from '../../../domain/backup/archiveHeader';
 import { BackupError } from '../../../domain/backup/backupErrors';
 import type { ArchiveKeys } from '../../../domain/backup/keyDerivation';
-import { areBytesEqual, convertWordsToBytes } from '../../../domain/bytes';
-import { createSubtask, type TaskContext } from '../../../domain/taskContext';
+import { areBytesEqual, convertWordsToBytes } from '../../../domain/utils/bytes';
+import { createSubtask, type TaskContext } from '../../../domain/utils/taskContext';
 import type { FileStore } from '../../../platform/fileStore';
 import { createBufferedWriter, type FileRange, getFileRange, readChunks } from '../../fileChunks';
 

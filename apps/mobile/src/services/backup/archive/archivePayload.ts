@@ -5,9 +5,9 @@ import {
   parseArchivedNote,
   parseManifest,
 } from '../../../domain/backup/archiveRecords';
-import { createDataView, splitBytes } from '../../../domain/bytes';
 import type { NoteSnapshot } from '../../../domain/note/noteSnapshot';
-import type { TaskContext } from '../../../domain/taskContext';
+import { createDataView, splitBytes } from '../../../domain/utils/bytes';
+import type { TaskContext } from '../../../domain/utils/taskContext';
 import type { FileStore } from '../../../platform/fileStore';
 import { createBufferedWriter, type FileRange, getFileRange, readChunks } from '../../fileChunks';
 

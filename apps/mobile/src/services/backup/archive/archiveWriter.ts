@@ -5,12 +5,12 @@ import type { MediaEntry } from '../../../domain/backup/archiveRecords';
 import type { BackupSummary } from '../../../domain/backup/backupConfig';
 import { getAttachmentFiles } from '../../../domain/media/mediaFile';
 import type { Attachment } from '../../../domain/note/noteSnapshot';
+import { waitUnlessAborted } from '../../../domain/utils/abortSignal';
 import {
   createSubtask,
   splitTaskBySize,
   type TaskContext,
-  waitUnlessAborted,
-} from '../../../domain/taskContext';
+} from '../../../domain/utils/taskContext';
 import { getFileRange } from '../../fileChunks';
 import type { BackupDependencies } from '../backupContext';
 import type { BackupKeys } from '../backupKeys';

@@ -1,5 +1,5 @@
 import type { MediaEntry } from '../../../domain/backup/archiveRecords';
-import type { TaskContext } from '../../../domain/taskContext';
+import type { TaskContext } from '../../../domain/utils/taskContext';
 import type { Adapters } from '../../../platform/adapters';
 import { GCM_OVERHEAD_BYTES } from '../../../platform/backup/cryptoProvider';
 import { type FileRange, readChunks } from '../../fileChunks';

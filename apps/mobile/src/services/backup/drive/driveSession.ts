@@ -1,5 +1,5 @@
 import { BackupError, getBackupErrorCode } from '../../../domain/backup/backupErrors';
-import { assertNotAborted, waitUnlessAborted } from '../../../domain/taskContext';
+import { throwIfAborted, waitUnlessAborted } from '../../../domain/utils/abortSignal';
 import type { KeyValueStorage } from '../../../platform/keyValueStorage';
 
 export interface DriveSessionOptions {
@@ -94,7 +94,7 @@ export function createDriveSession({
         try {
           return await attempt(retryCount > 0);
         } catch (error) {
-          if (signal) assertNotAborted(signal);
+          if (signal) throwIfAborted(signal);
           const delayMs = retryDelaysMs[retryCount];
           if (delayMs === undefined || getBackupErrorCode(error) !== 'driveUnreachable')
             throw error;
@@ -126,7 +126,7 @@ async function fetchResponse(request: DriveRequest): Promise<DriveResponse> {
     // On Android, `arrayBuffer` never settles after an abort or a lost connection.
     const pendingBody = response.arrayBuffer();
     await waitUnlessAborted(pendingBody, signal);
-    assertNotAborted(signal);
+    throwIfAborted(signal);
     const body = new Uint8Array(await pendingBody);
     return { status: response.status, headers: response.headers, body };
   } catch (cause) {

@@ -1,5 +1,5 @@
 import { BackupError, getBackupErrorCode } from '../../../domain/backup/backupErrors';
-import type { TaskContext } from '../../../domain/taskContext';
+import type { TaskContext } from '../../../domain/utils/taskContext';
 import type { FileStore } from '../../../platform/fileStore';
 import { getFileRange } from '../../fileChunks';
 import type { DriveResponse, DriveSession } from './driveSession';

@@ -1,6 +1,6 @@
 import { getMediaOffset } from '../../../domain/backup/archiveHeader';
 import type { MediaEntry } from '../../../domain/backup/archiveRecords';
-import type { TaskContext } from '../../../domain/taskContext';
+import type { TaskContext } from '../../../domain/utils/taskContext';
 import type { DriveClient } from '../../../platform/backup/driveClient';
 import { type FileStore, TEMPORARY_DIRECTORY } from '../../../platform/fileStore';
 import { type FileRange, getFileRange } from '../../fileChunks';

@@ -1,12 +1,12 @@
 import type { ArchiveManifest } from '../../../domain/backup/archiveRecords';
 import { deriveArchiveKeys, deriveMasterKey } from '../../../domain/backup/keyDerivation';
 import { getNoteFiles } from '../../../domain/media/mediaFile';
+import { waitUnlessAborted } from '../../../domain/utils/abortSignal';
 import {
   createSubtask,
   splitTaskBySize,
   type TaskContext,
-  waitUnlessAborted,
-} from '../../../domain/taskContext';
+} from '../../../domain/utils/taskContext';
 import type { Adapters } from '../../../platform/adapters';
 import type { CoreServices } from '../../coreServices';
 import { createArchiveCipher } from '../archive/archiveCipher';

@@ -11,13 +11,9 @@ import { getAttachmentPath, getStrokesPath } from '../../../domain/note/mediaPat
 import { buildNotePreview, getPreviewHeading } from '../../../domain/note/notePreview';
 import type { Attachment, NoteSnapshot } from '../../../domain/note/noteSnapshot';
 import { formatByteCount } from '../../../domain/quantityFormat';
-import {
-  assertNotAborted,
-  createSubtask,
-  type TaskContext,
-  waitUnlessAborted,
-} from '../../../domain/taskContext';
 import { getUserMessage, UserFacingError } from '../../../domain/userFacingError';
+import { throwIfAborted, waitUnlessAborted } from '../../../domain/utils/abortSignal';
+import { createSubtask, type TaskContext } from '../../../domain/utils/taskContext';
 import { TEMPORARY_DIRECTORY } from '../../../platform/fileStore';
 import { getFileRange, readChunks } from '../../fileChunks';
 import type { ExchangeDependencies } from '../exchangeState';
@@ -67,12 +63,12 @@ export async function writeExportFile(
       }
       const download = media.ensureDownloaded(attachment);
       await waitUnlessAborted(download, task.signal);
-      assertNotAborted(task.signal);
+      throwIfAborted(task.signal);
       await download;
       mediaBytes += attachment.sizeBytes;
       return true;
     } catch (error) {
-      assertNotAborted(task.signal);
+      throwIfAborted(task.signal);
       report.skippedItems.push({
         name: getAttachmentName(
           note.isPrivate ? { fileName: 'An attachment' } : attachment,

@@ -1,5 +1,5 @@
 import { getNoteFormat, isZipFile, NOTE_FORMATS } from '../../../domain/exchange/sourceFormats';
-import { splitTaskBySize, type TaskContext } from '../../../domain/taskContext';
+import { splitTaskBySize, type TaskContext } from '../../../domain/utils/taskContext';
 import type { PickedFile } from '../../../platform/documentPicker';
 import type { CoreServices } from '../../coreServices';
 import { NOTE_BATCH_SIZE } from '../../notes/noteRepository';

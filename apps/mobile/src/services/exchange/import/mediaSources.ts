@@ -5,7 +5,7 @@ import type {
 } from '../../../domain/exchange/parsedNote';
 import { getAttachmentName } from '../../../domain/exchange/skipReasons';
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from '../../../domain/note/noteLimits';
-import type { TaskContext } from '../../../domain/taskContext';
+import type { TaskContext } from '../../../domain/utils/taskContext';
 import type { FileStore } from '../../../platform/fileStore';
 import { createBufferedWriter } from '../../fileChunks';
 import { type ImportReport, recordSkip } from './importReport';

@@ -5,7 +5,7 @@ import { parseKeepNotes } from '../../../domain/exchange/parseKeepNotes';
 import { parseMarkdownNote, parsePlainTextNote } from '../../../domain/exchange/parseTextNotes';
 import { runParser, SourceFileError } from '../../../domain/exchange/skipReasons';
 import { getNoteFormat } from '../../../domain/exchange/sourceFormats';
-import type { TaskContext } from '../../../domain/taskContext';
+import type { TaskContext } from '../../../domain/utils/taskContext';
 import type { Adapters } from '../../../platform/adapters';
 import { type ImportReport, recordSourceError } from './importReport';
 import {

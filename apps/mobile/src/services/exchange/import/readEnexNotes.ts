@@ -2,7 +2,7 @@ import { convertEnexNote, getEnexField } from '../../../domain/exchange/convertE
 import { createEnexParser } from '../../../domain/exchange/enexParser';
 import type { ParsedNote } from '../../../domain/exchange/parsedNote';
 import { MAX_ATTACHMENT_BYTES } from '../../../domain/note/noteLimits';
-import type { TaskContext } from '../../../domain/taskContext';
+import type { TaskContext } from '../../../domain/utils/taskContext';
 import type { FileStore } from '../../../platform/fileStore';
 import { type ImportReport, recordSourceError } from './importReport';
 import type { MediaSource } from './mediaSources';

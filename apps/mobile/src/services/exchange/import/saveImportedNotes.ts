@@ -15,7 +15,7 @@ import { getAttachmentPath, getStrokesPath } from '../../../domain/note/mediaPat
 import { isNoteEmpty } from '../../../domain/note/note';
 import type { Attachment, NoteSnapshot } from '../../../domain/note/noteSnapshot';
 import { assertNoteWithinLimits, serializeNote } from '../../../domain/note/noteValidation';
-import type { TaskContext } from '../../../domain/taskContext';
+import type { TaskContext } from '../../../domain/utils/taskContext';
 import type { Adapters } from '../../../platform/adapters';
 import type { CoreServices } from '../../coreServices';
 import { type ImportReport, recordSourceError } from './importReport';

@@ -2,7 +2,7 @@ import { MAX_IMPORT_FILE_BYTES } from '../../../domain/exchange/importLimits';
 import { runParser, SourceFileError } from '../../../domain/exchange/skipReasons';
 import { isSystemFile, isZipFile } from '../../../domain/exchange/sourceFormats';
 import type { Timestamp } from '../../../domain/note/noteSnapshot';
-import type { TaskContext } from '../../../domain/taskContext';
+import type { TaskContext } from '../../../domain/utils/taskContext';
 import type { PickedFile } from '../../../platform/documentPicker';
 import { type FileStore, TEMPORARY_DIRECTORY } from '../../../platform/fileStore';
 import { getFileRange, readChunks } from '../../fileChunks';

@@ -2,7 +2,6 @@
 // an import check the limits first, and then read single entries of a large archive in any order.
 import { Inflate, inflateSync, ZipPassThrough } from 'fflate';
 
-import { createDataView } from '../../../domain/bytes';
 import { MAX_UNPACKED_BYTES, MAX_ZIP_ENTRY_COUNT } from '../../../domain/exchange/importLimits';
 import { runParser, SourceFileError } from '../../../domain/exchange/skipReasons';
 import {
@@ -13,7 +12,8 @@ import {
   parseEndRecord,
   type ZipEntry,
 } from '../../../domain/exchange/zipFormat';
-import type { TaskContext } from '../../../domain/taskContext';
+import { createDataView } from '../../../domain/utils/bytes';
+import type { TaskContext } from '../../../domain/utils/taskContext';
 import type { FileStore } from '../../../platform/fileStore';
 import type { FileRange } from '../../fileChunks';
 

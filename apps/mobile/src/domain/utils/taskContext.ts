@@ -1,4 +1,5 @@
-import { yieldToEventLoop } from './utils/yieldToEventLoop';
+import { throwIfAborted } from './abortSignal';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** Connects a long task to its progress bar and Cancel button. */
 export interface TaskContext {
@@ -33,29 +34,9 @@ export function createTaskContext(
         await yieldToEventLoop();
         sliceStartTime = performance.now();
       }
-      assertNotAborted(signal);
+      throwIfAborted(signal);
     },
   };
-}
-
-export function assertNotAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error('The task was aborted');
-}
-
-/** Resolves when `operation` settles or `signal` aborts, for work that cannot itself be aborted. */
-export function waitUnlessAborted(
-  operation: Promise<unknown>,
-  signal?: AbortSignal,
-): Promise<void> {
-  return new Promise((resolve) => {
-    const stopWaiting = (): void => {
-      signal?.removeEventListener('abort', stopWaiting);
-      resolve();
-    };
-    signal?.addEventListener('abort', stopWaiting);
-    if (signal?.aborted) stopWaiting();
-    operation.then(stopWaiting, stopWaiting);
-  });
 }
 
 /** Returns a context whose progress from 0 to 1 moves `task` from `start` to `end`. */
