@@ -16,7 +16,7 @@ type WeekdayFormat = 'long' | 'short';
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** "15:00" or "3:00 PM". */
-export function formatTime(time: Timestamp, locale: LocaleSettings): string {
+export function formatClockTime(time: Timestamp, locale: LocaleSettings): string {
   return new Date(time).toLocaleTimeString(locale.languageTag, {
     hour: locale.uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
@@ -48,5 +48,5 @@ export function formatRelativeDateTime(
   locale: LocaleSettings,
   weekday?: WeekdayFormat,
 ): string {
-  return `${formatRelativeDay(time, now, locale, weekday)} ${formatTime(time, locale)}`;
+  return `${formatRelativeDay(time, now, locale, weekday)} ${formatClockTime(time, locale)}`;
 }

@@ -11,7 +11,7 @@ export function useActionRunner(): ActionRunner {
   const { toasts } = useServices();
   return useCallback(
     (action, failureMessage = DEFAULT_FAILURE_MESSAGE) => {
-      action().catch((error: unknown) => toasts.showError(error, failureMessage));
+      action().catch((error: unknown) => toasts.showErrorToast(error, failureMessage));
     },
     [toasts],
   );

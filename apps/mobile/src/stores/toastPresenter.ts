@@ -19,7 +19,7 @@ export interface ToastPresenter {
   showToast(content: ToastContent): void;
   showUndo(message: string, undo: () => Promise<unknown>): void;
   /** Shows the message of a `UserFacingError`; reports any other error and shows `fallbackMessage`. */
-  showError(error: unknown, fallbackMessage: string): void;
+  showErrorToast(error: unknown, fallbackMessage: string): void;
   dismissToast(id: number): void;
 }
 
@@ -36,7 +36,7 @@ export function createToastPresenter(reportError: ErrorReporter): ToastPresenter
     store,
     showToast,
     showUndo: (message, undo) => showToast({ message, action: { label: 'Undo', run: undo } }),
-    showError(error, fallbackMessage) {
+    showErrorToast(error, fallbackMessage) {
       if (!(error instanceof UserFacingError)) reportError(error);
       showToast({ message: getUserMessage(error, fallbackMessage), tone: 'error' });
     },

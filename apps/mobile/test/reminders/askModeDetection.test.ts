@@ -1,7 +1,7 @@
 import { deriveId } from '../../src/domain/deriveId';
 import { createTestDevice } from '../support/testDevice';
 import { describeReminders, getReminders, NOTE_ID, pressUndo, saveTexts } from './detectionSupport';
-import { listScheduledTimes, parseTime } from './reminderSupport';
+import { listScheduledTimes, parseLocalTime } from './reminderSupport';
 
 let device;
 let session;
@@ -88,7 +88,7 @@ test('a time that the user edited survives a typo fix', async () => {
   const [{ id }] = await getReminders(device);
   await device.reminders.saveReminder(
     NOTE_ID,
-    { fireAt: parseTime('01-15 14:30'), repeat: 'none' },
+    { fireAt: parseLocalTime('01-15 14:30'), repeat: 'none' },
     id,
   );
 

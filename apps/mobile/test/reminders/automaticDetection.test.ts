@@ -1,9 +1,9 @@
 import { createDocumentFromText } from '../../src/domain/richText/richText';
 import { createTestDevice } from '../support/testDevice';
 import { describeReminders, getReminders, NOTE_ID, pressUndo, saveTexts } from './detectionSupport';
-import { listScheduledTimes, parseTime } from './reminderSupport';
+import { listScheduledTimes, parseLocalTime } from './reminderSupport';
 
-const NEXT_WEEK = parseTime('01-19 09:00');
+const NEXT_WEEK = parseLocalTime('01-19 09:00');
 
 let device;
 let session;
@@ -69,13 +69,13 @@ test('fixing a typo next week does not move "tomorrow"', async () => {
   await saveTexts(session, 'Meeting tomorrow at 10am');
 
   expect(await getReminders(device)).toMatchObject([
-    { fireAt: parseTime('01-13 10:00'), sourceText: 'Meeting tomorrow at 10am' },
+    { fireAt: parseLocalTime('01-13 10:00'), sourceText: 'Meeting tomorrow at 10am' },
   ]);
 });
 
 test('fixing a typo next week does not revive a phrase without a reminder', async () => {
   await saveTexts(session, 'Meting today at 8am\nCal Sam tomorrow');
-  device.adapters.clock.setTime(parseTime('01-19 07:00'));
+  device.adapters.clock.setTime(parseLocalTime('01-19 07:00'));
 
   await saveTexts(session, 'Meeting today at 8am\nCall Sam tomorrow');
 
@@ -165,7 +165,7 @@ test('changing one of two sentences with the same time words keeps both times', 
 });
 
 test('a monthly phrase typed late on the 31st returns to the 31st', async () => {
-  device.adapters.clock.setTime(parseTime('01-31 20:00'));
+  device.adapters.clock.setTime(parseLocalTime('01-31 20:00'));
 
   await saveTexts(session, 'Pay rent on the 31st of every month');
 

@@ -1,5 +1,5 @@
 import { createDocumentFromText } from '../../src/domain/richText/richText';
-import { flushBackgroundWork, formatTime } from './reminderSupport';
+import { flushBackgroundWork, formatLocalTime } from './reminderSupport';
 
 export const NOTE_ID = '0b6f6a3e-3c0b-4f55-9c55-1f2d5d7c9a10';
 
@@ -19,7 +19,7 @@ export async function getReminders(device, noteId = NOTE_ID) {
 
 export async function describeReminders(device, noteId = NOTE_ID) {
   return (await getReminders(device, noteId)).map(
-    ({ status, fireAt }) => `${status} ${formatTime(fireAt)}`,
+    ({ status, fireAt }) => `${status} ${formatLocalTime(fireAt)}`,
   );
 }
 

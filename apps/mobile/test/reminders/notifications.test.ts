@@ -7,7 +7,7 @@ import {
   flushBackgroundWork,
   getNotifier,
   listScheduledTimes,
-  parseTime,
+  parseLocalTime,
 } from './reminderSupport';
 
 let device;
@@ -31,7 +31,7 @@ describe('scheduling', () => {
   ])(
     'daily 08:00 holds across the %s of daylight saving time',
     async (_change, now, expectedTimes) => {
-      device.adapters.clock.setTime(parseTime(now));
+      device.adapters.clock.setTime(parseLocalTime(now));
 
       await addNoteWithReminder(device, '01-13 08:00', { repeat: 'daily' });
 
@@ -53,7 +53,7 @@ describe('scheduling', () => {
 
   test('five reminders at 09:00 give five notifications', async () => {
     const reminders = Array.from({ length: 5 }, () =>
-      buildReminder({ fireAt: parseTime('01-13 09:00') }),
+      buildReminder({ fireAt: parseLocalTime('01-13 09:00') }),
     );
     await device.addNotes([
       { reminders: reminders.slice(0, 3) },
@@ -77,7 +77,7 @@ describe('scheduling', () => {
     async (_trigger, triggerRefill) => {
       const times = Array.from(
         { length: 100 },
-        (_, index) => parseTime('01-13 10:00') + index * 60_000,
+        (_, index) => parseLocalTime('01-13 10:00') + index * 60_000,
       );
       await device.addNotes(times.map((fireAt) => ({ reminders: [buildReminder({ fireAt })] })));
       await flushBackgroundWork();
@@ -117,10 +117,10 @@ describe('scheduling', () => {
 
   test('restoring a note reschedules only its future reminders', async () => {
     const reminders = ['01-13 10:00', '01-20 10:00'].map((time) =>
-      buildReminder({ fireAt: parseTime(time) }),
+      buildReminder({ fireAt: parseLocalTime(time) }),
     );
     const note = await device.addNote({ reminders, state: 'trashed' });
-    device.adapters.clock.setTime(parseTime('01-13 10:05'));
+    device.adapters.clock.setTime(parseLocalTime('01-13 10:05'));
 
     await device.noteActions.moveNotes([note.id], 'active');
 
@@ -129,7 +129,7 @@ describe('scheduling', () => {
 
   test('a notification that the system delivers late is not cancelled', async () => {
     await addNoteWithReminder(device, '01-13 10:00');
-    device.adapters.clock.setTime(parseTime('01-13 10:05'));
+    device.adapters.clock.setTime(parseLocalTime('01-13 10:05'));
 
     await device.reminders.reconcileNotifications();
 
@@ -150,7 +150,10 @@ describe('scheduling', () => {
     const note = await device.addNote();
 
     await expect(
-      device.reminders.saveReminder(note.id, { fireAt: parseTime('01-12 08:59'), repeat: 'none' }),
+      device.reminders.saveReminder(note.id, {
+        fireAt: parseLocalTime('01-12 08:59'),
+        repeat: 'none',
+      }),
     ).rejects.toThrow('That time has passed');
   });
 
@@ -194,7 +197,7 @@ describe('private notes', () => {
       reminders: [buildReminder({ sourceText: `Sell the ${PRIVATE_TEXT} tomorrow` })],
     });
     await device.reminders.saveReminder(conflictCopy.id, {
-      fireAt: parseTime('01-14 10:00'),
+      fireAt: parseLocalTime('01-14 10:00'),
       repeat: 'none',
     });
 

@@ -1,6 +1,6 @@
 import { buildReminder } from '../support/builders';
 import { createSignedInDevices, setUpTestServer, syncDevices } from '../support/signedInDevices';
-import { deliverNotifications, listScheduledTimes, parseTime } from './reminderSupport';
+import { deliverNotifications, listScheduledTimes, parseLocalTime } from './reminderSupport';
 
 const server = setUpTestServer();
 
@@ -9,7 +9,7 @@ async function syncNoteWithReminder() {
   receiver.start();
   const note = await sender.addNote({
     title: 'Vet',
-    reminders: [buildReminder({ fireAt: parseTime('01-13 10:00') })],
+    reminders: [buildReminder({ fireAt: parseLocalTime('01-13 10:00') })],
   });
   await syncDevices(sender, receiver);
   return { sender, receiver, note };

@@ -1,7 +1,7 @@
 import { and, asc, count, desc, eq, gt, lte, type SQL } from 'drizzle-orm';
 
 import type { NotePreview } from '../../domain/note/notePreview';
-import type { NoteSnapshot, NoteState, Timestamp } from '../../domain/note/noteSnapshot';
+import type { NoteLifecycleState, NoteSnapshot, Timestamp } from '../../domain/note/noteSnapshot';
 import type { Connection } from '../database';
 import { isOneOf } from '../sqlExpressions';
 import { noteContentsTable, notesTable } from './noteSchema';
@@ -13,7 +13,7 @@ export interface PageRange {
 }
 
 export interface NoteFilter {
-  state?: NoteState;
+  state?: NoteLifecycleState;
   tagName?: string | null;
   trashedBefore?: Timestamp;
 }

@@ -1,13 +1,13 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { NotePreview } from '../../domain/note/notePreview';
-import type { ContentSource, NoteState } from '../../domain/note/noteSnapshot';
+import type { ContentSource, NoteLifecycleState } from '../../domain/note/noteSnapshot';
 
 /** The columns that lists filter and sort by. Rows are narrow, so that a scan reads few pages. */
 export const notesTable = sqliteTable('notes', {
   rowId: integer('row_id').primaryKey(),
   id: text('id').notNull(),
-  state: text('state').$type<NoteState>().notNull(),
+  state: text('state').$type<NoteLifecycleState>().notNull(),
   isPinned: integer('is_pinned', { mode: 'boolean' }).notNull(),
   hasReminder: integer('has_reminder', { mode: 'boolean' }).notNull(),
   colourIndex: integer('colour_index').notNull(),
@@ -36,7 +36,7 @@ export const noteTagsTable = sqliteTable('note_tags', {
   noteRowId: integer('note_row_id').notNull(),
   tagId: integer('tag_id').notNull(),
   /** The note's state, or null if it is trashed or private. It lets tags be counted without a join. */
-  listedState: text('listed_state').$type<NoteState>(),
+  listedState: text('listed_state').$type<NoteLifecycleState>(),
 });
 
 /** The content table of the FTS5 table `search_index`. Both texts have the same offsets. */

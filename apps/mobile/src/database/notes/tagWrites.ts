@@ -1,7 +1,7 @@
 import { eq, notExists, sql } from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
 
-import type { NoteSnapshot, NoteState, NoteTag } from '../../domain/note/noteSnapshot';
+import type { NoteLifecycleState, NoteSnapshot, NoteTag } from '../../domain/note/noteSnapshot';
 import { getTagKey, getVisibleTags } from '../../domain/tag/noteTags';
 import type { Connection } from '../database';
 import { getExcludedValue, isOneOf, splitIntoBatches } from '../sqlExpressions';
@@ -50,7 +50,9 @@ export async function deleteUnusedTags(connection: Connection): Promise<void> {
   await connection.delete(tagsTable).where(notExists(links));
 }
 
-function getTagLinks(note: NoteSnapshot): { tag: NoteTag; listedState: NoteState | null }[] {
+function getTagLinks(
+  note: NoteSnapshot,
+): { tag: NoteTag; listedState: NoteLifecycleState | null }[] {
   const listedState = note.isPrivate || note.state === 'trashed' ? null : note.state;
   return getVisibleTags(note).map((tag) => ({ tag, listedState }));
 }

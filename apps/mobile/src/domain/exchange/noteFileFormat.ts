@@ -2,13 +2,13 @@ import { escapeMarkdown } from '../markdown/formatInlineMarkdown';
 import { formatMarkdown, formatTaskList } from '../markdown/formatMarkdown';
 import { sanitizeFileName } from '../media/fileTypes';
 import { getContentText } from '../note/note';
-import type { Attachment, NoteSnapshot, NoteState } from '../note/noteSnapshot';
+import type { Attachment, NoteLifecycleState, NoteSnapshot } from '../note/noteSnapshot';
 import { isDocumentBlank } from '../richText/richText';
 import { truncateText } from '../utils/text';
 import { getPathKey } from './filePaths';
 import { formatFrontMatter } from './frontMatter';
 
-const STATE_DIRECTORIES: Record<NoteState, string> = {
+const STATE_DIRECTORIES: Record<NoteLifecycleState, string> = {
   active: 'Notes',
   archived: 'Archive',
   trashed: 'Trash',

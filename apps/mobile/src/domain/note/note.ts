@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { createDocument, getPlainText } from '../richText/richText';
 import { TRASH_RETENTION_DAYS } from './noteLimits';
-import type { NoteSnapshot, NoteState, NoteText, Timestamp } from './noteSnapshot';
+import type { NoteLifecycleState, NoteSnapshot, NoteText, Timestamp } from './noteSnapshot';
 
 /** The first save sets `deviceId` and raises `version` to 1. */
 export function createBlankNote(id: string, now: Timestamp): NoteSnapshot {
@@ -55,7 +55,11 @@ export function isNoteEmpty(note: NoteSnapshot): boolean {
   );
 }
 
-export function setNoteState(note: NoteSnapshot, state: NoteState, now: Timestamp): NoteSnapshot {
+export function setNoteState(
+  note: NoteSnapshot,
+  state: NoteLifecycleState,
+  now: Timestamp,
+): NoteSnapshot {
   if (note.state === state) return note;
   return { ...note, state, trashedAt: state === 'trashed' ? now : null };
 }

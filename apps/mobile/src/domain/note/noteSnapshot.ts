@@ -4,7 +4,7 @@ import type { NoteStyle } from './noteStyle';
 /** Milliseconds since the Unix epoch, as an integer. */
 export type Timestamp = number;
 
-export type NoteState = 'active' | 'archived' | 'trashed';
+export type NoteLifecycleState = 'active' | 'archived' | 'trashed';
 export type ContentSource = 'user' | 'ai';
 
 export interface ChecklistItem {
@@ -83,7 +83,7 @@ export interface NoteText {
 /** One note with everything it owns: the unit of saving, merging, syncing and backing up. */
 export interface NoteSnapshot extends NoteText, NoteStyle {
   id: string;
-  state: NoteState;
+  state: NoteLifecycleState;
   trashedAt: Timestamp | null;
   isPinned: boolean;
   isPrivate: boolean;

@@ -1,4 +1,4 @@
-import { formatTime, type LocaleSettings } from '../dateFormat';
+import { formatClockTime, type LocaleSettings } from '../dateFormat';
 
 type PickerMode = 'date' | 'time';
 
@@ -22,5 +22,5 @@ export function formatPickerValue(value: Date, mode: PickerMode, locale: LocaleS
         month: 'short',
         year: 'numeric',
       })
-    : formatTime(value.getTime(), locale);
+    : formatClockTime(value.getTime(), locale);
 }

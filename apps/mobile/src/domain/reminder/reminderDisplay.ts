@@ -1,4 +1,4 @@
-import { formatRelativeDateTime, formatTime, type LocaleSettings } from '../dateFormat';
+import { formatClockTime, formatRelativeDateTime, type LocaleSettings } from '../dateFormat';
 import { getPreviewHeading, type NotePreview } from '../note/notePreview';
 import type { Reminder, ReminderRepeat, Timestamp } from '../note/noteSnapshot';
 import {
@@ -65,7 +65,7 @@ export function describeSchedule(
   locale: LocaleSettings,
 ): string {
   const date = new Date(fireAt);
-  const time = formatTime(fireAt, locale);
+  const time = formatClockTime(fireAt, locale);
   const formatDate = (options: Intl.DateTimeFormatOptions): string =>
     date.toLocaleDateString(locale.languageTag, options);
   switch (repeat) {

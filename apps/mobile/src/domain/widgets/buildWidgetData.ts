@@ -12,7 +12,7 @@ import {
   getWidgetNoteChooserLink,
   NEW_NOTE_LINK,
 } from '../appLinks';
-import { formatRelativeDateTime, formatTime, type LocaleSettings } from '../dateFormat';
+import { formatClockTime, formatRelativeDateTime, type LocaleSettings } from '../dateFormat';
 import { buildNotePreview, getPreviewHeading, type NotePreview } from '../note/notePreview';
 import type { NoteSnapshot, Timestamp } from '../note/noteSnapshot';
 import type { ReminderOccurrence, TimeRange } from '../reminder/occurrences';
@@ -137,7 +137,7 @@ function buildReminderData(
       buildRow(
         note,
         type === 'remindersDay'
-          ? formatTime(time, locale)
+          ? formatClockTime(time, locale)
           : formatRelativeDateTime(time, now, locale),
       ),
     );

@@ -28,7 +28,7 @@ export function BackupPicker({ onSelect }: BackupPickerProps): ReactElement {
   const isOpening = useBackupOperation() === 'restore';
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  function showError(error: unknown): void {
+  function showOpenError(error: unknown): void {
     const errorCode = getBackupErrorCode(error);
     if (errorCode === 'unknown') adapters.reportError(error);
     setErrorMessage(getBackupErrorMessage(errorCode));
@@ -63,7 +63,7 @@ export function BackupPicker({ onSelect }: BackupPickerProps): ReactElement {
           {isDriveReady && (
             <DriveBackupList
               onSelect={(driveBackup, description) =>
-                selectSource(backup.openDriveBackup(driveBackup), description).catch(showError)
+                selectSource(backup.openDriveBackup(driveBackup), description).catch(showOpenError)
               }
             />
           )}
@@ -81,7 +81,7 @@ export function BackupPicker({ onSelect }: BackupPickerProps): ReactElement {
             <SettingsRow
               icon={FolderOpenIcon}
               title="Choose a backup file"
-              onPress={() => pickFile().catch(showError)}
+              onPress={() => pickFile().catch(showOpenError)}
             />
           </GroupedSection>
         </>

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { BellIcon, FileTextIcon, LockIcon, RepeatIcon } from '../../components/icons';
-import { formatTime, type LocaleSettings } from '../../domain/dateFormat';
+import { formatClockTime, type LocaleSettings } from '../../domain/dateFormat';
 import { getPreviewHeading } from '../../domain/note/notePreview';
 import { describeNoteContent, describeOccurrence } from '../../domain/reminder/reminderDisplay';
 import type { CalendarItem } from '../../services/reminders/reminderQueries';
@@ -36,7 +36,7 @@ export function CalendarItemRow({
   const { fill, foreground } = useAppTheme().notePalettes[note.colour];
   const { fontScale } = useWindowDimensions();
   const timeWidth = (locale.uses24HourClock ? 40 : 62) * Math.min(fontScale, MAX_TIME_FONT_SCALE);
-  const timeLabel = formatTime(time, locale);
+  const timeLabel = formatClockTime(time, locale);
   const heading = getPreviewHeading(note);
   const detail = reminder ? describeOccurrence(item) : describeNoteContent(note);
   const NoteIcon = note.isPrivate ? LockIcon : FileTextIcon;

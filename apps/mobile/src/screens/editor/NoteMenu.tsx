@@ -6,7 +6,7 @@ import { IconButtonFace } from '../../components/IconButtonFace';
 import { EllipsisIcon } from '../../components/icons';
 import { formatNoteAsText } from '../../domain/note/formatNoteAsText';
 import { isNoteEmpty } from '../../domain/note/note';
-import type { NoteSnapshot, NoteState } from '../../domain/note/noteSnapshot';
+import type { NoteLifecycleState, NoteSnapshot } from '../../domain/note/noteSnapshot';
 import { UserFacingError } from '../../domain/userFacingError';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useNativeViews } from '../../hooks/useNativeViews';
@@ -20,7 +20,7 @@ interface NoteMenuProps {
   onClose(): void;
 }
 
-const MOVE_MESSAGES: Record<NoteState, string> = {
+const MOVE_MESSAGES: Record<NoteLifecycleState, string> = {
   active: 'Note unarchived',
   archived: 'Note archived',
   trashed: 'Note moved to Trash',
@@ -64,7 +64,7 @@ export function NoteMenu({ session, onShowHistory, onClose }: NoteMenuProps): Re
     });
   }
 
-  async function moveNote(newState: NoteState): Promise<void> {
+  async function moveNote(newState: NoteLifecycleState): Promise<void> {
     // Closing the editor discards an empty note.
     if (!isNoteEmpty(await saveNote()))
       toasts.showUndo(MOVE_MESSAGES[newState], await noteActions.moveNotes([noteId], newState));

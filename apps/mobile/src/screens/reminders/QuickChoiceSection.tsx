@@ -10,7 +10,7 @@ import {
   SunIcon,
 } from '../../components/icons';
 import { SettingsRow } from '../../components/SettingsRow';
-import { formatTime } from '../../domain/dateFormat';
+import { formatClockTime } from '../../domain/dateFormat';
 import type { Timestamp } from '../../domain/note/noteSnapshot';
 import { listQuickChoices, type QuickChoice } from '../../domain/reminder/quickChoices';
 import { useReminderClock } from './useReminderClock';
@@ -34,7 +34,7 @@ export function QuickChoiceSection({
   const { now, locale } = useReminderClock();
 
   function formatChoiceTime({ kind, fireAt }: QuickChoice): string {
-    const timeLabel = formatTime(fireAt, locale);
+    const timeLabel = formatClockTime(fireAt, locale);
     if (kind !== 'nextWeek') return timeLabel;
     return `${new Date(fireAt).toLocaleDateString(locale.languageTag, { weekday: 'short' })} ${timeLabel}`;
   }

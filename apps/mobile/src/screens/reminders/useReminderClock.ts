@@ -1,4 +1,4 @@
-import { formatRelativeDay, formatTime, type LocaleSettings } from '../../domain/dateFormat';
+import { formatClockTime, formatRelativeDay, type LocaleSettings } from '../../domain/dateFormat';
 import type { Timestamp } from '../../domain/note/noteSnapshot';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useServices } from '../../hooks/useServices';
@@ -17,6 +17,6 @@ export function useReminderClock(): ReminderClock {
     now,
     locale,
     formatDayAndTime: (time) =>
-      `${formatRelativeDay(time, now, locale)}, ${formatTime(time, locale)}`,
+      `${formatRelativeDay(time, now, locale)}, ${formatClockTime(time, locale)}`,
   };
 }

@@ -49,7 +49,7 @@ export function startShareReceiver({
   });
 
   function checkInbox(): void {
-    receiveShare().catch((error: unknown) => toasts.showError(error, SAVE_FAILURE_MESSAGE));
+    receiveShare().catch((error: unknown) => toasts.showErrorToast(error, SAVE_FAILURE_MESSAGE));
   }
 
   checkInbox();

@@ -4,7 +4,7 @@ import { splitIntoBatches } from '../../database/sqlExpressions';
 import { setNoteState } from '../../domain/note/note';
 import { createNoteCopy } from '../../domain/note/noteCopy';
 import { TRASH_RETENTION_DAYS } from '../../domain/note/noteLimits';
-import type { NoteSnapshot, NoteState } from '../../domain/note/noteSnapshot';
+import type { NoteLifecycleState, NoteSnapshot } from '../../domain/note/noteSnapshot';
 import type { NoteColour } from '../../domain/note/noteStyle';
 import type { CoreAdapters } from '../../platform/coreAdapters';
 import { NOTE_BATCH_SIZE, type NoteRepository, type NoteUpdater } from './noteRepository';
@@ -13,7 +13,7 @@ export type UndoAction = () => Promise<void>;
 
 /** Actions on whole notes. A reversible one resolves to the function that reverses it. */
 export interface NoteActions {
-  moveNotes(noteIds: string[], state: NoteState): Promise<UndoAction>;
+  moveNotes(noteIds: string[], state: NoteLifecycleState): Promise<UndoAction>;
   setPinned(noteIds: string[], isPinned: boolean): Promise<UndoAction>;
   setColour(noteIds: string[], colour: NoteColour): Promise<UndoAction>;
   /** Resolves to the id of the copy. */

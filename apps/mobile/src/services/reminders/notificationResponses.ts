@@ -1,4 +1,4 @@
-import { formatTime } from '../../domain/dateFormat';
+import { formatClockTime } from '../../domain/dateFormat';
 import type { Reminder } from '../../domain/note/noteSnapshot';
 import { getActiveReminders } from '../../domain/reminder/activeReminders';
 import { getSnoozeEnd, markDone, updateReminder } from '../../domain/reminder/reminderEdits';
@@ -10,7 +10,7 @@ import type { CoreServices } from '../coreServices';
 export function startResponseHandling(core: CoreServices): Unsubscribe {
   return core.adapters.reminders.notifier.subscribeToResponses((response) => {
     handleResponse(core, response).catch((error: unknown) =>
-      core.toasts.showError(error, 'The reminder couldn’t be updated.'),
+      core.toasts.showErrorToast(error, 'The reminder couldn’t be updated.'),
     );
   });
 }
@@ -41,6 +41,6 @@ async function handleResponse(
     const snoozedUntil = getSnoozeEnd(adapters.clock.now());
     await editReminder((reminder) => ({ ...reminder, snoozedUntil, isUserEdited: true }));
     const locale = adapters.deviceInfo.getLocaleSettings();
-    toasts.showToast({ message: `Snoozed until ${formatTime(snoozedUntil, locale)}` });
+    toasts.showToast({ message: `Snoozed until ${formatClockTime(snoozedUntil, locale)}` });
   }
 }

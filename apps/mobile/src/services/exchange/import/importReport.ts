@@ -4,11 +4,11 @@ import {
   type SkipReason,
   SourceFileError,
 } from '../../../domain/exchange/skipReasons';
-import type { NoteState } from '../../../domain/note/noteSnapshot';
+import type { NoteLifecycleState } from '../../../domain/note/noteSnapshot';
 
 /** Filled in while an import runs, so it is also correct after a cancellation or a failure. */
 export interface ImportReport {
-  noteCounts: Record<NoteState, number>;
+  noteCounts: Record<NoteLifecycleState, number>;
   attachmentCount: number;
   /** Notes that this device already had. */
   duplicateCount: number;
