@@ -1,9 +1,11 @@
 import { getAttachmentPath } from '../src/domain/note/mediaPaths';
 import type { Attachment } from '../src/domain/note/noteSnapshot';
 import type { CoreAdapters } from '../src/platform/coreAdapters';
+import { encodeWav } from './standIns/media/encodeWav';
 
 const SAMPLE_RATE = 8000;
 const RECORDING_SECONDS = 48;
+const TONE_AMPLITUDE = 7680;
 const RIDGES = [
   { colour: '#D98A80', path: 'M0 400L120 330L230 380L420 250L600 390L760 300L960 400V640H0Z' },
   { colour: '#A9667C', path: 'M0 450L210 270L370 440L520 340L720 480L960 350V640H0Z' },
@@ -30,35 +32,19 @@ export async function createSamplePicture(adapters: CoreAdapters): Promise<Attac
   });
 }
 
-/** A tone whose loudness follows the waveform, as an 8-bit mono WAV file. */
+/** A tone whose loudness follows the waveform, as a WAV file. */
 export function createSampleRecording(adapters: CoreAdapters): Promise<Attachment> {
   const waveformPeaks = Array.from(
     { length: RECORDING_SECONDS },
     (_, second) => 0.2 + 0.8 * Math.abs(Math.sin(second * 1.7) * Math.cos(second * 0.45)),
   );
-  const samples = Uint8Array.from({ length: SAMPLE_RATE * RECORDING_SECONDS }, (_, index) => {
+  const samples = Int16Array.from({ length: SAMPLE_RATE * RECORDING_SECONDS }, (_, index) => {
     const time = index / SAMPLE_RATE;
-    return 128 + 30 * (waveformPeaks[Math.floor(time)] ?? 0) * Math.sin(2 * Math.PI * 220 * time);
+    return (
+      TONE_AMPLITUDE * (waveformPeaks[Math.floor(time)] ?? 0) * Math.sin(2 * Math.PI * 220 * time)
+    );
   });
-  const formatChunk = [
-    'fmt ',
-    Uint32Array.of(16),
-    Uint16Array.of(1, 1),
-    Uint32Array.of(SAMPLE_RATE, SAMPLE_RATE),
-    Uint16Array.of(1, 8),
-  ];
-  const file = new Blob(
-    [
-      'RIFF',
-      Uint32Array.of(36 + samples.length),
-      'WAVE',
-      ...formatChunk,
-      'data',
-      Uint32Array.of(samples.length),
-      samples,
-    ],
-    { type: 'audio/wav' },
-  );
+  const file = new Blob([encodeWav(samples, SAMPLE_RATE)], { type: 'audio/wav' });
   return storeAttachment(adapters, file, {
     kind: 'audio',
     fileName: 'Lecture.wav',

@@ -1,7 +1,7 @@
 const HEADER_BYTES = 44;
 
 /** Returns a mono WAV file of 16-bit PCM `samples`. */
-export function encodeWav(samples: Int16Array, sampleRate: number): Uint8Array {
+export function encodeWav(samples: Int16Array, sampleRate: number): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(HEADER_BYTES + samples.byteLength);
   const view = new DataView(bytes.buffer);
   const encoder = new TextEncoder();

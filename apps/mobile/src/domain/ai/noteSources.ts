@@ -18,7 +18,7 @@ export function isTooLongToTranscribe({ durationMs }: Attachment): boolean {
 }
 
 /** The transcript or recognized text; empty if there is none. */
-export function getAttachmentText(attachment: Attachment): string {
+function getAttachmentText(attachment: Attachment): string {
   return attachment.transcript ?? attachment.recognizedText ?? '';
 }
 
