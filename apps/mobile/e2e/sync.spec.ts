@@ -4,7 +4,7 @@ import {
   pressDialogButton,
   submitForm,
   submitSignIn,
-} from './support/accountScreens';
+} from './support/accountDriver';
 import { expect, registerApp, signInApp, test } from './support/serverFixtures';
 
 const ACCEPTANCE_TIMEOUT_MS = 10_000;

@@ -8,7 +8,7 @@ import {
   selectServer,
   submitForm,
   submitSignIn,
-} from '../support/accountScreens';
+} from '../support/accountDriver';
 import { expect, registerApp, signInApp, test } from '../support/serverFixtures';
 
 async function addDeviceSession(request, server, email, name) {

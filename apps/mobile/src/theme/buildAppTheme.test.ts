@@ -54,11 +54,11 @@ describe.each(['light', 'dark'])('the %s theme', (scheme) => {
   const theme = buildAppTheme({ scheme, dynamicPalette: null });
   const palettes = Object.values(theme.notePalettes);
 
-  it('has a text contrast of 4.5', () => {
+  test('has a text contrast of 4.5', () => {
     expect(findLowContrastPairs(listTextPairs(theme))).toEqual([]);
   });
 
-  it.each(MATERIAL_PRIMARIES)(
+  test.each(MATERIAL_PRIMARIES)(
     'keeps that contrast with the dynamic colour %s',
     (tone40, tone80) => {
       const dynamicPalette =
@@ -73,13 +73,13 @@ describe.each(['light', 'dark'])('the %s theme', (scheme) => {
     },
   );
 
-  it('keeps that contrast on the chips of every note colour', () => {
+  test('keeps that contrast on the chips of every note colour', () => {
     const pairs = palettes.map((palette) => [palette.foreground, getChipColour(palette)]);
 
     expect(findLowContrastPairs(pairs)).toEqual([]);
   });
 
-  it('keeps that contrast on the strongest pattern of every note colour', () => {
+  test('keeps that contrast on the strongest pattern of every note colour', () => {
     const layers = NOTE_PATTERNS.flatMap((pattern) =>
       buildPatternLayers(pattern, { width: 170, height: 120 }),
     );
@@ -94,6 +94,6 @@ describe.each(['light', 'dark'])('the %s theme', (scheme) => {
   });
 });
 
-it('gives a tag the same colour in any letter case', () => {
+test('gives a tag the same colour in any letter case', () => {
   expect(getTagColour('Work')).toBe(getTagColour('work'));
 });

@@ -3,7 +3,7 @@ import { getPassageExcerpt, listCitations } from '../../src/domain/retrieval/cit
 import { runImport } from '../exchange/exchangeSupport';
 import { buildAttachment } from '../support/builders';
 import { addPrivateNoteWithConflictCopy, PRIVATE_TEXT } from '../support/privateNotes';
-import { askNotes, createModelDevice, RECORDING_FIELDS } from './aiDevices';
+import { askNotes, createModelDevice, RECORDING_FIELDS } from './aiSupport';
 
 const LIBRARY = [
   { title: 'Skye', text: 'Ferries from Mallaig at 09:40. Ticket was £18.' },
@@ -47,7 +47,7 @@ async function retrieveTitles(question) {
   return turn.passages.map(({ noteTitle }) => noteTitle);
 }
 
-it.each([
+test.each([
   ['When does the ferry leave?', 'Skye'],
   ['What is on my to do list?', 'To do'],
   ['What’s in “Stuff”?', 'Stuff'],
@@ -70,7 +70,7 @@ it.each([
   expect((await retrieveTitles(question))[0]).toBe(expectedTitle);
 });
 
-it.each([
+test.each([
   'What is the capital of Peru?',
   'Where can I rent a kayak?',
   'Hello!',
@@ -80,34 +80,34 @@ it.each([
   expect(device.adapters.ai.prompts).toEqual([]);
 });
 
-it('takes the subject of a follow-up from the earlier question', async () => {
+test('takes the subject of a follow-up from the earlier question', async () => {
   await askNotes(device, 'When does the ferry leave?');
   expect(await retrieveTitles('How much did it cost?')).toEqual(['Skye']);
 });
 
-it('drops the earlier subject for a new one', async () => {
+test('drops the earlier subject for a new one', async () => {
   await askNotes(device, 'When does the ferry leave?');
   expect(await retrieveTitles('Who is Priya?')).toEqual(['Q1 planning']);
 });
 
-it('does not take a greeting for a follow-up', async () => {
+test('does not take a greeting for a follow-up', async () => {
   await askNotes(device, 'When does the ferry leave?');
   expect(await retrieveTitles('Thanks!')).toEqual([]);
 });
 
-it('tells the model which items of a checklist are done', async () => {
+test('tells the model which items of a checklist are done', async () => {
   await askNotes(device, 'What do I need to buy?');
   expect(device.adapters.ai.prompts[0].input).toContain('Carrots\nOat milk (done)');
 });
 
-it('finds the passage in the middle of a long note', async () => {
+test('finds the passage in the middle of a long note', async () => {
   const filler = 'Nothing happened on this day. '.repeat(2000);
   await device.addNote({ title: 'Journal', text: `${filler}The locker code is 4471. ${filler}` });
   const { question, passages } = await askNotes(device, 'What is the locker code?');
   expect(getPassageExcerpt(passages[0], question)).toMatch(/^… The locker code is 4471/);
 });
 
-it('keeps the prompt within the model’s context', async () => {
+test('keeps the prompt within the model’s context', async () => {
   await device.addNotes(
     Array.from({ length: 9 }, () => ({ title: '細'.repeat(200), text: '細胞。'.repeat(900) })),
   );
@@ -117,12 +117,12 @@ it('keeps the prompt within the model’s context', async () => {
   );
 });
 
-it('answers from an imported note', async () => {
+test('answers from an imported note', async () => {
   await runImport({ 'Allotment.md': 'Plant the garlic in **October**.' }, device);
   expect(await retrieveTitles('When do I plant garlic?')).toEqual(['Allotment']);
 });
 
-it('keeps the passages when there is no engine', async () => {
+test('keeps the passages when there is no engine', async () => {
   device.adapters.ai.hasModels = false;
   expect(await askNotes(device, 'When is the ferry?')).toMatchObject({
     passages: [{ noteTitle: 'Skye' }],
@@ -130,14 +130,14 @@ it('keeps the passages when there is no engine', async () => {
   });
 });
 
-it('cites only the notes whose numbers the answer has', async () => {
+test('cites only the notes whose numbers the answer has', async () => {
   const { passages } = await askNotes(device, 'ferry or plumber?');
   expect(listCitations('See [2] and [9].', passages)).toEqual([
     { passage: passages[1], numbers: [2] },
   ]);
 });
 
-it.each([
+test.each([
   `Where is the ${PRIVATE_TEXT}?`,
   'What did I write recently?',
   'What is in my private note?',
@@ -150,7 +150,7 @@ it.each([
   );
 });
 
-it('removes the turns that used a note when it becomes private', async () => {
+test('removes the turns that used a note when it becomes private', async () => {
   device.start();
   await askNotes(device, 'Who is Priya?');
   const { passages } = await askNotes(device, 'When is the ferry?');

@@ -3,8 +3,9 @@ import { createDocumentFromText } from '../../src/domain/richText/richText';
 import { getVisibleTags } from '../../src/domain/tag/noteTags';
 import { BACKLOG_DELAY_MS } from '../../src/services/ai/imageTextIndexing';
 import { AUTO_TAG_DELAY_MS } from '../../src/services/ai/noteTagging';
+import { createStoredAttachment } from '../support/storedData';
 import { createTestDevice } from '../support/testDevice';
-import { createStoredAttachment, searchTitles } from './aiDevices';
+import { searchTitles } from './aiSupport';
 
 const TRAVEL_TEXT = 'Book the flight and a hotel for the week in Lisbon';
 
@@ -32,7 +33,7 @@ describe('auto-tagging', () => {
     return getVisibleTags(await device.notes.getNote(note.id)).map(({ name }) => name);
   }
 
-  it('adds a tag with a category, marked as the AI’s, without a model', async () => {
+  test('adds a tag with a category, marked as the AI’s, without a model', async () => {
     const note = await device.addNote();
     await getTagNamesAfterEdit(note, TRAVEL_TEXT);
     expect((await device.notes.getNote(note.id)).tags).toEqual([
@@ -40,35 +41,35 @@ describe('auto-tagging', () => {
     ]);
   });
 
-  it('never brings back a removed tag', async () => {
+  test('never brings back a removed tag', async () => {
     const note = await device.addNote();
     await getTagNamesAfterEdit(note, TRAVEL_TEXT);
     await device.tags.removeTag(note.id, 'travel');
     expect(await getTagNamesAfterEdit(note, `${TRAVEL_TEXT}. Passport!`)).toEqual([]);
   });
 
-  it('follows a change of topic and keeps the user’s tags', async () => {
+  test('follows a change of topic and keeps the user’s tags', async () => {
     const note = await device.addNote({ tagNames: ['urgent'] });
     await getTagNamesAfterEdit(note, TRAVEL_TEXT);
     expect(await getTagNamesAfterEdit(note, 'Call the plumber')).toEqual(['urgent', 'home']);
   });
 
-  it('removes its topic when the note no longer has a clear one', async () => {
+  test('removes its topic when the note no longer has a clear one', async () => {
     const note = await device.addNote();
     await getTagNamesAfterEdit(note, 'dentist');
     expect(await getTagNamesAfterEdit(note, 'dentist, bank, laundry')).toEqual([]);
   });
 
-  it('does nothing when the setting is off', async () => {
+  test('does nothing when the setting is off', async () => {
     await device.settings.updateSettings({ isAutoTaggingEnabled: false });
     expect(await getTagNamesAfterEdit(await device.addNote(), TRAVEL_TEXT)).toEqual([]);
   });
 
-  it.each(['sync', 'merge', 'import', 'restore'])('ignores a change from %s', async (origin) => {
+  test.each(['sync', 'merge', 'import', 'restore'])('ignores a change from %s', async (origin) => {
     expect(await getTagNamesAfterEdit(await device.addNote(), TRAVEL_TEXT, origin)).toEqual([]);
   });
 
-  it('takes three of the model’s tags, in the user’s spelling', async () => {
+  test('takes three of the model’s tags, in the user’s spelling', async () => {
     Object.assign(device.adapters.ai, {
       hasModels: true,
       modelOutput:
@@ -82,13 +83,13 @@ describe('auto-tagging', () => {
     ]);
   });
 
-  it('uses the classifier if the model fails', async () => {
+  test('uses the classifier if the model fails', async () => {
     device.adapters.ai.hasModels = true;
     device.adapters.ai.textModel.generateText = () => Promise.reject(new AiError('modelNotReady'));
     expect(await getTagNamesAfterEdit(await device.addNote(), TRAVEL_TEXT)).toEqual(['travel']);
   });
 
-  it('asks the model once after a series of autosaves', async () => {
+  test('asks the model once after a series of autosaves', async () => {
     device.adapters.ai.hasModels = true;
     const note = await device.addNote();
     for (let index = 0; index < 5; index += 1) {
@@ -107,7 +108,7 @@ describe('text in images', () => {
     );
   }
 
-  it.each(['image', 'drawing'])('makes the text of a new %s searchable', async (kind) => {
+  test.each(['image', 'drawing'])('makes the text of a new %s searchable', async (kind) => {
     device.adapters.ai.hasModels = true;
     await device.addNote({
       title: 'Receipt',
@@ -117,14 +118,14 @@ describe('text in images', () => {
     expect(await searchTitles(device, 'fixed image')).toEqual(['Receipt']);
   });
 
-  it('reads the images that were left unread, after the start', async () => {
+  test('reads the images that were left unread, after the start', async () => {
     await device.addNote({ title: 'Receipt', attachments: [await createStoredAttachment(device)] });
     device.adapters.ai.hasModels = true;
     await Promise.all([waitForAutomaticChange(), jest.advanceTimersByTimeAsync(BACKLOG_DELAY_MS)]);
     expect(await searchTitles(device, 'fixed image')).toEqual(['Receipt']);
   });
 
-  it('continues after an image that cannot be decoded', async () => {
+  test('continues after an image that cannot be decoded', async () => {
     device.adapters.ai.hasModels = true;
     jest
       .spyOn(device.adapters.ai.textRecognizer, 'recognizeText')

@@ -3,14 +3,9 @@ import { execFileSync } from 'node:child_process';
 import { createDocumentFromText } from '../../src/domain/richText/richText';
 import { addPrivateNoteWithConflictCopy, PRIVATE_TEXT } from '../support/privateNotes';
 import { createSignedInDevices, setUpTestServer } from '../support/signedInDevices';
+import { createStoredAttachment } from '../support/storedData';
 import { waitUntil } from '../support/waitUntil';
-import {
-  askNotes,
-  createCloudDevice,
-  createStoredAttachment,
-  RECORDING_FIELDS,
-  runMagicTask,
-} from './aiDevices';
+import { askNotes, createCloudDevice, RECORDING_FIELDS, runMagicTask } from './aiSupport';
 
 const server = setUpTestServer();
 const AUDIO_BYTES = execFileSync(
@@ -41,7 +36,7 @@ async function summariseInCloud(device, fields) {
   return { note, ...(await runMagicTask(device, note, { kind: 'summary' }, 'cloud')) };
 }
 
-it('streams every action through the server and stores its result', async () => {
+test('streams every action through the server and stores its result', async () => {
   const device = await createCloudDevice(server);
   const attachments = await createAttachments(device);
   const note = await device.addNote({ text: 'Text', attachments });
@@ -70,7 +65,7 @@ it('streams every action through the server and stores its result', async () => 
   );
 });
 
-it.each([true, false])(
+test.each([true, false])(
   'sends nothing to /ai in the default mode (device models: %s)',
   async (hasModels) => {
     const [device] = await createSignedInDevices(server, 1);
@@ -89,7 +84,7 @@ it.each([true, false])(
   },
 );
 
-it('auto-tags on the device even when cloud is allowed', async () => {
+test('auto-tags on the device even when cloud is allowed', async () => {
   const device = (await createCloudDevice(server)).start();
   const { id } = await device.addNote();
   await device.notes.editNote(id, (note) => ({
@@ -100,7 +95,7 @@ it('auto-tags on the device even when cloud is allowed', async () => {
   expect(device.adapters.ai.requests).toEqual([]);
 });
 
-it('sends nothing of a private note or its conflict copy', async () => {
+test('sends nothing of a private note or its conflict copy', async () => {
   const device = await createCloudDevice(server);
   const attachments = await createAttachments(device);
   const { note, conflictCopy } = await addPrivateNoteWithConflictCopy(device, { attachments });
@@ -109,7 +104,7 @@ it('sends nothing of a private note or its conflict copy', async () => {
   expect(device.adapters.ai.requests).toEqual([]);
 });
 
-it('sends nothing more once a note becomes private during a run', async () => {
+test('sends nothing more once a note becomes private during a run', async () => {
   const device = (await createCloudDevice(server)).start();
   const note = await device.addNote({
     text: 'Text',
@@ -123,7 +118,7 @@ it('sends nothing more once a note becomes private during a run', async () => {
   expect(device.adapters.ai.requests).toEqual([]);
 });
 
-it('sends only the question and the retrieved passages for Ask your notes', async () => {
+test('sends only the question and the retrieved passages for Ask your notes', async () => {
   const device = await createCloudDevice(server);
   await addPrivateNoteWithConflictCopy(device);
   await device.addNotes([
@@ -147,7 +142,7 @@ it('sends only the question and the retrieved passages for Ask your notes', asyn
   expect(JSON.stringify(turn)).not.toContain(PRIVATE_TEXT);
 });
 
-it('says that the device is offline and leaves the note unchanged', async () => {
+test('says that the device is offline and leaves the note unchanged', async () => {
   const device = await createCloudDevice(server);
   device.adapters.networkMonitor.setState({ isOnline: false });
   const { note, storedNote, failure } = await summariseInCloud(device, { text: 'Text' });
@@ -155,7 +150,7 @@ it('says that the device is offline and leaves the note unchanged', async () => 
   expect(storedNote).toEqual(note);
 });
 
-it.each([
+test.each([
   ['[refuse]', 'Cloud AI refused this request.'],
   ['[offline]', 'Your server can’t reach its AI provider at the moment.'],
 ])(
@@ -169,7 +164,7 @@ it.each([
   },
 );
 
-it('refreshes a refused access token and streams with the new one', async () => {
+test('refreshes a refused access token and streams with the new one', async () => {
   const device = await createCloudDevice(server);
   jest
     .spyOn(device.adapters.ai, 'fetchStream')
@@ -179,7 +174,7 @@ it('refreshes a refused access token and streams with the new one', async () => 
   expect(device.adapters.sync.requestPaths.at(-1)).toContain('/auth/refresh');
 });
 
-it('summarises without the images on a server that has no vision model', async () => {
+test('summarises without the images on a server that has no vision model', async () => {
   const device = await createCloudDevice(server);
   jest
     .spyOn(device.adapters.ai, 'fetchStream')

@@ -1,14 +1,9 @@
 import { MAX_PROMPT_BYTES } from '../../src/domain/ai/chunking';
 import { IDLE_TIMEOUT_MS } from '../../src/domain/ai/idleTimeout';
 import { buildAttachment } from '../support/builders';
+import { createStoredAttachment } from '../support/storedData';
 import { createTestDevice } from '../support/testDevice';
-import {
-  createModelDevice,
-  createStoredAttachment,
-  RECORDING_FIELDS,
-  runMagicTask,
-  searchTitles,
-} from './aiDevices';
+import { createModelDevice, RECORDING_FIELDS, runMagicTask, searchTitles } from './aiSupport';
 
 /** Makes the model write one word and never finish. Resolves to its abort signal once it is called. */
 function blockModel(device) {
@@ -22,7 +17,7 @@ function blockModel(device) {
 }
 
 describe('Summarise', () => {
-  it('covers the checklist, recordings and images, and says so', async () => {
+  test('covers the checklist, recordings and images, and says so', async () => {
     const device = await createModelDevice();
     const attachments = [
       await createStoredAttachment(device, RECORDING_FIELDS),
@@ -46,7 +41,7 @@ describe('Summarise', () => {
     ]);
   });
 
-  it('names what it could not use', async () => {
+  test('names what it could not use', async () => {
     const device = await createModelDevice();
     const attachments = [
       buildAttachment({ ...RECORDING_FIELDS, durationMs: 31 * 60_000 }),
@@ -63,7 +58,7 @@ describe('Summarise', () => {
     );
   });
 
-  it('gives the model all of a long note, in chunks that fit its context', async () => {
+  test('gives the model all of a long note, in chunks that fit its context', async () => {
     const device = await createModelDevice();
     const text = 'A sentence about cells. '.repeat(600) + '細胞'.repeat(3000);
 
@@ -76,7 +71,7 @@ describe('Summarise', () => {
     );
   });
 
-  it('replaces the earlier summary without reordering the list', async () => {
+  test('replaces the earlier summary without reordering the list', async () => {
     const device = await createModelDevice();
     const note = await device.addNote({ text: 'Text' });
     await runMagicTask(device, note, { kind: 'summary' });
@@ -89,14 +84,14 @@ describe('Summarise', () => {
     });
   });
 
-  it('does not ask the model about a note without text', async () => {
+  test('does not ask the model about a note without text', async () => {
     const device = await createModelDevice();
     const { failure } = await runMagicTask(device, await device.addNote(), { kind: 'summary' });
     expect(failure.reason).toBe('nothingToSummarise');
     expect(device.adapters.ai.prompts).toEqual([]);
   });
 
-  it('says that AI is unavailable on a device without a model', async () => {
+  test('says that AI is unavailable on a device without a model', async () => {
     const device = await createTestDevice();
     const { failure } = await runMagicTask(device, await device.addNote({ text: 'Text' }), {
       kind: 'summary',
@@ -104,7 +99,7 @@ describe('Summarise', () => {
     expect(failure.title).toBe('AI unavailable on this device');
   });
 
-  it('stops the model and stores nothing on Stop', async () => {
+  test('stops the model and stores nothing on Stop', async () => {
     const device = await createModelDevice();
     const note = await device.addNote({ text: 'Text' });
     const outcome = runMagicTask(device, note, { kind: 'summary' });
@@ -117,7 +112,7 @@ describe('Summarise', () => {
     expect(device.adapters.outputs.reportedErrors).toEqual([]);
   });
 
-  it('times out when the model stops writing', async () => {
+  test('times out when the model stops writing', async () => {
     const device = await createModelDevice();
     const note = await device.addNote({ text: 'Text' });
     jest.useFakeTimers();
@@ -127,7 +122,7 @@ describe('Summarise', () => {
     expect(await outcome).toMatchObject({ storedNote: note, failure: { reason: 'timeout' } });
   });
 
-  it('keeps the output in view if it cannot be saved', async () => {
+  test('keeps the output in view if it cannot be saved', async () => {
     const device = await createModelDevice();
     const note = await device.addNote({ text: 'Text' });
     device.adapters.disk.isFull = true;
@@ -145,18 +140,18 @@ describe('Transcribe', () => {
     return runMagicTask(device, note, { kind: 'transcript', attachment });
   }
 
-  it('makes the transcript of 30 minutes searchable', async () => {
+  test('makes the transcript of 30 minutes searchable', async () => {
     const device = await createModelDevice();
     await transcribeRecording(device, 30 * 60_000);
     expect(await searchTitles(device, 'fixed transcript')).toEqual(['Memo']);
   });
 
-  it('refuses a recording over 30 minutes', async () => {
+  test('refuses a recording over 30 minutes', async () => {
     const { failure } = await transcribeRecording(await createModelDevice(), 30 * 60_000 + 1000);
     expect(failure.title).toBe('Too long to transcribe');
   });
 
-  it('stores nothing for a recording without speech', async () => {
+  test('stores nothing for a recording without speech', async () => {
     const device = await createModelDevice();
     device.adapters.ai.transcript = '';
     expect(await transcribeRecording(device)).toMatchObject({
@@ -175,7 +170,7 @@ describe('Ask about image', () => {
     return (await device.notes.getNote(note.id)).aiResults;
   }
 
-  it('answers a follow-up from the recognized text and the earlier answer', async () => {
+  test('answers a follow-up from the recognized text and the earlier answer', async () => {
     const device = await createModelDevice();
     await askQuestions(device, ['Total?', 'And tax?']);
     expect(device.adapters.ai.prompts[1].input).toMatch(
@@ -183,14 +178,14 @@ describe('Ask about image', () => {
     );
   });
 
-  it('says that it cannot see an image without words', async () => {
+  test('says that it cannot see an image without words', async () => {
     const device = await createModelDevice();
     device.adapters.ai.imageText = '';
     const [answer] = await askQuestions(device, ['Which bird?']);
     expect(answer.text).toContain('No words were found');
   });
 
-  it('keeps the latest 30 answers', async () => {
+  test('keeps the latest 30 answers', async () => {
     const questions = Array.from({ length: 32 }, (_, index) => `Question ${index}`);
     const answers = await askQuestions(await createModelDevice(), questions);
     expect(answers.map(({ caption }) => caption)).toEqual(questions.slice(2));

@@ -31,7 +31,7 @@ function openStream() {
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 
-it('joins characters and events that are split across reads', async () => {
+test('joins characters and events that are split across reads', async () => {
   const { sendEvent, outcome, texts } = openStream();
   sendEvent({ type: 'chunk', text: 'Café ' });
   sendEvent({ type: 'chunk', text: '細胞😀' });
@@ -40,7 +40,7 @@ it('joins characters and events that are split across reads', async () => {
   expect(texts).toEqual(['Café ', 'Café 細胞😀']);
 });
 
-it('keeps waiting for as long as progress events arrive', async () => {
+test('keeps waiting for as long as progress events arrive', async () => {
   const { sendEvent, outcome } = openStream();
   for (let index = 0; index < 10; index += 1) {
     await jest.advanceTimersByTimeAsync(29_000);
@@ -51,7 +51,7 @@ it('keeps waiting for as long as progress events arrive', async () => {
   expect(await outcome).toBe('Transcript');
 });
 
-it('cancels the request 30 seconds after the last event', async () => {
+test('cancels the request 30 seconds after the last event', async () => {
   const { sendEvent, outcome, requestSignal } = openStream();
   sendEvent({ type: 'chunk', text: 'Partial' });
   await jest.advanceTimersByTimeAsync(30_000);
@@ -59,14 +59,14 @@ it('cancels the request 30 seconds after the last event', async () => {
   expect(requestSignal.aborted).toBe(true);
 });
 
-it('fails on an error event after partial output', async () => {
+test('fails on an error event after partial output', async () => {
   const { sendEvent, outcome } = openStream();
   sendEvent({ type: 'chunk', text: 'Partial' });
   sendEvent({ type: 'error', error: { code: 'ai_failed', message: 'failed' } });
   expect(await outcome).toMatchObject({ code: 'ai_failed' });
 });
 
-it('does not take a stream that ends without done for a result', async () => {
+test('does not take a stream that ends without done for a result', async () => {
   const { sendEvent, outcome, controller } = openStream();
   sendEvent({ type: 'chunk', text: 'Partial' });
   controller.close();

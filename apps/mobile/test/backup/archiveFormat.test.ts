@@ -10,7 +10,7 @@ import {
   readLibrary,
   restoreBytes,
   saveBackupBytes,
-} from './backupTestSupport';
+} from './backupSupport';
 
 const getSalt = (file) => file.subarray(13, 29);
 const getIv = (file) => file.subarray(61, 77);

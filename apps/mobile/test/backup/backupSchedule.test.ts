@@ -4,7 +4,7 @@ import { FOREGROUND_CHECK_DELAY_MS } from '../../src/services/backup/backupSched
 import { runBackgroundTasks } from '../../src/services/startServices';
 import { setUpTestServer } from '../support/signedInDevices';
 import { waitUntil } from '../support/waitUntil';
-import { addNoteWithAttachment, createDriveDevice } from './backupTestSupport';
+import { addNoteWithAttachment, createDriveDevice } from './backupSupport';
 
 const server = setUpTestServer();
 let device, drive;

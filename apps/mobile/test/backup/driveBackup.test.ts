@@ -9,7 +9,7 @@ import {
   createDriveDevice,
   readLibrary,
   restoreSource,
-} from './backupTestSupport';
+} from './backupSupport';
 
 const server = setUpTestServer();
 let device, drive;

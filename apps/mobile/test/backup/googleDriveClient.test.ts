@@ -4,7 +4,7 @@ import { createTaskContext } from '../../src/domain/utils/taskContext';
 import { TRANSFER_CHUNK_BYTES } from '../../src/services/backup/drive/resumableUpload';
 import { buildError, startDriveServer } from '../fakes/backup/driveServer';
 import { createTestDevice } from '../support/testDevice';
-import { createLocalDriveClient } from './backupTestSupport';
+import { createLocalDriveClient } from './backupSupport';
 
 const UPLOAD_ROUTE = 'PUT /upload/drive/v3/files';
 const LARGE_CONTENT = randomBytes(TRANSFER_CHUNK_BYTES + 1000);

@@ -1,5 +1,5 @@
 import { createTestDevice } from '../support/testDevice';
-import { PASSPHRASE, restoreBytes, saveBackupBytes } from './backupTestSupport';
+import { PASSPHRASE, restoreBytes, saveBackupBytes } from './backupSupport';
 
 test('stores the key in secure storage, and the passphrase nowhere', async () => {
   const { backup, adapters } = await createTestDevice();

@@ -11,7 +11,7 @@ import {
   restoreBytes,
   restoreSource,
   saveBackupBytes,
-} from './backupTestSupport';
+} from './backupSupport';
 
 let device, newDevice;
 

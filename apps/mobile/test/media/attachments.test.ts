@@ -12,7 +12,7 @@ import {
   listMediaFiles,
   readStrokes,
   saveDrawing,
-} from './mediaBuilders';
+} from './mediaSupport';
 
 let device;
 beforeEach(async () => {
@@ -28,7 +28,7 @@ function createPickedFiles(fileNames) {
 }
 
 describe('attaching', () => {
-  it('keeps a copy after the source file is deleted', async () => {
+  test('keeps a copy after the source file is deleted', async () => {
     const note = await device.addNote();
     const file = await createPickedFile(device, { content: 'pixels' });
     const { attachments } = await device.media.attachFiles(note.id, [file]);
@@ -37,17 +37,17 @@ describe('attaching', () => {
     expect(String(await readAttachment(device, attachments[0]))).toBe('pixels');
   });
 
-  it('stores the duration of a video', async () => {
+  test('stores the duration of a video', async () => {
     const { attachment } = await attachFile(device, { fileName: 'clip.mp4' });
     expect(attachment).toMatchObject({ kind: 'video', durationMs: 60_000 });
   });
 
-  it('accepts a file of exactly 100 MB', async () => {
+  test('accepts a file of exactly 100 MB', async () => {
     const { attachment } = await attachFile(device, { sizeBytes: MAX_ATTACHMENT_BYTES });
     expect(attachment.sizeBytes).toBe(MAX_ATTACHMENT_BYTES);
   });
 
-  it.each([
+  test.each([
     ['reported', MAX_ATTACHMENT_BYTES + 1],
     ['unreported', null],
   ])(
@@ -68,7 +68,7 @@ describe('attaching', () => {
     },
   );
 
-  it('attaches up to the 30th file and names the others', async () => {
+  test('attaches up to the 30th file and names the others', async () => {
     const note = await addNoteWithAttachments(29);
     const result = await device.media.attachFiles(
       note.id,
@@ -81,7 +81,7 @@ describe('attaching', () => {
     });
   });
 
-  it('leaves the note unchanged on a full disk', async () => {
+  test('leaves the note unchanged on a full disk', async () => {
     const note = await device.addNote({ text: 'Keep me' });
     const file = await createPickedFile(device);
     device.adapters.disk.isFull = true;
@@ -92,7 +92,7 @@ describe('attaching', () => {
     expect(await device.notes.getNote(note.id)).toEqual(note);
   });
 
-  it.each([
+  test.each([
     ['cameraPhoto', 'camera'],
     ['cameraVideo', 'microphone'],
     ['library', 'photos'],
@@ -107,7 +107,7 @@ describe('attaching', () => {
     expect(await device.notes.getNote(note.id)).toEqual(note);
   });
 
-  it('names a camera photo by its date and deletes the cached copy', async () => {
+  test('names a camera photo by its date and deletes the cached copy', async () => {
     const note = await device.addNote();
     const files = await createPickedFiles(['0B7C1F52.jpeg']);
     device.adapters.media.picker.nextFiles = files;
@@ -118,7 +118,7 @@ describe('attaching', () => {
     expect(device.adapters.media.deletedPickerUris).toEqual([files[0].uri]);
   });
 
-  it('attaches a photo that was taken while Android had ended the app', async () => {
+  test('attaches a photo that was taken while Android had ended the app', async () => {
     const note = await device.addNote();
     await device.media.attachFromSource(note.id, 'cameraPhoto');
     device = await device.restart();
@@ -130,7 +130,7 @@ describe('attaching', () => {
     expect(await getAttachments(device, note.id)).toMatchObject([{ kind: 'image' }]);
   });
 
-  it('keeps a camera video that is too large, so that the user can save it elsewhere', async () => {
+  test('keeps a camera video that is too large, so that the user can save it elsewhere', async () => {
     const note = await device.addNote();
     const file = await createPickedFile(device, { sizeBytes: MAX_ATTACHMENT_BYTES + 1 });
     device.adapters.media.picker.nextFiles = [file];
@@ -143,7 +143,7 @@ describe('attaching', () => {
 });
 
 describe('drawings', () => {
-  it('replaces an edited drawing at its index, under a new id', async () => {
+  test('replaces an edited drawing at its index, under a new id', async () => {
     const note = await device.addNote();
     const original = await saveDrawing(device, note.id, '[1]');
     const { attachment: photo } = await attachFile(device, { noteId: note.id });
@@ -155,7 +155,7 @@ describe('drawings', () => {
     expect(await readStrokes(device, edited)).toBe('[1,2]');
   });
 
-  it('keeps an edit of a drawing that was removed meanwhile', async () => {
+  test('keeps an edit of a drawing that was removed meanwhile', async () => {
     const note = await device.addNote();
     const original = await saveDrawing(device, note.id, '[1]');
     await device.media.removeAttachment(note.id, original);
@@ -165,7 +165,7 @@ describe('drawings', () => {
     expect(await getAttachments(device, note.id)).toEqual([edited]);
   });
 
-  it('refuses a drawing as the 31st attachment and leaves no file', async () => {
+  test('refuses a drawing as the 31st attachment and leaves no file', async () => {
     const note = await addNoteWithAttachments(30);
 
     await expect(saveDrawing(device, note.id, '[]')).rejects.toThrow('up to 30 attachments');
@@ -174,7 +174,7 @@ describe('drawings', () => {
 });
 
 describe('removing', () => {
-  it('restores the attachment at its index on undo', async () => {
+  test('restores the attachment at its index on undo', async () => {
     const note = await addNoteWithAttachments(3);
     const undoRemoval = await device.media.removeAttachment(note.id, note.attachments[1]);
     expect(await getAttachments(device, note.id)).toHaveLength(2);
@@ -184,7 +184,7 @@ describe('removing', () => {
     expect(await getAttachments(device, note.id)).toEqual(note.attachments);
   });
 
-  it('restores a discarded private note as private on undo', async () => {
+  test('restores a discarded private note as private on undo', async () => {
     const { id, attachments } = await device.addNote({
       isPrivate: true,
       attachments: [buildAttachment()],
@@ -199,7 +199,7 @@ describe('removing', () => {
 });
 
 describe('sharing', () => {
-  it.each([
+  test.each([
     ['Relevé #3 [100%].pdf', 'Relevé #3 [100%].pdf'],
     ['../../inkfold.db', '.._.._inkfold.db'],
     ['..', 'File'],

@@ -4,7 +4,7 @@ import { getAttachmentPath } from '../../src/domain/note/mediaPaths';
 import { CLEANUP_DELAY_MS, deleteOrphanFiles } from '../../src/services/media/mediaCleanup';
 import { createTestDevice } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
-import { attachFile, listMediaFiles, saveDrawing } from './mediaBuilders';
+import { attachFile, listMediaFiles, saveDrawing } from './mediaSupport';
 
 let device;
 beforeEach(async () => {
@@ -19,7 +19,7 @@ function waitForFilesOf(attachments) {
   );
 }
 
-it('deletes a note’s files, strokes included, when it is deleted forever', async () => {
+test('deletes a note’s files, strokes included, when it is deleted forever', async () => {
   const { noteId } = await attachFile(device);
   await saveDrawing(device, noteId, '[]');
 
@@ -28,7 +28,7 @@ it('deletes a note’s files, strokes included, when it is deleted forever', asy
   await waitForFilesOf([]);
 });
 
-it('keeps a file that a duplicate of the deleted note refers to', async () => {
+test('keeps a file that a duplicate of the deleted note refers to', async () => {
   const { noteId, attachment } = await attachFile(device);
   await device.noteActions.duplicateNote(await device.notes.getNote(noteId));
   await attachFile(device, { noteId });
@@ -38,7 +38,7 @@ it('keeps a file that a duplicate of the deleted note refers to', async () => {
   await waitForFilesOf([attachment]);
 });
 
-it('keeps a removed attachment’s file only while the removal can be undone', async () => {
+test('keeps a removed attachment’s file only while the removal can be undone', async () => {
   const { noteId, attachment } = await attachFile(device);
   await attachFile(device, { noteId });
   await device.media.removeAttachment(noteId, attachment);
@@ -50,7 +50,7 @@ it('keeps a removed attachment’s file only while the removal can be undone', a
   await waitForFilesOf([]);
 });
 
-it('deletes a file that lost its last reference just before a restart', async () => {
+test('deletes a file that lost its last reference just before a restart', async () => {
   const { noteId, attachment } = await attachFile(device);
   await device.media.removeAttachment(noteId, attachment);
 
@@ -60,7 +60,7 @@ it('deletes a file that lost its last reference just before a restart', async ()
   await waitForFilesOf([]);
 });
 
-it('deletes a file without a note only after two scans a day apart', async () => {
+test('deletes a file without a note only after two scans a day apart', async () => {
   const { attachment } = await attachFile(device);
   await device.adapters.fileStore.writeBytes('media/orphan.jpg', new Uint8Array(1));
 

@@ -10,7 +10,7 @@ import {
   readStrokes,
   saveDrawing,
   startRecording,
-} from './mediaBuilders';
+} from './mediaSupport';
 
 const server = setUpTestServer();
 
@@ -25,7 +25,7 @@ function waitForDownload(device, attachment) {
   return waitUntil(() => readAttachment(device, attachment));
 }
 
-it.each([
+test.each([
   ['Summer holiday 2026.jpg', 'image', 300_000],
   ['Café à Zürich.mov', 'video', 2_000_000],
   ['Interview 面接.mp3', 'audio', 50_000],
@@ -45,7 +45,7 @@ it.each([
   expect(content.equals(await readStoredFile(phoneB, path))).toBe(true);
 });
 
-it('delivers a voice memo with identical bytes and its waveform', async () => {
+test('delivers a voice memo with identical bytes and its waveform', async () => {
   const note = await phoneA.start().addNote();
   await startRecording(phoneA, note.id, 8_000);
   await phoneA.media.recorder.stopRecording();
@@ -55,7 +55,7 @@ it('delivers a voice memo with identical bytes and its waveform', async () => {
   expect(await getAttachments(phoneB, note.id)).toEqual([recording]);
 });
 
-it('delivers a drawing with an identical image and strokes', async () => {
+test('delivers a drawing with an identical image and strokes', async () => {
   const note = await phoneA.start().addNote();
   const drawing = await saveDrawing(phoneA, note.id, '["original"]');
 
@@ -63,7 +63,7 @@ it('delivers a drawing with an identical image and strokes', async () => {
   await waitUntil(async () => expect(await readStrokes(phoneB, drawing)).toBe('["original"]'));
 });
 
-it('keeps both results of a drawing that was edited on two offline devices', async () => {
+test('keeps both results of a drawing that was edited on two offline devices', async () => {
   const devices = [phoneA.start(), phoneB];
   const note = await phoneA.addNote();
   const original = await saveDrawing(phoneA, note.id, '["original"]');
@@ -84,7 +84,7 @@ it('keeps both results of a drawing that was edited on two offline devices', asy
   }
 });
 
-it('downloads a file that is uploaded after its note arrived', async () => {
+test('downloads a file that is uploaded after its note arrived', async () => {
   const { attachment } = await attachFile(phoneA);
   await syncDevices(phoneA);
   await waitUntil(async () =>

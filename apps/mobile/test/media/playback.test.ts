@@ -1,6 +1,6 @@
 import { buildAttachment } from '../support/builders';
 import { createTestDevice } from '../support/testDevice';
-import { attachFile } from './mediaBuilders';
+import { attachFile } from './mediaSupport';
 
 let device;
 let playback;
@@ -16,7 +16,7 @@ function getOpenSessions() {
   return [...device.adapters.media.player.openSessions];
 }
 
-it('pauses and continues at the same position', async () => {
+test('pauses and continues at the same position', async () => {
   await playback.togglePlayback(attachment);
   await playback.seekTo(5_000);
   await playback.togglePlayback(attachment);
@@ -26,7 +26,7 @@ it('pauses and continues at the same position', async () => {
   expect(playback.store.getState()).toMatchObject({ phase: 'playing', positionMs: 5_000 });
 });
 
-it('plays only the latest of several requested recordings', async () => {
+test('plays only the latest of several requested recordings', async () => {
   const { attachment: second } = await attachFile(device, { fileName: 'second.m4a' });
   const { attachment: third } = await attachFile(device, { fileName: 'third.m4a' });
   await playback.togglePlayback(attachment);
@@ -36,7 +36,7 @@ it('plays only the latest of several requested recordings', async () => {
   expect(getOpenSessions()).toMatchObject([{ uri: expect.stringContaining(third.id) }]);
 });
 
-it.each([
+test.each([
   [-15_000, 0],
   [75_000, 60_000],
 ])('limits a seek to %d ms to the recording', async (positionMs, expectedMs) => {
@@ -45,7 +45,7 @@ it.each([
   expect(getOpenSessions()[0].status.positionMs).toBe(expectedMs);
 });
 
-it('keeps the speed for the next playback', async () => {
+test('keeps the speed for the next playback', async () => {
   await playback.togglePlayback(attachment);
   playback.selectNextRate();
   getOpenSessions()[0].emitStatus({ hasEnded: true });
@@ -55,7 +55,7 @@ it('keeps the speed for the next playback', async () => {
   expect(getOpenSessions()).toMatchObject([{ rate: 1.25 }]);
 });
 
-it('says so when the file cannot be played', async () => {
+test('says so when the file cannot be played', async () => {
   await playback.togglePlayback(attachment);
 
   getOpenSessions()[0].emitStatus({ hasFailed: true });
@@ -64,14 +64,14 @@ it('says so when the file cannot be played', async () => {
   expect(getOpenSessions()).toEqual([]);
 });
 
-it('asks for a sign-in to play a file that is not on the device', async () => {
+test('asks for a sign-in to play a file that is not on the device', async () => {
   const note = await device.addNote({ attachments: [buildAttachment({ kind: 'audio' })] });
 
   await expect(playback.togglePlayback(note.attachments[0])).rejects.toThrow('Sign in');
   expect(playback.store.getState().attachmentId).toBeNull();
 });
 
-it('does not play during a recording', async () => {
+test('does not play during a recording', async () => {
   await playback.togglePlayback(attachment);
 
   await device.media.recorder.startRecording(noteId);

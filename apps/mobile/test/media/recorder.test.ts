@@ -5,7 +5,7 @@ import { readAttachment, readStoredFile } from '../support/storedData';
 import { createTestDevice } from '../support/testDevice';
 import { waitForToast } from '../support/waitForToast';
 import { waitUntil } from '../support/waitUntil';
-import { getAttachments, startRecording } from './mediaBuilders';
+import { getAttachments, startRecording } from './mediaSupport';
 
 const MAX_ATTACHMENTS = Array.from({ length: 30 }, () => buildAttachment());
 
@@ -26,7 +26,7 @@ function waitForRecording(durationMs) {
   });
 }
 
-it('attaches a recording without its paused time', async () => {
+test('attaches a recording without its paused time', async () => {
   const session = await startRecording(device, note.id, 8_000);
   await recorder.setPaused(true);
   await session.captureSound(60_000);
@@ -38,7 +38,7 @@ it('attaches a recording without its paused time', async () => {
   await waitForRecording(16_000);
 });
 
-it('publishes the elapsed time and the input level', async () => {
+test('publishes the elapsed time and the input level', async () => {
   const session = await startRecording(device, note.id, 8_000);
   session.status.decibels = 0;
 
@@ -48,7 +48,7 @@ it('publishes the elapsed time and the input level', async () => {
   expect({ durationMs, levels: levels.slice(-2) }).toEqual({ durationMs: 8_000, levels: [0, 1] });
 });
 
-it('stops and saves at 60 minutes', async () => {
+test('stops and saves at 60 minutes', async () => {
   await startRecording(device, note.id, MAX_RECORDING_DURATION_MS);
 
   jest.advanceTimersByTime(STATUS_POLL_INTERVAL_MS);
@@ -57,13 +57,13 @@ it('stops and saves at 60 minutes', async () => {
   await waitForToast(device, '60 minutes');
 });
 
-it('saves once when Stop is pressed twice', async () => {
+test('saves once when Stop is pressed twice', async () => {
   await startRecording(device, note.id, 8_000);
   await Promise.all([recorder.stopRecording(), recorder.stopRecording()]);
   await waitForRecording(8_000);
 });
 
-it('leaves no file and no change after a discard', async () => {
+test('leaves no file and no change after a discard', async () => {
   await startRecording(device, note.id, 8_000);
 
   await recorder.discardRecording();
@@ -72,25 +72,25 @@ it('leaves no file and no change after a discard', async () => {
   expect(await device.adapters.fileStore.listFiles('captures')).toEqual([]);
 });
 
-it('attaches nothing for an empty capture', async () => {
+test('attaches nothing for an empty capture', async () => {
   await startRecording(device, note.id, 0);
   await recorder.stopRecording();
   expect(await device.notes.getNote(note.id)).toEqual(note);
 });
 
-it('does not start without the microphone permission', async () => {
+test('does not start without the microphone permission', async () => {
   device.adapters.media.deniedPermissions = ['microphone'];
 
   await expect(recorder.startRecording(note.id)).rejects.toThrow('needs the microphone');
   expect(device.adapters.media.recorder.session).toBeNull();
 });
 
-it('does not start in a note with 30 attachments', async () => {
+test('does not start in a note with 30 attachments', async () => {
   const fullNote = await device.addNote({ attachments: MAX_ATTACHMENTS });
   await expect(recorder.startRecording(fullNote.id)).rejects.toThrow('up to 30 attachments');
 });
 
-it('releases the microphone if it cannot start on a full disk', async () => {
+test('releases the microphone if it cannot start on a full disk', async () => {
   device.adapters.disk.isFull = true;
 
   await expect(recorder.startRecording(note.id)).rejects.toThrow();
@@ -98,7 +98,7 @@ it('releases the microphone if it cannot start on a full disk', async () => {
 });
 
 describe('interruptions', () => {
-  it('shows a call as a pause, and resumes on request', async () => {
+  test('shows a call as a pause, and resumes on request', async () => {
     const session = await startRecording(device, note.id, 8_000);
     session.status.isRecording = false;
     jest.advanceTimersByTime(STATUS_POLL_INTERVAL_MS);
@@ -109,7 +109,7 @@ describe('interruptions', () => {
     expect(session.status.isRecording).toBe(true);
   });
 
-  it('stays paused when the platform resumes a recording that the user paused', async () => {
+  test('stays paused when the platform resumes a recording that the user paused', async () => {
     const session = await startRecording(device, note.id, 8_000);
     await recorder.setPaused(true);
 
@@ -119,13 +119,13 @@ describe('interruptions', () => {
     expect(session.status.isRecording).toBe(false);
   });
 
-  it('saves a recording that the platform ends', async () => {
+  test('saves a recording that the platform ends', async () => {
     const session = await startRecording(device, note.id, 8_000);
     session.endFromPlatform();
     await waitForRecording(8_000);
   });
 
-  it('recovers every complete frame after a crash', async () => {
+  test('recovers every complete frame after a crash', async () => {
     const { capturePath } = await startRecording(device, note.id, 8_000);
     const { fileStore } = device.adapters;
     await fileStore.appendBytes(capturePath, await fileStore.readBytes(capturePath, 0, 9));
@@ -136,7 +136,7 @@ describe('interruptions', () => {
     await waitForToast(device, 'interrupted recording');
   });
 
-  it.each([
+  test.each([
     ['in another format', 0],
     ['that is damaged in the middle', 8_000],
   ])('attaches a capture %s unconverted', async (_name, validDurationMs) => {
@@ -153,7 +153,7 @@ describe('interruptions', () => {
     expect(reportError).toHaveBeenCalledTimes(1);
   });
 
-  it('keeps the recording on a full disk, and attaches it once there is space', async () => {
+  test('keeps the recording on a full disk, and attaches it once there is space', async () => {
     device.start();
     await startRecording(device, note.id, 8_000);
     device.adapters.disk.isFull = true;
@@ -166,7 +166,7 @@ describe('interruptions', () => {
     await waitForRecording(8_000);
   });
 
-  it.each([
+  test.each([
     ['is trashed', { state: 'trashed', trashedAt: Date.now() }],
     ['reaches 30 attachments', { attachments: MAX_ATTACHMENTS }],
   ])('saves to a new private note if the private note %s meanwhile', async (_name, fields) => {
@@ -183,7 +183,7 @@ describe('interruptions', () => {
     });
   });
 
-  it('saves the recording of a note that was deleted meanwhile', async () => {
+  test('saves the recording of a note that was deleted meanwhile', async () => {
     await startRecording(device, note.id, 8_000);
     await device.noteActions.deleteForever([note.id]);
 

@@ -27,14 +27,14 @@ async function exportCapture(bytes) {
   return exportAdtsRecording(device.adapters.fileStore, 'capture.aac', 'memo.m4a');
 }
 
-it('writes an M4A file that ffmpeg decodes to the same samples', async () => {
+test('writes an M4A file that ffmpeg decodes to the same samples', async () => {
   await exportCapture(capture);
 
   const hashSamples = (path) => String(runCommand(`ffmpeg -v error -xerror -i ${path} -f md5 -`));
   expect(hashSamples('memo.m4a')).toBe(hashSamples('capture.aac'));
 });
 
-it('declares the format and the duration in the M4A file', async () => {
+test('declares the format and the duration in the M4A file', async () => {
   const { durationMs } = await exportCapture(capture);
 
   const { streams } = JSON.parse(runCommand('ffprobe -v error -show_streams -of json memo.m4a'));
@@ -43,7 +43,7 @@ it('declares the format and the duration in the M4A file', async () => {
   expect(durationMs / 1000).toBeCloseTo(80, 0);
 });
 
-it('derives a waveform that follows the sound level', async () => {
+test('derives a waveform that follows the sound level', async () => {
   const { loudnessDecibels } = await exportCapture(capture);
 
   const [loud, quiet, silent, medium] = resampleValues(buildWaveformPeaks(loudnessDecibels), 4);
@@ -53,6 +53,6 @@ it('derives a waveform that follows the sound level', async () => {
   expect(loud).toBeGreaterThan(medium + 0.15);
 });
 
-it('rejects a capture in another format instead of treating it as empty', async () => {
+test('rejects a capture in another format instead of treating it as empty', async () => {
   await expect(exportCapture(Buffer.from('caff and more bytes'))).rejects.toThrow('ADTS header');
 });

@@ -15,7 +15,7 @@ import {
 import { readAttachment } from '../support/storedData';
 import { createTestDevice } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
-import { attachFile, getTransfer, listMediaFiles } from './mediaBuilders';
+import { attachFile, getTransfer, listMediaFiles } from './mediaSupport';
 
 const CONTENT = randomBytes(500_000);
 const server = setUpTestServer();
@@ -59,7 +59,7 @@ async function expectContentOnServer(attachment) {
 }
 
 describe('uploads', () => {
-  it('reports the progress of a running upload', async () => {
+  test('reports the progress of a running upload', async () => {
     const { attachment } = await startStalledUpload(phoneA);
 
     const progress = phoneA.media.transfers.store.getState().progressById[attachment.id];
@@ -67,7 +67,7 @@ describe('uploads', () => {
     expect(progress).toBeLessThan(1);
   });
 
-  it('syncs text and other files while an upload is stalled', async () => {
+  test('syncs text and other files while an upload is stalled', async () => {
     const { noteId } = await startStalledUpload(phoneA);
 
     const { attachment } = await attachFile(phoneA, { noteId });
@@ -78,13 +78,13 @@ describe('uploads', () => {
     await waitForStatus(phoneA, attachment, 'synced');
   });
 
-  it('aborts the upload of a removed attachment', async () => {
+  test('aborts the upload of a removed attachment', async () => {
     const { noteId, attachment, signal } = await startStalledUpload(phoneA);
     await phoneA.media.removeAttachment(noteId, attachment);
     await waitUntil(() => expect(signal.aborted).toBe(true));
   });
 
-  it('skips a cancelled upload while it sends other files', async () => {
+  test('skips a cancelled upload while it sends other files', async () => {
     const { attachment } = await startStalledUpload(phoneA);
     const { transfers } = phoneA.media;
 
@@ -96,7 +96,7 @@ describe('uploads', () => {
     expect((await getTransfer(phoneA, attachment)).failureMessage).toBe('Transfer cancelled');
   });
 
-  it('sends a cancelled upload on Retry', async () => {
+  test('sends a cancelled upload on Retry', async () => {
     const { attachment } = await startStalledUpload(phoneA);
     const { transfers } = phoneA.media;
     transfers.cancelTransfer(attachment);
@@ -107,7 +107,7 @@ describe('uploads', () => {
     await expectContentOnServer(attachment);
   });
 
-  it('continues after the app is killed during an upload', async () => {
+  test('continues after the app is killed during an upload', async () => {
     const { attachment } = await startStalledUpload(phoneA);
 
     phoneA = (await phoneA.restart()).start();
@@ -116,7 +116,7 @@ describe('uploads', () => {
     await expectContentOnServer(attachment);
   });
 
-  it('continues after the server is killed during an upload', async () => {
+  test('continues after the server is killed during an upload', async () => {
     interceptTransfer(phoneA.start(), server.kill);
     const { attachment } = await attachFile(phoneA, { content: CONTENT });
     await waitUntil(async () =>
@@ -129,7 +129,7 @@ describe('uploads', () => {
     await expectContentOnServer(attachment);
   });
 
-  it('marks a file failed on 413, and uploads it on Retry', async () => {
+  test('marks a file failed on 413, and uploads it on Retry', async () => {
     const { attachment } = await attachFile(phoneA, { content: CONTENT });
     const url = new URL(await phoneA.adapters.fileStore.resolveUri(getAttachmentPath(attachment)));
     await truncate(url, MAX_ATTACHMENT_BYTES + 1);
@@ -141,7 +141,7 @@ describe('uploads', () => {
     await expectContentOnServer(attachment);
   });
 
-  it('uploads the files of a signed-out device at its first sign-in', async () => {
+  test('uploads the files of a signed-out device at its first sign-in', async () => {
     const device = (await createTestDevice()).start();
     const { attachment } = await attachFile(device);
     expect((await getTransfer(device, attachment)).status).toBe('local');
@@ -151,7 +151,7 @@ describe('uploads', () => {
     await waitForStatus(device, attachment, 'synced');
   });
 
-  it('does not send a file that the server already has', async () => {
+  test('does not send a file that the server already has', async () => {
     const { attachment } = await attachFile(phoneA);
 
     await phoneA.media.ensureUploaded(attachment);
@@ -160,7 +160,7 @@ describe('uploads', () => {
     expect(phoneA.adapters.media.transport.uploadedPaths).toHaveLength(1);
   });
 
-  it('uploads a synced file again when a push reports it missing', async () => {
+  test('uploads a synced file again when a push reports it missing', async () => {
     const { transport } = phoneA.adapters.media;
     await syncDevices(phoneA);
     const { attachment } = await attachFile(phoneA, { content: CONTENT });
@@ -182,7 +182,7 @@ describe('downloads', () => {
     return attachment;
   }
 
-  it('keeps no part of an interrupted download', async () => {
+  test('keeps no part of an interrupted download', async () => {
     const attachment = await shareFile({ content: CONTENT });
     interceptTransfer(phoneB, () => Promise.reject(new Error('Connection reset')));
 
@@ -194,13 +194,13 @@ describe('downloads', () => {
     await expectContentOnServer(attachment);
   });
 
-  it('names free space as a possible cause on a full disk', async () => {
+  test('names free space as a possible cause on a full disk', async () => {
     const attachment = await shareFile();
     phoneB.adapters.disk.isFull = true;
     await expect(phoneB.media.ensureDownloaded(attachment)).rejects.toThrow('free space');
   });
 
-  it('downloads a large file by itself only on an unmetered network', async () => {
+  test('downloads a large file by itself only on an unmetered network', async () => {
     const smallFile = await shareFile();
     const largeFile = await shareFile({ sizeBytes: MAX_METERED_DOWNLOAD_BYTES + 1 });
     phoneB.adapters.networkMonitor.setState({ isMetered: true });
@@ -214,7 +214,7 @@ describe('downloads', () => {
 });
 
 describe('the list of transfers', () => {
-  it('names each unsynced file and its note', async () => {
+  test('names each unsynced file and its note', async () => {
     const note = await phoneA.addNote({ title: 'Dolomites' });
     await phoneA.media.ensureUploaded((await attachFile(phoneA, { noteId: note.id })).attachment);
     const { attachment } = await attachFile(phoneA, { noteId: note.id });
@@ -225,7 +225,7 @@ describe('the list of transfers', () => {
     });
   });
 
-  it('shows no text or file name of a private note or its conflict copy', async () => {
+  test('shows no text or file name of a private note or its conflict copy', async () => {
     await addPrivateNoteWithConflictCopy(phoneA);
     for (const noteId of await phoneA.notes.listNoteIds({})) {
       await attachFile(phoneA, { noteId, fileName: `${PRIVATE_TEXT}.jpg` });

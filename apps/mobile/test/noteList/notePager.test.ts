@@ -23,20 +23,20 @@ function createSearchLoader(device, text) {
     device.notes.searchNotes({ text, tagName: null, hasReminder: false, sort: 'modified' }, range);
 }
 
-it('loads only the first page', async () => {
+test('loads only the first page', async () => {
   const { pager } = await createLoadedPager(NOTE_PAGE_SIZE + 1);
 
   expect(listTitles(pager)).toHaveLength(NOTE_PAGE_SIZE);
   expect(pager.store.getState().hasMore).toBe(true);
 });
 
-it('has no next page when the notes exactly fill the first', async () => {
+test('has no next page when the notes exactly fill the first', async () => {
   const { pager } = await createLoadedPager(NOTE_PAGE_SIZE);
 
   expect(pager.store.getState().hasMore).toBe(false);
 });
 
-it('appends one page for simultaneous requests', async () => {
+test('appends one page for simultaneous requests', async () => {
   const { pager, notes } = await createLoadedPager(NOTE_PAGE_SIZE * 3);
 
   await Promise.all([pager.loadNextPage(), pager.loadNextPage()]);
@@ -44,7 +44,7 @@ it('appends one page for simultaneous requests', async () => {
   expect(listTitles(pager)).toEqual(notes.slice(0, NOTE_PAGE_SIZE * 2).map((note) => note.title));
 });
 
-it('never lists a note twice when a write shifts the page that is loading', async () => {
+test('never lists a note twice when a write shifts the page that is loading', async () => {
   const { device, pager, notes, loadPage } = await createLoadedPager(NOTE_PAGE_SIZE * 2);
   const duplicateCounts = [];
   pager.store.subscribe((state) =>
@@ -64,7 +64,7 @@ it('never lists a note twice when a write shifts the page that is loading', asyn
   expect(listTitles(pager)).toHaveLength(NOTE_PAGE_SIZE * 2);
 });
 
-it('replaces only the edited note, so no other card renders again', async () => {
+test('replaces only the edited note, so no other card renders again', async () => {
   const { device, pager, notes, loadPage } = await createLoadedPager(3);
   const previousNotes = pager.store.getState().notes;
 
@@ -77,7 +77,7 @@ it('replaces only the edited note, so no other card renders again', async () => 
   expect(replacedNotes).toMatchObject([{ title: 'Edited' }]);
 });
 
-it('starts from the first page for a new query', async () => {
+test('starts from the first page for a new query', async () => {
   const { device, pager } = await createLoadedPager(NOTE_PAGE_SIZE * 2);
   await pager.loadNextPage();
 
@@ -86,7 +86,7 @@ it('starts from the first page for a new query', async () => {
   expect(listTitles(pager)).toHaveLength(NOTE_PAGE_SIZE);
 });
 
-it('reports a failed load and recovers on the next refresh', async () => {
+test('reports a failed load and recovers on the next refresh', async () => {
   const { pager, loadPage, reportError } = await createLoadedPager(1);
   loadPage.mockRejectedValueOnce(new Error('disk I/O error'));
 
@@ -98,7 +98,7 @@ it('reports a failed load and recovers on the next refresh', async () => {
   expect(pager.store.getState().hasFailed).toBe(false);
 });
 
-it('gives cards and search results no text of a private note or its conflict copy', async () => {
+test('gives cards and search results no text of a private note or its conflict copy', async () => {
   const { device, pager, loadPage } = await createLoadedPager(1);
   await addPrivateNoteWithConflictCopy(device);
 

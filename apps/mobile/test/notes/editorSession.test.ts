@@ -21,19 +21,19 @@ beforeEach(async () => {
 });
 
 describe('autosave', () => {
-  it('does not save before 800 ms', async () => {
+  test('does not save before 800 ms', async () => {
     typeBody('edited');
     await jest.advanceTimersByTimeAsync(799);
     expect(await getStoredText()).toBe('original');
   });
 
-  it('saves 800 ms after the last keystroke', async () => {
+  test('saves 800 ms after the last keystroke', async () => {
     typeBody('edited');
     await jest.advanceTimersByTimeAsync(800);
     expect(await getStoredText()).toBe('edited');
   });
 
-  it('saves after 5 s of continuous typing', async () => {
+  test('saves after 5 s of continuous typing', async () => {
     for (let index = 1; index <= 10; index += 1) {
       typeBody(`keystroke ${index}`);
       await jest.advanceTimersByTimeAsync(500);
@@ -41,7 +41,7 @@ describe('autosave', () => {
     expect(await getStoredText()).toBe('keystroke 10');
   });
 
-  it('saves a keystroke that arrives in the background at once', async () => {
+  test('saves a keystroke that arrives in the background at once', async () => {
     device.adapters.appLifecycle.setState('background');
     await jest.advanceTimersByTimeAsync(0);
     typeBody('edited');
@@ -49,27 +49,27 @@ describe('autosave', () => {
     expect(await getStoredText()).toBe('edited');
   });
 
-  it('saves the end of an over-long title when the app goes to the background', async () => {
+  test('saves the end of an over-long title when the app goes to the background', async () => {
     session.setTitle(`${'t'.repeat(200)}overflow`);
     device.adapters.appLifecycle.setState('background');
     await jest.advanceTimersByTimeAsync(0);
     expect(await getStoredText()).toBe('original\noverflow');
   });
 
-  it('saves at once when the app goes to the background', async () => {
+  test('saves at once when the app goes to the background', async () => {
     typeBody('edited');
     device.adapters.appLifecycle.setState('background');
     await jest.advanceTimersByTimeAsync(0);
     expect(await getStoredText()).toBe('edited');
   });
 
-  it('saves at once on close', async () => {
+  test('saves at once on close', async () => {
     typeBody('edited');
     await device.editor.closeSession(session);
     expect(await getStoredText()).toBe('edited');
   });
 
-  it('keeps a keystroke made during a save', async () => {
+  test('keeps a keystroke made during a save', async () => {
     typeBody('first');
     const unsubscribe = device.notes.subscribe(() => typeBody('first and second'));
     await session.saveNow();
@@ -78,12 +78,12 @@ describe('autosave', () => {
     expect(await getStoredText()).toBe('first and second');
   });
 
-  it('does not change a note that was only opened', async () => {
+  test('does not change a note that was only opened', async () => {
     await device.editor.closeSession(session);
     expect(await getStoredNote()).toEqual(note);
   });
 
-  it('makes no copy when typing continues after a replaced character', async () => {
+  test('makes no copy when typing continues after a replaced character', async () => {
     typeBody('a\ud800');
     const unsubscribe = device.notes.subscribe(() => typeBody('a\ud800b'));
     await session.saveNow();
@@ -100,7 +100,7 @@ describe('a failed save', () => {
     await session.saveNow();
   });
 
-  it('says so and keeps the draft', () => {
+  test('says so and keeps the draft', () => {
     const { draft, saveErrorMessage } = session.store.getState();
     expect([getContentText(draft), saveErrorMessage]).toEqual([
       'edited',
@@ -108,13 +108,13 @@ describe('a failed save', () => {
     ]);
   });
 
-  it('is retried', async () => {
+  test('is retried', async () => {
     device.adapters.disk.isFull = false;
     await jest.advanceTimersByTimeAsync(5000);
     expect(await getStoredText()).toBe('edited');
   });
 
-  it('keeps the draft after the editor closes', async () => {
+  test('keeps the draft after the editor closes', async () => {
     await device.editor.closeSession(session);
     const reopenedSession = await device.editor.openSession(note.id);
     expect(getContentText(reopenedSession.store.getState().draft)).toBe('edited');
@@ -122,13 +122,13 @@ describe('a failed save', () => {
 });
 
 describe('limits', () => {
-  it('names the limit of a note over 2 MB', async () => {
+  test('names the limit of a note over 2 MB', async () => {
     typeBody('é'.repeat(1_100_000));
     await session.saveNow();
     expect(session.store.getState().saveErrorMessage).toContain('2 MB');
   });
 
-  it('moves the end of an over-long title to the body on close', async () => {
+  test('moves the end of an over-long title to the body on close', async () => {
     session.setTitle(`${'🎉'.repeat(200)}overflow`);
     await device.editor.closeSession(session);
     expect([(await getStoredNote()).title, await getStoredText()]).toEqual([
@@ -139,7 +139,7 @@ describe('limits', () => {
 });
 
 describe('an empty note', () => {
-  it('is deleted on close if it is new', async () => {
+  test('is deleted on close if it is new', async () => {
     const noteId = device.adapters.generateId();
     const newSession = await device.editor.openSession(noteId, { isNew: true });
     await device.notes.editNote(noteId, (stored) => ({ ...stored, colour: 'red' }));
@@ -147,20 +147,20 @@ describe('an empty note', () => {
     expect(await device.notes.getNote(noteId)).toBeNull();
   });
 
-  it('goes to the trash on close if it had text', async () => {
+  test('goes to the trash on close if it had text', async () => {
     session.setTitle(' ');
     typeBody('');
     await device.editor.closeSession(session);
     expect(await getStoredNote()).toMatchObject({ state: 'trashed' });
   });
 
-  it('stays if another device emptied it while it was open', async () => {
+  test('stays if another device emptied it while it was open', async () => {
     await pullChange({ title: '', body: createDocumentFromText(''), deviceId: 'tablet' });
     await device.editor.closeSession(session);
     expect(await getStoredNote()).toMatchObject({ state: 'active' });
   });
 
-  it('stays if it was only opened, because another device may be editing it', async () => {
+  test('stays if it was only opened, because another device may be editing it', async () => {
     const emptyNote = await device.addNote({ colour: 'red' });
     await device.editor.closeSession(await device.editor.openSession(emptyNote.id));
     expect(await device.notes.getNote(emptyNote.id)).toEqual(emptyNote);
@@ -168,14 +168,14 @@ describe('an empty note', () => {
 });
 
 describe('lines pasted into the title', () => {
-  it('become the title and the body of a note without text', async () => {
+  test('become the title and the body of a note without text', async () => {
     typeBody('');
     session.setTitle('\nPancakes\r\n\r\n2 eggs\r\nFlour\n');
     await session.saveNow();
     expect(await listPreviews()).toMatchObject([{ title: 'Pancakes', excerpt: '2 eggs\nFlour' }]);
   });
 
-  it('are joined in a note that has text', async () => {
+  test('are joined in a note that has text', async () => {
     session.setTitle('Plan for\nMarch');
     await session.saveNow();
     expect(await listPreviews()).toMatchObject([{ title: 'Plan for March', excerpt: 'original' }]);
@@ -183,19 +183,19 @@ describe('lines pasted into the title', () => {
 });
 
 describe('a change from another device', () => {
-  it('appears in an editor without unsaved input', async () => {
+  test('appears in an editor without unsaved input', async () => {
     await pullChange({ title: 'Remote' });
     expect(session.store.getState().draft.title).toBe('Remote');
   });
 
-  it('merges with unsaved input in another field', async () => {
+  test('merges with unsaved input in another field', async () => {
     typeBody('local');
     await pullChange({ title: 'Remote' });
     await session.saveNow();
     expect(await listPreviews()).toMatchObject([{ title: 'Remote', excerpt: 'local' }]);
   });
 
-  it('becomes a conflict copy if the same field has unsaved input', async () => {
+  test('becomes a conflict copy if the same field has unsaved input', async () => {
     typeBody('local');
     await pullChange({ body: createDocumentFromText('remote') });
     await session.saveNow();
@@ -205,14 +205,14 @@ describe('a change from another device', () => {
     ]);
   });
 
-  it('does not trash unsaved input', async () => {
+  test('does not trash unsaved input', async () => {
     typeBody('local');
     await pullChange({ state: 'trashed', trashedAt: 1 });
     await session.saveNow();
     expect(await listPreviews()).toMatchObject([{ excerpt: 'local' }]);
   });
 
-  it('does not delete unsaved input', async () => {
+  test('does not delete unsaved input', async () => {
     typeBody('local');
     await device.notes.runTransaction((transaction) => transaction.deleteNotes([note.id], 'sync'));
     await session.saveNow();

@@ -39,7 +39,7 @@ beforeEach(async () => {
   note = await device.addNote({ text: 'first' });
 });
 
-it('keeps one version per editor session', async () => {
+test('keeps one version per editor session', async () => {
   await editInOneSession('sec', 'second');
   await editInOneSession('thi', 'third');
   expect(await listVersions()).toEqual([
@@ -48,13 +48,13 @@ it('keeps one version per editor session', async () => {
   ]);
 });
 
-it('keeps the text that a checklist conversion replaces', async () => {
+test('keeps the text that a checklist conversion replaces', async () => {
   const session = await device.editor.openSession(note.id);
   await session.toggleChecklist();
   expect(await listVersions()).toEqual([['conversion', 'first']]);
 });
 
-it('keeps the text that each sync replaces', async () => {
+test('keeps the text that each sync replaces', async () => {
   await pullText('second');
   await pullText('third');
   expect(await listVersions()).toEqual([
@@ -63,25 +63,25 @@ it('keeps the text that each sync replaces', async () => {
   ]);
 });
 
-it('keeps one version while another device only adds text', async () => {
+test('keeps one version while another device only adds text', async () => {
   await pullText('first, then');
   await pullText('first, and then');
   expect(await listVersions()).toEqual([['sync', 'first']]);
 });
 
-it('restores a version', async () => {
+test('restores a version', async () => {
   await editInOneSession('second');
   await restoreLatestVersion();
   expect(getContentText(await device.notes.getNote(note.id))).toBe('first');
 });
 
-it('keeps the text that restoring a version replaces', async () => {
+test('keeps the text that restoring a version replaces', async () => {
   await editInOneSession('second');
   await restoreLatestVersion();
   expect(await listVersions()).toContainEqual(['restore', 'second']);
 });
 
-it('purges versions older than 30 days', async () => {
+test('purges versions older than 30 days', async () => {
   await editInOneSession('second');
   device.adapters.clock.advanceTime(2 * millisecondsInDay);
   await editInOneSession('third');
@@ -90,7 +90,7 @@ it('purges versions older than 30 days', async () => {
   expect(await listVersions()).toEqual([['edit', 'second']]);
 });
 
-it('deletes the versions of a note that is deleted forever', async () => {
+test('deletes the versions of a note that is deleted forever', async () => {
   await editInOneSession('second');
   await device.noteActions.deleteForever([note.id]);
   expect(await listVersions()).toEqual([]);

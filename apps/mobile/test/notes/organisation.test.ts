@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 describe('the list', () => {
-  it('shows pinned notes first, then the latest modified', async () => {
+  test('shows pinned notes first, then the latest modified', async () => {
     await device.addNotes([
       { title: 'Old', updatedAt: 2 },
       { title: 'New', updatedAt: 3 },
@@ -29,7 +29,7 @@ describe('the list', () => {
     expect(await listTitles()).toEqual(['Pinned', 'New', 'Old']);
   });
 
-  it('puts a note back in its position on Undo', async () => {
+  test('puts a note back in its position on Undo', async () => {
     const [, note] = await device.addNotes([{ title: 'A' }, { title: 'B' }, { title: 'C' }]);
     const undo = await device.noteActions.moveNotes([note.id], 'archived');
     device.adapters.clock.advanceTime(1000);
@@ -37,7 +37,7 @@ describe('the list', () => {
     expect(await listTitles()).toEqual(['A', 'B', 'C']);
   });
 
-  it('keeps a later edit when a colour change is undone', async () => {
+  test('keeps a later edit when a colour change is undone', async () => {
     const note = await device.addNote({ title: 'A', colour: 'teal' });
     const undo = await device.noteActions.setColour([note.id], 'red');
     await device.notes.editNote(note.id, (stored) => ({ ...stored, title: 'B' }));
@@ -45,7 +45,7 @@ describe('the list', () => {
     expect(await device.notes.getNote(note.id)).toMatchObject({ title: 'B', colour: 'teal' });
   });
 
-  it('duplicates a note with its attachments and without its reminders', async () => {
+  test('duplicates a note with its attachments and without its reminders', async () => {
     const note = await device.addNote({
       title: 'A',
       attachments: [buildAttachment()],
@@ -57,7 +57,7 @@ describe('the list', () => {
 });
 
 describe('the trash', () => {
-  it('purges a note 30 days after it was trashed', async () => {
+  test('purges a note 30 days after it was trashed', async () => {
     const now = device.adapters.clock.now();
     await device.addNotes(
       [30, 29].map((dayCount) => ({
@@ -72,7 +72,7 @@ describe('the trash', () => {
     );
   });
 
-  it('deletes only trashed notes when it is emptied', async () => {
+  test('deletes only trashed notes when it is emptied', async () => {
     await device.addNotes([
       { title: 'A', state: 'trashed' },
       { title: 'B', state: 'archived' },
@@ -83,25 +83,25 @@ describe('the trash', () => {
 });
 
 describe('tags', () => {
-  it('treats "Work" and "work" as one tag', async () => {
+  test('treats "Work" and "work" as one tag', async () => {
     const [, note] = await device.addNotes([{ tagNames: ['Work'] }, { title: 'B' }]);
     await device.tags.addTag(note.id, ' #work ');
     expect(await listTags()).toEqual([['Work', 2]]);
   });
 
-  it('merges two tags when one is renamed to the other', async () => {
+  test('merges two tags when one is renamed to the other', async () => {
     await device.addNotes([{ tagNames: ['job', 'work'] }, { tagNames: ['job'] }]);
     await device.tags.renameTag('job', 'work');
     expect(await listTags()).toEqual([['work', 2]]);
   });
 
-  it('changes only the letter case of a tag', async () => {
+  test('changes only the letter case of a tag', async () => {
     await device.addNote({ tagNames: ['work'] });
     await device.tags.renameTag('work', 'Work');
     expect(await listTags()).toEqual([['Work', 1]]);
   });
 
-  it('deletes a tag from every note', async () => {
+  test('deletes a tag from every note', async () => {
     await device.addNotes([
       { tagNames: ['work'] },
       { tagNames: ['work', 'home'], state: 'archived' },
@@ -110,7 +110,7 @@ describe('tags', () => {
     expect(await listTags()).toEqual([['home', 1]]);
   });
 
-  it('refuses a name over 40 characters', async () => {
+  test('refuses a name over 40 characters', async () => {
     const note = await device.addNote();
     await expect(device.tags.addTag(note.id, 'x'.repeat(41))).rejects.toThrow(
       'up to 40 characters',
@@ -118,7 +118,7 @@ describe('tags', () => {
   });
 });
 
-it.each([
+test.each([
   ['drawing', 'Drawing'],
   ['image', 'Photo'],
   ['audio', 'Voice memo'],

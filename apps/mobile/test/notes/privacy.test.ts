@@ -18,51 +18,51 @@ beforeEach(async () => {
   device.privacy.start();
 });
 
-it('makes a private duplicate of a private note', async () => {
+test('makes a private duplicate of a private note', async () => {
   const copyId = await device.noteActions.duplicateNote(note);
   expect(await device.notes.getNote(copyId)).toMatchObject({ isPrivate: true });
 });
 
-it('lists no tag that only private notes have', async () => {
+test('lists no tag that only private notes have', async () => {
   expect(await device.tags.listTags()).toEqual([]);
 });
 
-it('keeps a note locked when the prompt is refused', async () => {
+test('keeps a note locked when the prompt is refused', async () => {
   device.adapters.privacy.unlockResult = 'refused';
   await device.privacy.unlockNote(note.id);
   expect(device.privacy.store.getState().unlockedNoteIds).toEqual([]);
 });
 
-it('explains that a screen lock is required', async () => {
+test('explains that a screen lock is required', async () => {
   device.adapters.privacy.unlockResult = 'noScreenLock';
   await expect(device.privacy.unlockNote(note.id)).rejects.toThrow('screen lock');
 });
 
-it('covers an open private note as soon as the app is left', async () => {
+test('covers an open private note as soon as the app is left', async () => {
   await device.privacy.unlockNote(note.id);
   device.adapters.appLifecycle.setState('background');
   expect(isCovered()).toBe(true);
 });
 
-it('removes the cover after a short absence', async () => {
+test('removes the cover after a short absence', async () => {
   await device.privacy.unlockNote(note.id);
   leaveAppFor(5000);
   expect(isCovered()).toBe(false);
 });
 
-it('keeps the cover after a long absence, even if a short one follows', async () => {
+test('keeps the cover after a long absence, even if a short one follows', async () => {
   await device.privacy.unlockNote(note.id);
   leaveAppFor(60_000);
   leaveAppFor(1000);
   expect(isCovered()).toBe(true);
 });
 
-it('shows no cover when no private note is open', () => {
+test('shows no cover when no private note is open', () => {
   leaveAppFor(60_000);
   expect(isCovered()).toBe(false);
 });
 
-it('locks a note and removes the cover when its editor closes', async () => {
+test('locks a note and removes the cover when its editor closes', async () => {
   const session = await device.editor.openSession(note.id);
   await device.privacy.unlockNote(note.id);
   leaveAppFor(60_000);
@@ -72,7 +72,7 @@ it('locks a note and removes the cover when its editor closes', async () => {
   expect(device.privacy.store.getState()).toEqual({ unlockedNoteIds: [], suspendedAt: null });
 });
 
-it('still covers a note after the second of its two editors closes', async () => {
+test('still covers a note after the second of its two editors closes', async () => {
   await device.editor.openSession(note.id);
   await device.privacy.unlockNote(note.id);
   await device.editor.closeSession(await device.editor.openSession(note.id));
@@ -82,12 +82,12 @@ it('still covers a note after the second of its two editors closes', async () =>
   expect(isCovered()).toBe(true);
 });
 
-it('blocks screen capture while a private note is open', async () => {
+test('blocks screen capture while a private note is open', async () => {
   await device.privacy.unlockNote(note.id);
   expect(device.adapters.privacy.isScreenCaptureBlocked).toBe(true);
 });
 
-it('allows screen capture again when the private note closes', async () => {
+test('allows screen capture again when the private note closes', async () => {
   await device.privacy.unlockNote(note.id);
   device.privacy.lockNote(note.id);
   expect(device.adapters.privacy.isScreenCaptureBlocked).toBe(false);

@@ -17,7 +17,7 @@ function runSearch(device, query) {
 const getTitles = (results) => results.map((result) => result.title);
 
 describe('matching', () => {
-  it.each([
+  test.each([
     ['cafe', 'Meet at the café'],
     ['café', 'Meet at the cafe'],
     ['café', 'Meet at the cafe\u0301'],
@@ -49,7 +49,7 @@ describe('matching', () => {
     expect(getTitles(results)).toEqual(['Hit']);
   });
 
-  it.each([
+  test.each([
     ['title', { title: 'Zebra' }],
     ['checklist item', { items: ['zebra'] }],
     ['tag', { tagNames: ['zebra'] }],
@@ -59,11 +59,11 @@ describe('matching', () => {
     expect(await searchNotes([fields], { text: 'zebra' })).toHaveLength(1);
   });
 
-  it('requires every term', async () => {
+  test('requires every term', async () => {
     expect(await searchNotes([{ text: 'oat milk' }], { text: 'oat tea' })).toEqual([]);
   });
 
-  it('returns the latest matches of a term that hundreds of notes contain', async () => {
+  test('returns the latest matches of a term that hundreds of notes contain', async () => {
     const fieldSets = Array.from({ length: 1000 }, (_, index) => ({
       title: `${index}`,
       text: index % 2 === 0 ? 'zebra' : 'horse',
@@ -72,20 +72,20 @@ describe('matching', () => {
     expect(getTitles(results).slice(0, 3)).toEqual(['0', '2', '4']);
   });
 
-  it('finds a note by a pasted page of its text', async () => {
+  test('finds a note by a pasted page of its text', async () => {
     const text = Array.from({ length: 2000 }, (_, index) => `word${index}`).join(' ');
     expect(await searchNotes([{ text }], { text })).toHaveLength(1);
   });
 
-  it('does not match a term whose parts occur only separately', async () => {
+  test('does not match a term whose parts occur only separately', async () => {
     expect(await searchNotes([{ text: 'carton stone' }], { text: 'artone' })).toEqual([]);
   });
 
-  it('accepts a NUL character in the query', async () => {
+  test('accepts a NUL character in the query', async () => {
     expect(await searchNotes([{ text: 'oat milk' }], { text: 'oat\0' })).toEqual([]);
   });
 
-  it('finds archived notes and not trashed ones', async () => {
+  test('finds archived notes and not trashed ones', async () => {
     const results = await searchNotes(
       [
         { text: 'zebra', state: 'archived' },
@@ -96,14 +96,14 @@ describe('matching', () => {
     expect(results.map((result) => result.state)).toEqual(['archived']);
   });
 
-  it('stops matching text that an edit removed', async () => {
+  test('stops matching text that an edit removed', async () => {
     const device = await createTestDevice();
     const note = await device.addNote({ title: 'Zebra' });
     await device.notes.editNote(note.id, (stored) => ({ ...stored, title: 'Horse' }));
     expect(await runSearch(device, { text: 'zebra' })).toEqual([]);
   });
 
-  it('does not match a deleted note in the note that reuses its row', async () => {
+  test('does not match a deleted note in the note that reuses its row', async () => {
     const device = await createTestDevice();
     const note = await device.addNote({ title: 'Zebra' });
     await device.noteActions.deleteForever([note.id]);
@@ -113,27 +113,27 @@ describe('matching', () => {
 });
 
 describe('snippets', () => {
-  it('shows the original text around a late match', async () => {
+  test('shows the original text around a late match', async () => {
     const text = `${'🎉 filler words '.repeat(100)}meet at the Café Noir`;
     const [result] = await searchNotes([{ title: 'Plan', text }], { text: 'cafe' });
     expect(result.snippet).toMatch(/^….*meet at the Café Noir$/);
   });
 
-  it('is empty when only the title matches', async () => {
+  test('is empty when only the title matches', async () => {
     const [result] = await searchNotes([{ title: 'Café', text: 'Tuesday' }], { text: 'cafe' });
     expect(result.snippet).toBe('');
   });
 });
 
 describe('filters', () => {
-  it('filters by tag in any letter case', async () => {
+  test('filters by tag in any letter case', async () => {
     const results = await searchNotes([{ title: 'A', tagNames: ['Work'] }, { title: 'B' }], {
       tagName: 'work',
     });
     expect(getTitles(results)).toEqual(['A']);
   });
 
-  it('filters by scheduled reminders', async () => {
+  test('filters by scheduled reminders', async () => {
     const results = await searchNotes(
       [
         { title: 'A', reminders: [buildReminder()] },
@@ -146,21 +146,21 @@ describe('filters', () => {
 });
 
 describe('sorting', () => {
-  it('sorts titles without regard to case and accents', async () => {
+  test('sorts titles without regard to case and accents', async () => {
     const results = await searchNotes([{ title: 'Zoo' }, { title: 'Éclair' }, { title: 'apple' }], {
       sort: 'title',
     });
     expect(getTitles(results)).toEqual(['apple', 'Éclair', 'Zoo']);
   });
 
-  it('sorts numbers in titles by value', async () => {
+  test('sorts numbers in titles by value', async () => {
     const results = await searchNotes([{ title: 'Lecture 10' }, { title: 'Lecture 2' }], {
       sort: 'title',
     });
     expect(getTitles(results)).toEqual(['Lecture 2', 'Lecture 10']);
   });
 
-  it('sorts by swatch order, then by the latest change', async () => {
+  test('sorts by swatch order, then by the latest change', async () => {
     const results = await searchNotes(
       [
         { title: 'Blue', colour: 'blue', updatedAt: 4 },

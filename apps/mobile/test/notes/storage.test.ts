@@ -5,27 +5,27 @@ import { buildNote } from '../support/builders';
 import { createTestDevice } from '../support/testDevice';
 
 describe('saving', () => {
-  it('keeps notes across a restart', async () => {
+  test('keeps notes across a restart', async () => {
     const device = await createTestDevice();
     const note = await device.addNote({ title: 'Plan', items: ['[x] eggs'], tagNames: ['home'] });
     const restartedDevice = await device.restart();
     expect(await restartedDevice.notes.getNote(note.id)).toEqual(note);
   });
 
-  it('replaces NUL characters and lone surrogates', async () => {
+  test('replaces NUL characters and lone surrogates', async () => {
     const device = await createTestDevice();
     const note = await device.addNote({ title: 'a\0b\ud83c 🎉 \\u0000' });
     expect(note.title).toBe('a\ufffdb\ufffd 🎉 \\u0000');
   });
 
-  it('raises the version by one', async () => {
+  test('raises the version by one', async () => {
     const device = await createTestDevice();
     const note = await device.addNote({ title: 'A' });
     await device.notes.editNote(note.id, (stored) => ({ ...stored, title: 'B' }));
     expect(await device.notes.getNote(note.id)).toMatchObject({ version: note.version + 1 });
   });
 
-  it('stores nothing of a transaction that does not finish', async () => {
+  test('stores nothing of a transaction that does not finish', async () => {
     const device = await createTestDevice();
     const transactionResult = device.notes.runTransaction(async (transaction) => {
       await transaction.putNotes([buildNote({ title: 'A', tagNames: ['work'] })], 'user');
@@ -35,7 +35,7 @@ describe('saving', () => {
     expect([await device.notes.countNotes({}), await device.tags.listTags()]).toEqual([0, []]);
   });
 
-  it('trashes a note that a merge left over the size limit', async () => {
+  test('trashes a note that a merge left over the size limit', async () => {
     const device = await createTestDevice();
     const note = await device.addNote();
     await device.notes.updateNotes([note.id], 'merge', (stored) => ({
@@ -57,19 +57,19 @@ describe('migrations', () => {
     await applyMigrations(driver, [CREATE_TABLE]);
   });
 
-  it('applies only the scripts that an older database lacks', async () => {
+  test('applies only the scripts that an older database lacks', async () => {
     await applyMigrations(driver, [CREATE_TABLE, ADD_COLUMN]);
     expect(await driver.query('SELECT * FROM words', [])).toEqual([['kept', 1]]);
   });
 
-  it('leaves the database unchanged when a script fails', async () => {
+  test('leaves the database unchanged when a script fails', async () => {
     await expect(
       applyMigrations(driver, [CREATE_TABLE, ADD_COLUMN, 'NOT SQL']),
     ).rejects.toBeDefined();
     expect(await driver.query('SELECT * FROM words', [])).toEqual([['kept']]);
   });
 
-  it('refuses a database from a newer app', async () => {
+  test('refuses a database from a newer app', async () => {
     await expect(applyMigrations(driver, [])).rejects.toThrow('newer version of Inkfold');
   });
 });

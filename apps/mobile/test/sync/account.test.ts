@@ -15,7 +15,7 @@ import {
   getSyncState,
   interceptNextRequest,
   respondWith,
-} from './syncTestHelpers';
+} from './syncSupport';
 
 const NEW_PASSWORD = 'another long password';
 

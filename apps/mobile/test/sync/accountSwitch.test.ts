@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { attachFile } from '../media/mediaBuilders';
+import { attachFile } from '../media/mediaSupport';
 import {
   registerDevice,
   setUpTestServer,
@@ -19,7 +19,7 @@ import {
   PUSH_PATH,
   recordPushes,
   setText,
-} from './syncTestHelpers';
+} from './syncSupport';
 
 const server = setUpTestServer();
 

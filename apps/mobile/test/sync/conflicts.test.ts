@@ -14,7 +14,7 @@ import {
   PUSH_PATH,
   setFields,
   setText,
-} from './syncTestHelpers';
+} from './syncSupport';
 
 const server = setUpTestServer();
 

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { closeTestDevices } from '../support/openDevices';
 import { setUpTestServer } from '../support/signedInDevices';
 import { createSimulation, findTokens } from './syncSimulation';
-import { installFakeTimeouts } from './syncTestHelpers';
+import { installFakeTimeouts } from './syncSupport';
 
 const SEED = Number(process.env.SYNC_TEST_SEED ?? 1);
 const RUN_COUNT = Number(process.env.SYNC_TEST_RUNS ?? 3);

@@ -1,7 +1,7 @@
 import { getContentText } from '../../src/domain/note/note';
 import { createDocumentFromText } from '../../src/domain/richText/richText';
 import { AUTO_TAG_DELAY_MS } from '../../src/services/ai/noteTagging';
-import { attachFile } from '../media/mediaBuilders';
+import { attachFile } from '../media/mediaSupport';
 import { setUpTestServer, syncDevices } from '../support/signedInDevices';
 import { getAllNotes } from '../support/storedData';
 import { waitUntil } from '../support/waitUntil';
@@ -13,7 +13,7 @@ import {
   PUSH_PATH,
   setFields,
   setText,
-} from './syncTestHelpers';
+} from './syncSupport';
 
 const server = setUpTestServer();
 

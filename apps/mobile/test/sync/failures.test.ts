@@ -9,7 +9,7 @@ import {
   recordPushes,
   respondWith,
   setText,
-} from './syncTestHelpers';
+} from './syncSupport';
 
 const server = setUpTestServer();
 

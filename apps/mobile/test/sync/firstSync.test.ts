@@ -1,4 +1,4 @@
-import { restoreBytes, saveBackupBytes } from '../backup/backupTestSupport';
+import { restoreBytes, saveBackupBytes } from '../backup/backupSupport';
 import {
   createSignedInDevices,
   registerDevice,
@@ -18,7 +18,7 @@ import {
   PUSH_PATH,
   recordPushes,
   startLiveDevice,
-} from './syncTestHelpers';
+} from './syncSupport';
 
 const server = setUpTestServer();
 

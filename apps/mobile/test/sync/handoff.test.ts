@@ -8,7 +8,7 @@ import {
   installFakeTimeouts,
   setFields,
   setText,
-} from './syncTestHelpers';
+} from './syncSupport';
 
 const server = setUpTestServer();
 

@@ -16,7 +16,7 @@ import {
   setText,
   startLiveDevice,
   waitForSyncState,
-} from './syncTestHelpers';
+} from './syncSupport';
 
 const server = setUpTestServer();
 

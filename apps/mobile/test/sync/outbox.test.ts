@@ -21,7 +21,7 @@ import {
   recordPushes,
   setFields,
   setText,
-} from './syncTestHelpers';
+} from './syncSupport';
 
 const server = setUpTestServer();
 

@@ -10,7 +10,7 @@ import {
   respondWith,
   setFields,
   waitForSyncState,
-} from './syncTestHelpers';
+} from './syncSupport';
 
 const server = setUpTestServer();
 

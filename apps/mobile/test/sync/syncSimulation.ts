@@ -13,7 +13,7 @@ import { tagNote } from '../../src/services/ai/noteTagging';
 import { buildAttachment } from '../support/builders';
 import { syncDevices } from '../support/signedInDevices';
 import { getAllNotes } from '../support/storedData';
-import { createSharedNote, dropRequest, dropResponse } from './syncTestHelpers';
+import { createSharedNote, dropRequest, dropResponse } from './syncSupport';
 
 const TOKEN_PATTERN = /<\d+>/g;
 /** Gives auto-tagging a topic and reminder detection a time. */

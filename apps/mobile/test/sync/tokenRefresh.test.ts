@@ -10,7 +10,7 @@ import {
   interceptNextRequest,
   respondWith,
   startLiveDevice,
-} from './syncTestHelpers';
+} from './syncSupport';
 
 const REFRESH_PATH = '/auth/refresh';
 

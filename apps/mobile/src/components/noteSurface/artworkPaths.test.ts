@@ -10,7 +10,7 @@ const SIZES = [
   { width: 834, height: 1194 },
 ];
 
-it.each(NOTE_SHAPES)('draws the %s shape as valid paths at every size', (shape) => {
+test.each(NOTE_SHAPES)('draws the %s shape as valid paths at every size', (shape) => {
   const { traceOutline, buildDecoration = () => [] } = SHAPE_DEFINITIONS[shape];
 
   const paths = SIZES.flatMap((size) => [
@@ -21,7 +21,7 @@ it.each(NOTE_SHAPES)('draws the %s shape as valid paths at every size', (shape) 
   expect(paths.filter((path) => !VALID_PATH.test(path))).toEqual([]);
 });
 
-it.each(NOTE_PATTERNS)(
+test.each(NOTE_PATTERNS)(
   'draws the %s pattern as at most two valid paths at every size',
   (pattern) => {
     for (const size of SIZES) {

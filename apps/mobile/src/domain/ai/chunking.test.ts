@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { splitIntoChunks } from './chunking';
 
-it('splits any text into whole characters within the limit and loses none', () => {
+test('splits any text into whole characters within the limit and loses none', () => {
   fc.assert(
     fc.property(
       fc.string({ unit: 'grapheme', size: 'medium' }),
@@ -18,7 +18,7 @@ it('splits any text into whole characters within the limit and loses none', () =
   );
 });
 
-it('ends a chunk at a sentence rather than at a later space', () => {
+test('ends a chunk at a sentence rather than at a later space', () => {
   expect(splitIntoChunks('The first one. A second one.', 20)).toEqual([
     'The first one. ',
     'A second one.',

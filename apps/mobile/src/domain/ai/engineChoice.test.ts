@@ -9,7 +9,7 @@ const CLOUD_READY = {
   hasDeviceModel: false,
 };
 
-it.each([
+test.each([
   [{}, 'cloud'],
   [{ hasDeviceModel: true }, 'cloud'],
   [{ isOnline: false, hasDeviceModel: true }, 'offline'],

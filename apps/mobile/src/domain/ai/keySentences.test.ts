@@ -1,6 +1,6 @@
 import { extractKeySentences } from './keySentences';
 
-it('picks the sentences on the main subject, unchanged and in order', () => {
+test('picks the sentences on the main subject, unchanged and in order', () => {
   const text =
     'The bridge budget was approved. It rained. Bridge repairs close the north lane. Hello all. The repairs budget covers new steel.';
   expect(extractKeySentences(text, 'Bridge repairs')).toEqual([
@@ -10,23 +10,23 @@ it('picks the sentences on the main subject, unchanged and in order', () => {
   ]);
 });
 
-it('does not end a sentence at an abbreviation or a decimal point', () => {
+test('does not end a sentence at an abbreviation or a decimal point', () => {
   const text = 'Dr. Shah said to take 2.5 mg, e.g. with breakfast.';
   expect(extractKeySentences(text, '')).toEqual([text]);
 });
 
-it('splits Chinese sentences', () => {
+test('splits Chinese sentences', () => {
   expect(extractKeySentences('今天开会。预算已经批准。', '')).toEqual([
     '今天开会。',
     '预算已经批准。',
   ]);
 });
 
-it('keeps the digest of a transcript without punctuation short', () => {
+test('keeps the digest of a transcript without punctuation short', () => {
   const text = Array.from({ length: 5000 }, (_, index) => `word${index}`).join(' ');
   expect(extractKeySentences(text, '').join('').length).toBeLessThan(3000);
 });
 
-it('returns nothing for text without words', () => {
+test('returns nothing for text without words', () => {
   expect(extractKeySentences(' \n… ', 'Title')).toEqual([]);
 });

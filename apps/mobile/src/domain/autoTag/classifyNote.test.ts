@@ -4,7 +4,7 @@ function getTagNames(title, text, existingNames = []) {
   return classifyNote({ title, text }, existingNames).map((tag) => tag.name);
 }
 
-it.each([
+test.each([
   ['work', 'Monday', 'Send the client the proposal before the deadline'],
   ['study', 'Cells', 'Revise mitosis for the exam'],
   ['shopping', '', 'milk\neggs\nbread'],
@@ -18,7 +18,7 @@ it.each([
   expect(classifyNote({ title, text })).toEqual([{ name: expectedName, category: expectedName }]);
 });
 
-it.each([
+test.each([
   ['one specific term', '', 'refill Lexapro', 'health'],
   ['the suffix of an unlisted drug', '', 'started candesartan', 'health'],
   ['a heading', 'Weight', '82.4, 81.9, 81.3', 'health'],
@@ -29,7 +29,7 @@ it.each([
   expect(getTagNames(title, text)).toEqual([expectedName]);
 });
 
-it.each([
+test.each([
   '',
   'She said it was in the kitchen',
   'dentist, buy stamps, email boss, water plants',
@@ -41,30 +41,30 @@ it.each([
   expect(getTagNames('', text)).toEqual([]);
 });
 
-it('abstains on a long note that mentions a topic in passing', () => {
+test('abstains on a long note that mentions a topic in passing', () => {
   expect(
     getTagNames('', `${'We talked for hours by the river. '.repeat(20)}She is a dentist.`),
   ).toEqual([]);
 });
 
-it('abstains if the title names a kind of note that has no topic', () => {
+test('abstains if the title names a kind of note that has no topic', () => {
   expect(getTagNames('Playlist', 'Vienna, Africa')).toEqual([]);
 });
 
-it('puts a tag of the user first if the note mentions it', () => {
+test('puts a tag of the user first if the note mentions it', () => {
   expect(
     getTagNames('Standup', 'Project Atlas ships on Friday', ['Garden', 'project atlas']),
   ).toEqual(['project atlas', 'work']);
 });
 
-it('does not find a tag of the user inside a longer word', () => {
+test('does not find a tag of the user inside a longer word', () => {
   expect(getTagNames('', 'Start of the party', ['art'])).toEqual([]);
 });
 
-it('uses the name that the user already has for a topic', () => {
+test('uses the name that the user already has for a topic', () => {
   expect(getTagNames('', 'milk, eggs, bread', ['Groceries'])).toEqual(['Groceries']);
 });
 
-it('returns at most three tags', () => {
+test('returns at most three tags', () => {
   expect(getTagNames('Standup', 'red green blue', ['red', 'green', 'blue'])).toHaveLength(3);
 });

@@ -11,7 +11,7 @@ const convertBlocks = (blocks) =>
   convertToChecklist(buildNote({ body: createDocument(blocks) }), randomUUID);
 
 describe('convertToChecklist', () => {
-  it('makes one item per non-blank line', () => {
+  test('makes one item per non-blank line', () => {
     const note = convertToChecklist(buildNote({ text: 'eggs\n\n  flour ' }), randomUUID);
     expect(getItems(note)).toEqual([
       ['eggs', false],
@@ -19,7 +19,7 @@ describe('convertToChecklist', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['- [x] milk', 'milk', true],
     ['* [X] milk', 'milk', true],
     ['☑ milk', 'milk', true],
@@ -32,7 +32,7 @@ describe('convertToChecklist', () => {
     expect(getItems(convertBlocks([createParagraph(line)]))).toEqual([[text, done]]);
   });
 
-  it('includes nested list items', () => {
+  test('includes nested list items', () => {
     const createList = (...content) => ({
       type: 'bulletList',
       content: [{ type: 'listItem', content }],
@@ -46,7 +46,7 @@ describe('convertToChecklist', () => {
     ]);
   });
 
-  it('keeps the address of a link', () => {
+  test('keeps the address of a link', () => {
     const marks = [{ type: 'link', attrs: { href: 'https://example.com/pie' } }];
     const note = convertBlocks([
       { type: 'paragraph', content: [{ type: 'text', text: 'recipe', marks }] },
@@ -56,13 +56,13 @@ describe('convertToChecklist', () => {
 });
 
 describe('convertToBody', () => {
-  it('makes a bulleted list that the editor supports', () => {
+  test('makes a bulleted list that the editor supports', () => {
     const { body } = convertToBody(buildNote({ items: ['eggs', '', '[x] flour'] }), randomUUID);
     expect(body.content.map((block) => block.type)).toEqual(['bulletList']);
     expect(isSupportedDocument(body)).toBe(true);
   });
 
-  it('leaves a deleted item deleted', () => {
+  test('leaves a deleted item deleted', () => {
     const checklist = convertToChecklist(buildNote({ text: 'eggs\nflour' }), randomUUID);
     const checklistItems = removeItem(checklist.checklistItems, checklist.checklistItems[0].id);
     expect(getPlainText(convertToBody({ ...checklist, checklistItems }, randomUUID).body)).toBe(
@@ -70,7 +70,7 @@ describe('convertToBody', () => {
     );
   });
 
-  it('keeps ticks through a round trip', () => {
+  test('keeps ticks through a round trip', () => {
     const note = convertToBody(buildNote({ items: ['eggs', '[x] flour'] }), randomUUID);
     expect(getItems(convertToChecklist(note, randomUUID))).toEqual([
       ['eggs', false],
@@ -79,7 +79,7 @@ describe('convertToBody', () => {
   });
 });
 
-it('appends blocks to a checklist as items', () => {
+test('appends blocks to a checklist as items', () => {
   const note = appendToNote(buildNote({ items: ['eggs'] }), [createParagraph('flour')], randomUUID);
   expect(getItems(note)).toEqual([
     ['eggs', false],

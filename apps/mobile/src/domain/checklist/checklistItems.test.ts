@@ -5,12 +5,12 @@ import { moveItem, setItemText } from './checklistItems';
 
 const items = buildNote({ items: ['eggs', 'flour'] }).checklistItems;
 
-it('splits an item at a typed line break', () => {
+test('splits an item at a typed line break', () => {
   const result = setItemText(items, items[0].id, 'eg\ngs', randomUUID);
   expect(result.map((item) => item.text)).toEqual(['eg', 'gs', 'flour']);
 });
 
-it('reads the boxes of pasted lines', () => {
+test('reads the boxes of pasted lines', () => {
   const result = setItemText(items, items[1].id, '- [x] tea\r\n- [ ] jam', randomUUID);
   expect(result.slice(1)).toMatchObject([
     { text: 'tea', done: true },
@@ -18,12 +18,12 @@ it('reads the boxes of pasted lines', () => {
   ]);
 });
 
-it('skips the blank lines of pasted text', () => {
+test('skips the blank lines of pasted text', () => {
   const result = setItemText(items, items[1].id, 'tea\n\n \njam', randomUUID);
   expect(result.map((item) => item.text)).toEqual(['eggs', 'tea', 'jam']);
 });
 
-it('keeps the tick with its text after Enter at the start of an item', () => {
+test('keeps the tick with its text after Enter at the start of an item', () => {
   const { checklistItems } = buildNote({ items: ['[x] eggs'] });
   expect(setItemText(checklistItems, checklistItems[0].id, '\neggs', randomUUID)).toMatchObject([
     { text: '', done: false },
@@ -31,7 +31,7 @@ it('keeps the tick with its text after Enter at the start of an item', () => {
   ]);
 });
 
-it('renumbers items after a move', () => {
+test('renumbers items after a move', () => {
   expect(moveItem(items, 1, 0)).toMatchObject([
     { text: 'flour', order: 0 },
     { text: 'eggs', order: 1 },

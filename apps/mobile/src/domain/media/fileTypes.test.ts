@@ -1,6 +1,6 @@
 import { getFileType } from './fileTypes';
 
-it.each([
+test.each([
   ['IMG_1.HEIC', null, 'image', 'image/heic'],
   ['scan', 'IMAGE/JPEG', 'image', 'image/jpeg'],
   ['shared.png', 'image/*', 'image', 'image/png'],

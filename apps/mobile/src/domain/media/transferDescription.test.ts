@@ -1,6 +1,6 @@
 import { describeTransfer, MAX_METERED_DOWNLOAD_BYTES } from './transferDescription';
 
-it.each([
+test.each([
   ['local', 'signedOut', null, 'On this device'],
   ['remote', 'signedOut', null, 'Sign in to download'],
   ['local', 'offline', null, 'Waiting for a connection'],

@@ -2,13 +2,13 @@ import { buildNote } from '../../../test/support/builders';
 import { createDocument, createParagraph } from '../richText/richText';
 import { formatNoteAsText } from './formatNoteAsText';
 
-it('writes a checklist with its boxes', () => {
+test('writes a checklist with its boxes', () => {
   expect(formatNoteAsText(buildNote({ title: 'Shop', items: ['eggs', '[x] tea'] }))).toBe(
     'Shop\n\n- [ ] eggs\n- [x] tea',
   );
 });
 
-it('numbers an ordered list from its start', () => {
+test('numbers an ordered list from its start', () => {
   const content = ['mix', 'bake'].map((text) => ({
     type: 'listItem',
     content: [createParagraph(text)],

@@ -1,6 +1,6 @@
 import { parseLinkUrl } from './links';
 
-it.each([
+test.each([
   [' example.com/a?b=1 ', 'https://example.com/a?b=1'],
   ['http://example.com', 'http://example.com'],
   ['ada@example.com', 'mailto:ada@example.com'],
@@ -8,7 +8,7 @@ it.each([
   expect(parseLinkUrl(input)).toBe(expectedUrl);
 });
 
-it.each(['', 'two words', 'javascript:alert(document.title)', 'file:///etc/hosts'])(
+test.each(['', 'two words', 'javascript:alert(document.title)', 'file:///etc/hosts'])(
   'refuses %j',
   (input) => {
     expect(() => parseLinkUrl(input)).toThrow('Enter a web or email address');

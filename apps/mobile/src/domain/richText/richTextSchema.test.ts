@@ -1,11 +1,11 @@
 import { createDocument, createDocumentFromText } from './richText';
 import { isSupportedDocument } from './richTextSchema';
 
-it('accepts paragraphs of text', () => {
+test('accepts paragraphs of text', () => {
   expect(isSupportedDocument(createDocumentFromText('one\n\ntwo'))).toBe(true);
 });
 
-it.each([
+test.each([
   ['an unknown node', { type: 'table' }],
   [
     'an unknown mark',

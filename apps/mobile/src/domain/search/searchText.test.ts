@@ -1,6 +1,6 @@
 import { composeText, normalizeSearchText, splitByMatches } from './searchText';
 
-it('marks a match in the original spelling', () => {
+test('marks a match in the original spelling', () => {
   expect(splitByMatches('Le Café 🎉 noir', ['cafe', 'noir'])).toEqual([
     { text: 'Le ', isMatch: false },
     { text: 'Café', isMatch: true },
@@ -9,7 +9,7 @@ it('marks a match in the original spelling', () => {
   ]);
 });
 
-it('keeps the length of every character, which snippets and highlights rely on', () => {
+test('keeps the length of every character, which snippets and highlights rely on', () => {
   const characters = Array.from({ length: 0x20000 }, (_, codePoint) =>
     String.fromCodePoint(codePoint),
   );

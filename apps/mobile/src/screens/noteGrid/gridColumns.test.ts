@@ -1,6 +1,6 @@
 import { getColumnCount } from './gridColumns';
 
-it.each([
+test.each([
   { width: 320, fontScale: 1, expected: 2 },
   { width: 430, fontScale: 0.8, expected: 2 },
   { width: 834, fontScale: 1, expected: 3 },

@@ -7,23 +7,23 @@ const sources = {
   filterText: '',
 };
 
-it('lists the leading tags first and the others alphabetically', () => {
+test('lists the leading tags first and the others alphabetically', () => {
   const options = listTagOptions({ ...sources, leadingKeys: ['work'] });
 
   expect(options.map(({ name }) => name)).toEqual(['work', 'café', 'home']);
 });
 
-it('filters without regard to accents and letter case', () => {
+test('filters without regard to accents and letter case', () => {
   expect(listTagOptions({ ...sources, filterText: 'CAFE' })).toMatchObject([{ name: 'café' }]);
 });
 
-it('lists "Work" and "work" as one tag', () => {
+test('lists "Work" and "work" as one tag', () => {
   const options = listTagOptions({ ...sources, noteTags: [{ name: 'Work' }], filterText: 'work' });
 
   expect(options).toMatchObject([{ name: 'work', isOnNote: true }]);
 });
 
-it('lists a tag that only the open private note has', () => {
+test('lists a tag that only the open private note has', () => {
   const options = listTagOptions({ ...sources, summaries: [], noteTags: [{ name: 'health' }] });
 
   expect(options).toMatchObject([{ name: 'health', noteCount: 1, isOnNote: true }]);

@@ -1,5 +1,3 @@
-import { getAttachmentPath } from '../../src/domain/note/mediaPaths';
-import { buildAttachment } from '../support/builders';
 import { createSignedInDevices } from '../support/signedInDevices';
 import { createTestDevice } from '../support/testDevice';
 
@@ -20,12 +18,6 @@ export async function createCloudDevice(server) {
   const [device] = await createSignedInDevices(server, 1);
   await device.settings.updateSettings({ aiMode: 'allowCloud' });
   return device;
-}
-
-export async function createStoredAttachment(device, fields = {}, bytes = Uint8Array.of(1, 2, 3)) {
-  const attachment = buildAttachment({ sizeBytes: bytes.length, ...fields });
-  await device.adapters.fileStore.writeBytes(getAttachmentPath(attachment), bytes);
-  return attachment;
 }
 
 /** Resolves to the stored note after the run, and to the run's failure or null. */
