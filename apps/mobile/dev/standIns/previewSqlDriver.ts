@@ -3,7 +3,7 @@ import { get, set } from 'idb-keyval';
 
 import type { SqlDriver } from '../../src/platform/sqlDriver';
 import { isSwitchEnabled } from '../previewSwitches';
-import { createWasmSqlDriver } from './wasmSqlDriver';
+import { createWasmSqlDriver, openWasmDatabase } from './wasmSqlDriver';
 
 const STORAGE_KEY = 'database';
 
@@ -15,27 +15,11 @@ export async function openPreviewSqlDriver(): Promise<SqlDriver> {
   const sqliteModule = (await import(/* @metro-ignore */ moduleUrl)) as {
     default(): Promise<Sqlite3Static>;
   };
-  const { oo1, capi, wasm } = await sqliteModule.default();
-  const database = new oo1.DB();
-
-  const storedBytes = await get<Uint8Array>(STORAGE_KEY);
-  if (storedBytes) {
-    const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
-    const { length } = storedBytes;
-    database.checkRc(
-      capi.sqlite3_deserialize(
-        database,
-        'main',
-        wasm.allocFromTypedArray(storedBytes),
-        length,
-        length,
-        flags,
-      ),
-    );
-  }
+  const sqlite = await sqliteModule.default();
+  const database = openWasmDatabase(sqlite, await get<Uint8Array>(STORAGE_KEY));
 
   return createWasmSqlDriver(database, {
     isDiskFull: () => isSwitchEnabled('diskFull'),
-    onCommit: () => set(STORAGE_KEY, capi.sqlite3_js_db_export(database)),
+    onCommit: () => set(STORAGE_KEY, sqlite.capi.sqlite3_js_db_export(database)),
   });
 }

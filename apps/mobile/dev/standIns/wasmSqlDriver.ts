@@ -1,10 +1,25 @@
-import type { Database } from '@sqlite.org/sqlite-wasm';
+import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 
 import type { SqlDriver, SqlValue } from '../../src/platform/sqlDriver';
 
 interface WasmSqlDriverOptions {
   isDiskFull(): boolean;
   onCommit?(): Promise<void>;
+}
+
+/** Opens an in-memory database that starts as a copy of `fileBytes`, or empty. */
+export function openWasmDatabase(
+  { oo1, capi, wasm }: Sqlite3Static,
+  fileBytes?: Uint8Array,
+): Database {
+  const database = new oo1.DB();
+  if (fileBytes) {
+    const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
+    const pointer = wasm.allocFromTypedArray(fileBytes);
+    const { length } = fileBytes;
+    database.checkRc(capi.sqlite3_deserialize(database, 'main', pointer, length, length, flags));
+  }
+  return database;
 }
 
 /** Real SQLite with FTS5, for the preview, the tests and the benchmarks. */
