@@ -15,8 +15,9 @@ export function openWasmDatabase(
   const database = new oo1.DB();
   if (fileBytes) {
     const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
-    const pointer = wasm.allocFromTypedArray(fileBytes);
     const { length } = fileBytes;
+    const pointer = wasm.alloc(length);
+    wasm.heap8u().set(fileBytes, pointer);
     database.checkRc(capi.sqlite3_deserialize(database, 'main', pointer, length, length, flags));
   }
   return database;
