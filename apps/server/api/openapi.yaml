@@ -222,7 +222,7 @@ paths:
         '5XX': { $ref: '#/components/responses/ServerFailure' }
   /account/sessions/{sessionId}:
     delete:
-      operationId: revokeSession
+      operationId: deleteSession
       tags: [account]
       summary: Revoke a session. It loses API and WebSocket access at once.
       parameters:

@@ -80,7 +80,7 @@ func (s *Service) RefreshAccessToken(ctx context.Context, refreshToken string) (
 func (s *Service) Logout(ctx context.Context, refreshToken string) error {
 	principal, err := s.parseToken(refreshToken, refreshAudience)
 	if err == nil {
-		err = s.RevokeSession(ctx, principal.UserID, principal.SessionID)
+		err = s.DeleteSession(ctx, principal.UserID, principal.SessionID)
 	}
 	if errors.Is(err, ErrInvalidToken) || errors.Is(err, ErrSessionNotFound) {
 		return nil
@@ -101,8 +101,8 @@ func (s *Service) ListSessions(ctx context.Context, userID string) ([]Session, e
 	return sessions, nil
 }
 
-// RevokeSession deletes one of the user's sessions and closes its live connections.
-func (s *Service) RevokeSession(ctx context.Context, userID, sessionID string) error {
+// DeleteSession deletes one of the user's sessions and closes its live connections.
+func (s *Service) DeleteSession(ctx context.Context, userID, sessionID string) error {
 	return s.runRevokingTransaction(ctx, func(tx *gorm.DB) ([]Session, error) {
 		revoked, err := deleteSessions(tx.Where("user_id = ? AND id = ?", userID, sessionID))
 		if err == nil && len(revoked) == 0 {

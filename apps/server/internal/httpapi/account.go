@@ -45,10 +45,10 @@ func (h *handlers) ListSessions(c *gin.Context) {
 	respondJSON(c, http.StatusOK, response)
 }
 
-func (h *handlers) RevokeSession(c *gin.Context, sessionID api.ID) {
+func (h *handlers) DeleteSession(c *gin.Context, sessionID api.ID) {
 	if err := h.validator.ValidateField("Id", "sessionId", sessionID); err != nil {
 		respondError(c, err)
 		return
 	}
-	respondEmpty(c, http.StatusNoContent, h.Accounts.RevokeSession(c.Request.Context(), getPrincipal(c).UserID, sessionID))
+	respondEmpty(c, http.StatusNoContent, h.Accounts.DeleteSession(c.Request.Context(), getPrincipal(c).UserID, sessionID))
 }
