@@ -23,7 +23,6 @@ import (
 const heapBallastBytes = 16 << 20
 
 func main() {
-	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
 	var logLevel slog.LevelVar
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: &logLevel}))
 	if err := runServer(logger, &logLevel); err != nil {
@@ -33,6 +32,7 @@ func main() {
 }
 
 func runServer(logger *slog.Logger, logLevel *slog.LevelVar) error {
+	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 

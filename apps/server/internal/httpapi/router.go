@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"sync"
 	"time"
 
 	"github.com/gin-contrib/cors"
@@ -28,6 +29,9 @@ import (
 
 // maxMultipartMemory is the part of an upload that Gin buffers before it uses a temporary file.
 const maxMultipartMemory = 1 << 20
+
+// loadContract parses the contract once per process. Routers share it and only read it.
+var loadContract = sync.OnceValues(api.LoadContract)
 
 // Dependencies holds what the handlers call.
 type Dependencies struct {
@@ -58,7 +62,7 @@ func init() {
 
 // NewRouter returns the handler of every route.
 func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
-	contract, err := api.LoadContract()
+	contract, err := loadContract()
 	if err != nil {
 		return nil, err
 	}
